@@ -1,0 +1,27 @@
+import type { Dictation, DictationOptions, DictationSession } from '@/services/device/dictation';
+
+const SAMPLE_WORDS = 'the tap in the second floor kitchen keeps dripping'.split(' ');
+const WORD_INTERVAL_MS = 250;
+
+async function startSession({ onTranscript, onEnd }: DictationOptions): Promise<DictationSession> {
+  let wordCount = 0;
+  const timer = setInterval(() => {
+    wordCount += 1;
+    const isFinal = wordCount === SAMPLE_WORDS.length;
+    if (isFinal) clearInterval(timer);
+    onTranscript(SAMPLE_WORDS.slice(0, wordCount).join(' '), isFinal);
+  }, WORD_INTERVAL_MS);
+
+  return {
+    stop: () => {
+      clearInterval(timer);
+      onEnd(null);
+    },
+    cancel: () => clearInterval(timer),
+  };
+}
+
+/** Delivers a sample sentence word by word, without using the microphone. */
+export function createBrowserDictation(): Dictation {
+  return { requestPermission: async () => true, startSession };
+}
