@@ -1,0 +1,26 @@
+import type { Permission, PermissionStatus } from '@/services/device/permission';
+
+/**
+ * Keeps a permission's status in `localStorage['snagline.permission.<name>']`. A request is granted
+ * unless that entry is `denied`.
+ */
+export function createBrowserPermission(
+  name: 'camera' | 'microphone' | 'notifications',
+  defaultStatus: PermissionStatus = 'undetermined',
+): Permission {
+  const storageKey = `snagline.permission.${name}`;
+
+  async function getStatus(): Promise<PermissionStatus> {
+    const status = localStorage.getItem(storageKey);
+    const isValid = status === 'granted' || status === 'denied' || status === 'undetermined';
+    return isValid ? status : defaultStatus;
+  }
+
+  return {
+    getStatus,
+    async request() {
+      if ((await getStatus()) === 'undetermined') localStorage.setItem(storageKey, 'granted');
+      return getStatus();
+    },
+  };
+}
