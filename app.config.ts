@@ -50,7 +50,18 @@ const config: ExpoConfig = {
       { icon: './assets/notification-icon.png', color: '#06b6d4', defaultChannel: 'medium' },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission,
+        speechRecognitionPermission,
+        androidSpeechServicePackages: [
+          'com.google.android.googlequicksearchbox',
+          'com.google.android.tts',
+          'com.google.android.as',
+        ],
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },

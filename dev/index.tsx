@@ -1,27 +1,27 @@
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { registerApp } from '@/app/registerApp';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 import { getDevelopmentApiUrl } from './apiUrl';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { createBrowserStandIns } from './standIns/createBrowserStandIns';
 
-const isBrowser = Platform.OS === 'web';
-const apiUrl = getDevelopmentApiUrl();
-const deviceServices = createDeviceServices(apiUrl);
-const services = isBrowser ? { ...deviceServices, ...createBrowserStandIns() } : deviceServices;
-const Frame = isBrowser ? PhoneFrame : SafeAreaProvider;
+const deviceServices = createDeviceServices(getDevelopmentApiUrl());
 
-function DevelopmentApp(): ReactElement {
-  return (
-    <Frame>
+async function registerBrowserPreview(): Promise<void> {
+  const services = { ...deviceServices, ...(await createBrowserStandIns()) };
+  registerRootComponent(() => (
+    <PhoneFrame>
       <App services={services} />
-    </Frame>
-  );
+    </PhoneFrame>
+  ));
 }
 
-registerRootComponent(DevelopmentApp);
+if (Platform.OS === 'web') {
+  void registerBrowserPreview();
+} else {
+  registerApp(deviceServices);
+}

@@ -1,4 +1,8 @@
 import type { AxiosInstance } from 'axios';
+import type { Dictation } from './device/dictation';
+import type { FileStore } from './device/fileStore';
+import type { Uploader } from './device/uploader';
+import type { ImageCache } from './device/imageCache';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {
@@ -6,4 +10,8 @@ export interface Services {
   httpClient: AxiosInstance;
   /** Returns a random UUID. */
   createId: () => string;
+  dictation: Dictation;
+  fileStore: FileStore;
+  uploader: Uploader;
+  imageCache: ImageCache;
 }

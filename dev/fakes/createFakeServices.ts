@@ -3,13 +3,26 @@ import { randomUUID } from 'node:crypto';
 import { create as createHttpClient } from 'axios';
 
 import type { Services } from '@/services/Services';
+import { createFakeDictation, type FakeDictation } from './dictation';
+import { createFakeFileStore, type FakeFileStore } from './fileStore';
+import { createFakeUploader, type FakeUploader } from './uploader';
+import { createFakeImageCache, type FakeImageCache } from './imageCache';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */
-export interface FakeServices extends Services {}
+export interface FakeServices extends Services {
+  dictation: FakeDictation;
+  fileStore: FakeFileStore;
+  uploader: FakeUploader;
+  imageCache: FakeImageCache;
+}
 
 export function createFakeServices(): FakeServices {
   return {
     httpClient: createHttpClient({ baseURL: 'https://api.snagline.test' }),
     createId: randomUUID,
+    dictation: createFakeDictation(),
+    fileStore: createFakeFileStore(),
+    uploader: createFakeUploader(),
+    imageCache: createFakeImageCache(),
   };
 }

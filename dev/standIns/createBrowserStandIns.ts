@@ -1,6 +1,16 @@
 import type { Services } from '@/services/Services';
+import { createBrowserDictation } from './dictation';
+import { openBrowserFileStore } from './fileStore';
+import { createBrowserUploader } from './uploader';
+import { createBrowserImageCache } from './imageCache';
 
 /** Replacements for the services whose native modules do not run in a browser. */
-export function createBrowserStandIns(): Partial<Services> {
-  return {};
+export async function createBrowserStandIns(): Promise<Partial<Services>> {
+  const fileStore = await openBrowserFileStore();
+  return {
+    dictation: createBrowserDictation(),
+    fileStore,
+    uploader: createBrowserUploader(fileStore),
+    imageCache: createBrowserImageCache(),
+  };
 }

@@ -2,10 +2,19 @@ import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/services/Services';
+import { createExpoDictation } from './dictation';
+import { createExpoFileStore } from './fileStore';
+import { createExpoUploader } from './uploader';
+import { createExpoImageCache } from './imageCache';
 
 export function createDeviceServices(apiUrl: string): Services {
+  const fileStore = createExpoFileStore();
   return {
     httpClient: createHttpClient({ baseURL: apiUrl }),
     createId: randomUUID,
+    dictation: createExpoDictation(),
+    fileStore,
+    uploader: createExpoUploader(fileStore),
+    imageCache: createExpoImageCache(),
   };
 }
