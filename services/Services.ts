@@ -3,6 +3,7 @@ import type { Dictation } from './device/dictation';
 import type { FileStore } from './device/fileStore';
 import type { Uploader } from './device/uploader';
 import type { ImageCache } from './device/imageCache';
+import type { Dialer } from './device/dialer';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {
@@ -14,4 +15,5 @@ export interface Services {
   fileStore: FileStore;
   uploader: Uploader;
   imageCache: ImageCache;
+  dialer: Dialer;
 }

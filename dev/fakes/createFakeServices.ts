@@ -7,6 +7,7 @@ import { createFakeDictation, type FakeDictation } from './dictation';
 import { createFakeFileStore, type FakeFileStore } from './fileStore';
 import { createFakeUploader, type FakeUploader } from './uploader';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
+import { createFakeDialer, type FakeDialer } from './dialer';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */
 export interface FakeServices extends Services {
@@ -14,6 +15,7 @@ export interface FakeServices extends Services {
   fileStore: FakeFileStore;
   uploader: FakeUploader;
   imageCache: FakeImageCache;
+  dialer: FakeDialer;
 }
 
 export function createFakeServices(): FakeServices {
@@ -24,5 +26,6 @@ export function createFakeServices(): FakeServices {
     fileStore: createFakeFileStore(),
     uploader: createFakeUploader(),
     imageCache: createFakeImageCache(),
+    dialer: createFakeDialer(),
   };
 }

@@ -3,6 +3,7 @@ import { createBrowserDictation } from './dictation';
 import { openBrowserFileStore } from './fileStore';
 import { createBrowserUploader } from './uploader';
 import { createBrowserImageCache } from './imageCache';
+import { createBrowserDialer } from './dialer';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserStandIns(): Promise<Partial<Services>> {
@@ -12,5 +13,6 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     fileStore,
     uploader: createBrowserUploader(fileStore),
     imageCache: createBrowserImageCache(),
+    dialer: createBrowserDialer(),
   };
 }

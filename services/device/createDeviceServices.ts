@@ -6,6 +6,7 @@ import { createExpoDictation } from './dictation';
 import { createExpoFileStore } from './fileStore';
 import { createExpoUploader } from './uploader';
 import { createExpoImageCache } from './imageCache';
+import { createExpoDialer } from './dialer';
 
 export function createDeviceServices(apiUrl: string): Services {
   const fileStore = createExpoFileStore();
@@ -16,5 +17,6 @@ export function createDeviceServices(apiUrl: string): Services {
     fileStore,
     uploader: createExpoUploader(fileStore),
     imageCache: createExpoImageCache(),
+    dialer: createExpoDialer(),
   };
 }
