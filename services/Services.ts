@@ -4,6 +4,10 @@ import type { FileStore } from './device/fileStore';
 import type { Uploader } from './device/uploader';
 import type { ImageCache } from './device/imageCache';
 import type { Dialer } from './device/dialer';
+import type { Database } from './device/database';
+import type { TokenStore } from './device/tokenStore';
+import type { Connectivity } from './device/connectivity';
+import type { BackgroundSync } from './device/backgroundSync';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {
@@ -16,4 +20,8 @@ export interface Services {
   uploader: Uploader;
   imageCache: ImageCache;
   dialer: Dialer;
+  database: Database;
+  tokenStore: TokenStore;
+  connectivity: Connectivity;
+  backgroundSync: BackgroundSync;
 }

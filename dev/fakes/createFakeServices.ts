@@ -8,6 +8,10 @@ import { createFakeFileStore, type FakeFileStore } from './fileStore';
 import { createFakeUploader, type FakeUploader } from './uploader';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
 import { createFakeDialer, type FakeDialer } from './dialer';
+import { createFakeDatabase } from './database';
+import { createFakeTokenStore } from './tokenStore';
+import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { createFakeBackgroundSync, type FakeBackgroundSync } from './backgroundSync';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */
 export interface FakeServices extends Services {
@@ -16,6 +20,8 @@ export interface FakeServices extends Services {
   uploader: FakeUploader;
   imageCache: FakeImageCache;
   dialer: FakeDialer;
+  connectivity: FakeConnectivity;
+  backgroundSync: FakeBackgroundSync;
 }
 
 export function createFakeServices(): FakeServices {
@@ -27,5 +33,9 @@ export function createFakeServices(): FakeServices {
     uploader: createFakeUploader(),
     imageCache: createFakeImageCache(),
     dialer: createFakeDialer(),
+    database: createFakeDatabase(),
+    tokenStore: createFakeTokenStore(),
+    connectivity: createFakeConnectivity(),
+    backgroundSync: createFakeBackgroundSync(),
   };
 }

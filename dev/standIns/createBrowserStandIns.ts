@@ -4,6 +4,8 @@ import { openBrowserFileStore } from './fileStore';
 import { createBrowserUploader } from './uploader';
 import { createBrowserImageCache } from './imageCache';
 import { createBrowserDialer } from './dialer';
+import { createBrowserTokenStore } from './tokenStore';
+import { createBrowserBackgroundSync } from './backgroundSync';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserStandIns(): Promise<Partial<Services>> {
@@ -14,5 +16,7 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     uploader: createBrowserUploader(fileStore),
     imageCache: createBrowserImageCache(),
     dialer: createBrowserDialer(),
+    tokenStore: createBrowserTokenStore(),
+    backgroundSync: createBrowserBackgroundSync(),
   };
 }

@@ -7,6 +7,10 @@ import { createExpoFileStore } from './fileStore';
 import { createExpoUploader } from './uploader';
 import { createExpoImageCache } from './imageCache';
 import { createExpoDialer } from './dialer';
+import { createExpoDatabase } from './database';
+import { createExpoTokenStore } from './tokenStore';
+import { createExpoConnectivity } from './connectivity';
+import { createExpoBackgroundSync } from './backgroundSync';
 
 export function createDeviceServices(apiUrl: string): Services {
   const fileStore = createExpoFileStore();
@@ -18,5 +22,9 @@ export function createDeviceServices(apiUrl: string): Services {
     uploader: createExpoUploader(fileStore),
     imageCache: createExpoImageCache(),
     dialer: createExpoDialer(),
+    database: createExpoDatabase(),
+    tokenStore: createExpoTokenStore(),
+    connectivity: createExpoConnectivity(apiUrl),
+    backgroundSync: createExpoBackgroundSync(),
   };
 }
