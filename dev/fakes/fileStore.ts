@@ -19,6 +19,7 @@ export function createFakeFileStore(): FakeFileStore {
       return sourceSizes.get(sourceUri) ?? sourceUri.length;
     },
     hasFile: async (path) => files.has(path),
+    listPaths: async () => [...files.keys()],
     async readBase64(path) {
       const content = files.get(path);
       if (content === undefined) throw new Error(`read file path=${path}: not found`);

@@ -32,6 +32,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
       return blob.size;
     },
     hasFile: async (path) => files.has(path),
+    listPaths: async () => [...files.keys()],
     async readBase64(path) {
       const file = files.get(path);
       if (!file) throw new Error(`read file path=${path}: not found`);

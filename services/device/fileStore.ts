@@ -7,6 +7,7 @@ export interface FileStore {
   /** Moves the file at `sourceUri` into the store and returns its size in bytes. */
   importFile(sourceUri: string, path: string): Promise<number>;
   hasFile(path: string): Promise<boolean>;
+  listPaths(): Promise<string[]>;
   readBase64(path: string): Promise<string>;
   /** Does nothing if the file is absent. */
   deleteFile(path: string): Promise<void>;
@@ -17,15 +18,20 @@ const DIRECTORY_NAME = 'media';
 
 /** Keeps files in the document directory, which the system never purges, unlike the cache. */
 export function createExpoFileStore(): FileStore {
-  const getFile = (path: string): File => new File(Paths.document, DIRECTORY_NAME, path);
+  const getDirectory = (): Directory => new Directory(Paths.document, DIRECTORY_NAME);
+  const getFile = (path: string): File => new File(getDirectory(), path);
 
   return {
     async importFile(sourceUri, path) {
-      new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
+      getDirectory().create({ idempotent: true });
       await new File(sourceUri).move(getFile(path));
       return getFile(path).size;
     },
     hasFile: async (path) => getFile(path).exists,
+    async listPaths() {
+      const directory = getDirectory();
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
     readBase64: (path) => getFile(path).base64(),
     async deleteFile(path) {
       const file = getFile(path);
