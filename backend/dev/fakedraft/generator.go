@@ -1,0 +1,28 @@
+// Package fakedraft provides a draft generator with a fixed result, for tests.
+package fakedraft
+
+import (
+	"context"
+
+	"snagline/api"
+	"snagline/internal/assistant"
+)
+
+// Generator is an assistant.DraftGenerator that returns one fixed draft, or Err if it is set.
+type Generator struct {
+	Err error
+}
+
+// GenerateDraft ignores its arguments.
+func (g Generator) GenerateDraft(context.Context, string, []api.Category) (assistant.Reply, error) {
+	if g.Err != nil {
+		return assistant.Reply{}, g.Err
+	}
+	return assistant.Reply{Draft: &assistant.Draft{
+		Title:    "Water leaking from ceiling",
+		Category: api.CategoryPlumbing,
+		Priority: api.PriorityHigh,
+		Location: "Room 204",
+		FollowUp: "Is the water near any lights or sockets?",
+	}}, nil
+}
