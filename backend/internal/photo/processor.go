@@ -1,0 +1,98 @@
+// Package photo converts uploaded JPEG images to upright, downscaled copies without metadata.
+package photo
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"image"
+	"io"
+	"time"
+
+	"github.com/kovidgoyal/imaging"
+	"golang.org/x/sync/semaphore"
+)
+
+const (
+	// MaxPixelCount limits one image, and also the sum of the images being decoded at one time.
+	MaxPixelCount = 16_000_000
+
+	maxEdgePixels       = 1600
+	thumbnailEdgePixels = 320
+	jpegQuality         = 70
+	// decodeTimeout bounds a progressive JPEG, whose scan count the pixel limit does not bound.
+	decodeTimeout = 20 * time.Second
+)
+
+var (
+	// ErrUndecodable reports content that is not a complete JPEG image.
+	ErrUndecodable = errors.New("content is not a decodable JPEG image")
+	// ErrTooManyPixels reports an image of more than MaxPixelCount pixels.
+	ErrTooManyPixels = errors.New("image has too many pixels")
+)
+
+// Result holds two encoded JPEG images.
+type Result struct {
+	Image     []byte
+	Thumbnail []byte
+}
+
+// Processor converts images within a pixel budget that bounds its memory use.
+type Processor struct {
+	pixelBudget *semaphore.Weighted
+}
+
+// NewProcessor returns a Processor with a budget of MaxPixelCount.
+func NewProcessor() *Processor {
+	return &Processor{pixelBudget: semaphore.NewWeighted(MaxPixelCount)}
+}
+
+// Process re-encodes content, which discards every kind of metadata. It waits until the budget
+// has room for the image.
+func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes int64) (Result, error) {
+	pixelCount, err := readPixelCount(io.NewSectionReader(content, 0, sizeBytes))
+	if err != nil {
+		return Result{}, err
+	}
+	if err := p.pixelBudget.Acquire(ctx, pixelCount); err != nil {
+		return Result{}, fmt.Errorf("acquire budget for pixelCount=%d: %w", pixelCount, err)
+	}
+	defer p.pixelBudget.Release(pixelCount)
+
+	original, err := decodeImage(ctx, io.NewSectionReader(content, 0, sizeBytes))
+	if err != nil {
+		return Result{}, err
+	}
+	orientation := readOrientation(io.NewSectionReader(content, 0, sizeBytes))
+	upright := applyOrientation(limitEdge(original, maxEdgePixels), orientation)
+
+	encodedImage, imageErr := encodeImage(upright)
+	encodedThumbnail, thumbnailErr := encodeImage(limitEdge(upright, thumbnailEdgePixels))
+	return Result{Image: encodedImage, Thumbnail: encodedThumbnail}, errors.Join(imageErr, thumbnailErr)
+}
+
+func limitEdge(source image.Image, edgePixels int) image.Image {
+	const isOpaque = true
+	// A target dimension of 0 preserves the aspect ratio.
+	switch size := source.Bounds().Size(); {
+	case max(size.X, size.Y) <= edgePixels:
+		return source
+	case size.X >= size.Y:
+		return imaging.ResizeWithOpacity(source, edgePixels, 0, imaging.Linear, isOpaque)
+	default:
+		return imaging.ResizeWithOpacity(source, 0, edgePixels, imaging.Linear, isOpaque)
+	}
+}
+
+func encodeImage(source image.Image) ([]byte, error) {
+	// The encoder has a fast path for NRGBA, but allocates for each pixel of an NRGB image.
+	if _, isNRGB := source.(*imaging.NRGB); isNRGB {
+		source = imaging.AsNRGBA(source)
+	}
+	var encoded bytes.Buffer
+	if err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
+		return nil, fmt.Errorf("encode JPEG size=%s: %w", source.Bounds().Size(), err)
+	}
+	return encoded.Bytes(), nil
+}
