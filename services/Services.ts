@@ -8,6 +8,11 @@ import type { Database } from './device/database';
 import type { TokenStore } from './device/tokenStore';
 import type { Connectivity } from './device/connectivity';
 import type { BackgroundSync } from './device/backgroundSync';
+import type { MediaPicker } from './device/mediaPicker';
+import type { JpegEncoder } from './device/jpegEncoder';
+import type { ComponentType } from 'react';
+import type { VideoPlayerProps } from './device/videoPlayer';
+import type { CrashReporter } from './device/crashReporter';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {
@@ -24,4 +29,8 @@ export interface Services {
   tokenStore: TokenStore;
   connectivity: Connectivity;
   backgroundSync: BackgroundSync;
+  mediaPicker: MediaPicker;
+  jpegEncoder: JpegEncoder;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  crashReporter: CrashReporter;
 }

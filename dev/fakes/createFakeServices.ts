@@ -12,6 +12,10 @@ import { createFakeDatabase } from './database';
 import { createFakeTokenStore } from './tokenStore';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { createFakeBackgroundSync, type FakeBackgroundSync } from './backgroundSync';
+import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
+import { createFakeJpegEncoder } from './jpegEncoder';
+import { FakeVideoPlayer } from './videoPlayer';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */
 export interface FakeServices extends Services {
@@ -22,6 +26,8 @@ export interface FakeServices extends Services {
   dialer: FakeDialer;
   connectivity: FakeConnectivity;
   backgroundSync: FakeBackgroundSync;
+  mediaPicker: FakeMediaPicker;
+  crashReporter: FakeCrashReporter;
 }
 
 export function createFakeServices(): FakeServices {
@@ -37,5 +43,9 @@ export function createFakeServices(): FakeServices {
     tokenStore: createFakeTokenStore(),
     connectivity: createFakeConnectivity(),
     backgroundSync: createFakeBackgroundSync(),
+    mediaPicker: createFakeMediaPicker(),
+    jpegEncoder: createFakeJpegEncoder(),
+    VideoPlayer: FakeVideoPlayer,
+    crashReporter: createFakeCrashReporter(),
   };
 }

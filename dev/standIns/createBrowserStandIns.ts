@@ -6,6 +6,9 @@ import { createBrowserImageCache } from './imageCache';
 import { createBrowserDialer } from './dialer';
 import { createBrowserTokenStore } from './tokenStore';
 import { createBrowserBackgroundSync } from './backgroundSync';
+import { createBrowserMediaPicker } from './mediaPicker';
+import { createBrowserJpegEncoder } from './jpegEncoder';
+import { BrowserVideoPlayer } from './videoPlayer';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserStandIns(): Promise<Partial<Services>> {
@@ -18,5 +21,8 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     dialer: createBrowserDialer(),
     tokenStore: createBrowserTokenStore(),
     backgroundSync: createBrowserBackgroundSync(),
+    mediaPicker: createBrowserMediaPicker(),
+    jpegEncoder: createBrowserJpegEncoder(),
+    VideoPlayer: BrowserVideoPlayer,
   };
 }

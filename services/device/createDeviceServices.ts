@@ -11,6 +11,10 @@ import { createExpoDatabase } from './database';
 import { createExpoTokenStore } from './tokenStore';
 import { createExpoConnectivity } from './connectivity';
 import { createExpoBackgroundSync } from './backgroundSync';
+import { createExpoMediaPicker } from './mediaPicker';
+import { createExpoJpegEncoder } from './jpegEncoder';
+import { ExpoVideoPlayer } from './videoPlayer';
+import { startCrashReporter } from './crashReporter';
 
 export function createDeviceServices(apiUrl: string): Services {
   const fileStore = createExpoFileStore();
@@ -26,5 +30,9 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: createExpoTokenStore(),
     connectivity: createExpoConnectivity(apiUrl),
     backgroundSync: createExpoBackgroundSync(),
+    mediaPicker: createExpoMediaPicker(),
+    jpegEncoder: createExpoJpegEncoder(),
+    VideoPlayer: ExpoVideoPlayer,
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   };
 }
