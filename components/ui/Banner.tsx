@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { applyAlpha, radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type BannerTone = 'info' | 'success' | 'warning' | 'error';
+
+const DEFAULT_ICONS: Record<BannerTone, IconName> = {
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+};
+
+interface BannerProps {
+  tone: BannerTone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  /** A button inside the banner. Do not combine with `onPress`. */
+  action?: ButtonAction;
+  /** Makes the whole banner a button. */
+  onPress?: () => void;
+}
+
+export function Banner({
+  tone,
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+  onPress,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const color = tone === 'info' ? 'accent' : tone;
+  const bannerStyle = [styles.banner, { backgroundColor: applyAlpha(colors[color]) }];
+  const content = (
+    <View style={styles.content}>
+      <Icon name={icon} color={color} size={22} />
+      <View style={styles.texts}>
+        {!!title && (
+          <AppText variant="caption" weight="semibold" color={color}>
+            {title}
+          </AppText>
+        )}
+        <AppText variant="caption">{message}</AppText>
+      </View>
+      {onPress && <Icon name="chevron-forward" color={color} size={18} />}
+    </View>
+  );
+
+  if (onPress)
+    return (
+      <Touchable onPress={() => onPress()} style={bannerStyle}>
+        {content}
+      </Touchable>
+    );
+  return (
+    <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={bannerStyle}>
+      {content}
+      {action && <Button variant="outline" size="small" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.tile,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { applyAlpha, radius, spacing, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface ChipProps {
+  label: string;
+  color?: ColorName;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  variant?: 'tinted' | 'plain';
+}
+
+export function Chip({
+  label,
+  color = 'accent',
+  icon,
+  trailingIcon,
+  variant = 'tinted',
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const tintStyle = [styles.tinted, { backgroundColor: applyAlpha(colors[color]) }];
+  return (
+    <View style={[styles.chip, variant === 'tinted' && tintStyle]}>
+      {icon && <Icon name={icon} color={color} size={13} />}
+      <AppText variant="chip" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={color} size={13} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  tinted: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.chip },
+});

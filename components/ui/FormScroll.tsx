@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+
+import { Footer } from './Footer';
+
+/** Space under the caret for the rest of the input and its error message. */
+const CARET_CLEARANCE = 48;
+
+interface FormScrollProps {
+  /** Content of a `Footer` that stays above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Scrolls the focused input clear of the keyboard and the footer. */
+export function FormScroll({ footer, contentStyle, children }: FormScrollProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const heightAboveKeyboard = footer ? Math.max(footerHeight - insets.bottom, 0) : 0;
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={heightAboveKeyboard + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+});

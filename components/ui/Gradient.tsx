@@ -1,0 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+
+import { gradients } from '@/constants/theme';
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+interface GradientProps extends ViewProps {
+  name: keyof typeof gradients;
+}
+
+export function Gradient({ name, ...viewProps }: GradientProps): ReactElement {
+  return (
+    <LinearGradient colors={gradients[name]} start={TOP_LEFT} end={BOTTOM_RIGHT} {...viewProps} />
+  );
+}

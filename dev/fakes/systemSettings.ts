@@ -1,0 +1,5 @@
+import type { SystemSettings } from '@/services/device/systemSettings';
+
+export function createFakeSystemSettings(): jest.Mocked<SystemSettings> {
+  return { openSettings: jest.fn().mockResolvedValue(undefined) };
+}
