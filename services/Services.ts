@@ -1,18 +1,24 @@
 import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { BackgroundSync } from './device/backgroundSync';
+import type { Connectivity } from './device/connectivity';
+import type { CrashReporter } from './device/crashReporter';
+import type { Database } from './device/database';
+import type { Dialer } from './device/dialer';
 import type { Dictation } from './device/dictation';
 import type { FileStore } from './device/fileStore';
-import type { Uploader } from './device/uploader';
+import type { Haptics } from './device/haptics';
 import type { ImageCache } from './device/imageCache';
-import type { Dialer } from './device/dialer';
-import type { Database } from './device/database';
-import type { TokenStore } from './device/tokenStore';
-import type { Connectivity } from './device/connectivity';
-import type { BackgroundSync } from './device/backgroundSync';
 import type { MediaPicker } from './device/mediaPicker';
 import type { JpegEncoder } from './device/jpegEncoder';
-import type { ComponentType } from 'react';
 import type { VideoPlayerProps } from './device/videoPlayer';
-import type { CrashReporter } from './device/crashReporter';
+import type { VideoRecorder } from './device/videoRecorder';
+import type { Push } from './device/push';
+import type { SystemSettings } from './device/systemSettings';
+import type { TextSharing } from './device/textSharing';
+import type { TokenStore } from './device/tokenStore';
+import type { Uploader } from './device/uploader';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {
@@ -33,4 +39,9 @@ export interface Services {
   jpegEncoder: JpegEncoder;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   crashReporter: CrashReporter;
+  videoRecorder: VideoRecorder;
+  push: Push;
+  haptics: Haptics;
+  systemSettings: SystemSettings;
+  textSharing: TextSharing;
 }

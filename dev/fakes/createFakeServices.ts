@@ -1,21 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Services } from '@/services/Services';
 import { create as createHttpClient } from 'axios';
 
-import type { Services } from '@/services/Services';
+import { createFakeBackgroundSync, type FakeBackgroundSync } from './backgroundSync';
+import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
+import { createFakeDatabase } from './database';
+import { createFakeDialer, type FakeDialer } from './dialer';
 import { createFakeDictation, type FakeDictation } from './dictation';
 import { createFakeFileStore, type FakeFileStore } from './fileStore';
-import { createFakeUploader, type FakeUploader } from './uploader';
+import { createFakeHaptics, type jest } from './haptics';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
-import { createFakeDialer, type FakeDialer } from './dialer';
-import { createFakeDatabase } from './database';
-import { createFakeTokenStore } from './tokenStore';
-import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
-import { createFakeBackgroundSync, type FakeBackgroundSync } from './backgroundSync';
-import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { createFakeJpegEncoder } from './jpegEncoder';
+import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { FakeVideoPlayer } from './videoPlayer';
-import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
+import { createFakePush, type FakePush } from './push';
+import { createFakeSystemSettings, type jest } from './systemSettings';
+import { createFakeTextSharing, type jest } from './textSharing';
+import { createFakeTokenStore } from './tokenStore';
+import { createFakeUploader, type FakeUploader } from './uploader';
+import { createFakeVideoRecorder, type FakeVideoRecorder } from './videoRecorder';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */
 export interface FakeServices extends Services {
@@ -28,6 +33,11 @@ export interface FakeServices extends Services {
   backgroundSync: FakeBackgroundSync;
   mediaPicker: FakeMediaPicker;
   crashReporter: FakeCrashReporter;
+  videoRecorder: FakeVideoRecorder;
+  push: FakePush;
+  haptics: jest;
+  systemSettings: jest;
+  textSharing: jest;
 }
 
 export function createFakeServices(): FakeServices {
@@ -47,5 +57,10 @@ export function createFakeServices(): FakeServices {
     jpegEncoder: createFakeJpegEncoder(),
     VideoPlayer: FakeVideoPlayer,
     crashReporter: createFakeCrashReporter(),
+    videoRecorder: createFakeVideoRecorder(),
+    push: createFakePush(),
+    haptics: createFakeHaptics(),
+    systemSettings: createFakeSystemSettings(),
+    textSharing: createFakeTextSharing(),
   };
 }

@@ -1,13 +1,16 @@
 import type { Services } from '@/services/Services';
+
+import { createBrowserBackgroundSync } from './backgroundSync';
+import { createBrowserDialer } from './dialer';
 import { createBrowserDictation } from './dictation';
 import { openBrowserFileStore } from './fileStore';
-import { createBrowserUploader } from './uploader';
 import { createBrowserImageCache } from './imageCache';
-import { createBrowserDialer } from './dialer';
-import { createBrowserTokenStore } from './tokenStore';
-import { createBrowserBackgroundSync } from './backgroundSync';
-import { createBrowserMediaPicker } from './mediaPicker';
 import { createBrowserJpegEncoder } from './jpegEncoder';
+import { createBrowserMediaPicker } from './mediaPicker';
+import { createBrowserSystemSettings } from './systemSettings';
+import { createBrowserTextSharing } from './textSharing';
+import { createBrowserTokenStore } from './tokenStore';
+import { createBrowserUploader } from './uploader';
 import { BrowserVideoPlayer } from './videoPlayer';
 
 /** Replacements for the services whose native modules do not run in a browser. */
@@ -24,5 +27,7 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     mediaPicker: createBrowserMediaPicker(),
     jpegEncoder: createBrowserJpegEncoder(),
     VideoPlayer: BrowserVideoPlayer,
+    systemSettings: createBrowserSystemSettings(),
+    textSharing: createBrowserTextSharing(),
   };
 }

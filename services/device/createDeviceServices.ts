@@ -2,19 +2,25 @@ import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/services/Services';
+
+import { createExpoBackgroundSync } from './backgroundSync';
+import { createExpoConnectivity } from './connectivity';
+import { startCrashReporter } from './crashReporter';
+import { createExpoDatabase } from './database';
+import { createExpoDialer } from './dialer';
 import { createExpoDictation } from './dictation';
 import { createExpoFileStore } from './fileStore';
-import { createExpoUploader } from './uploader';
+import { createExpoHaptics } from './haptics';
 import { createExpoImageCache } from './imageCache';
-import { createExpoDialer } from './dialer';
-import { createExpoDatabase } from './database';
-import { createExpoTokenStore } from './tokenStore';
-import { createExpoConnectivity } from './connectivity';
-import { createExpoBackgroundSync } from './backgroundSync';
-import { createExpoMediaPicker } from './mediaPicker';
 import { createExpoJpegEncoder } from './jpegEncoder';
+import { createExpoMediaPicker } from './mediaPicker';
 import { ExpoVideoPlayer } from './videoPlayer';
-import { startCrashReporter } from './crashReporter';
+import { createExpoPush } from './push';
+import { createExpoSystemSettings } from './systemSettings';
+import { createExpoTextSharing } from './textSharing';
+import { createExpoTokenStore } from './tokenStore';
+import { createExpoUploader } from './uploader';
+import { createExpoVideoRecorder } from './videoRecorder';
 
 export function createDeviceServices(apiUrl: string): Services {
   const fileStore = createExpoFileStore();
@@ -34,5 +40,10 @@ export function createDeviceServices(apiUrl: string): Services {
     jpegEncoder: createExpoJpegEncoder(),
     VideoPlayer: ExpoVideoPlayer,
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    videoRecorder: createExpoVideoRecorder(),
+    push: createExpoPush(),
+    haptics: createExpoHaptics(),
+    systemSettings: createExpoSystemSettings(),
+    textSharing: createExpoTextSharing(),
   };
 }
