@@ -6,14 +6,12 @@ import type { Permission, PermissionStatus } from '@/services/device/permission'
  */
 export function createBrowserPermission(
   name: 'camera' | 'microphone' | 'notifications',
-  defaultStatus: PermissionStatus = 'undetermined',
 ): Permission {
   const storageKey = `snagline.permission.${name}`;
 
   async function getStatus(): Promise<PermissionStatus> {
     const status = localStorage.getItem(storageKey);
-    const isValid = status === 'granted' || status === 'denied' || status === 'undetermined';
-    return isValid ? status : defaultStatus;
+    return status === 'granted' || status === 'denied' ? status : 'undetermined';
   }
 
   return {
