@@ -18,6 +18,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
@@ -28,7 +29,17 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 300_000,
-      use: { contextOptions: { reducedMotion: 'reduce' } },
+      use: {
+        storageState: {
+          cookies: [],
+          origins: [
+            {
+              origin: APP_URL,
+              localStorage: [{ name: 'snagline.permission.notifications', value: 'granted' }],
+            },
+          ],
+        },
+      },
     },
   ],
   webServer: [

@@ -12,7 +12,7 @@ import { createBrowserStandIns } from './standIns/createBrowserStandIns';
 const deviceServices = createDeviceServices(getDevelopmentApiUrl());
 
 async function registerBrowserPreview(): Promise<void> {
-  const services = { ...deviceServices, ...(await createBrowserStandIns()) };
+  const services = { ...deviceServices, ...(await createBrowserStandIns(deviceServices)) };
   registerRootComponent(() => (
     <PhoneFrame>
       <App services={services} />

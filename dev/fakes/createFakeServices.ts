@@ -10,14 +10,14 @@ import { createFakeDatabase } from './database';
 import { createFakeDialer, type FakeDialer } from './dialer';
 import { createFakeDictation, type FakeDictation } from './dictation';
 import { createFakeFileStore, type FakeFileStore } from './fileStore';
-import { createFakeHaptics, type jest } from './haptics';
+import { createFakeHaptics } from './haptics';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
 import { createFakeJpegEncoder } from './jpegEncoder';
 import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { FakeVideoPlayer } from './videoPlayer';
 import { createFakePush, type FakePush } from './push';
-import { createFakeSystemSettings, type jest } from './systemSettings';
-import { createFakeTextSharing, type jest } from './textSharing';
+import { createFakeSystemSettings } from './systemSettings';
+import { createFakeTextSharing } from './textSharing';
 import { createFakeTokenStore } from './tokenStore';
 import { createFakeUploader, type FakeUploader } from './uploader';
 import { createFakeVideoRecorder, type FakeVideoRecorder } from './videoRecorder';
@@ -35,9 +35,9 @@ export interface FakeServices extends Services {
   crashReporter: FakeCrashReporter;
   videoRecorder: FakeVideoRecorder;
   push: FakePush;
-  haptics: jest;
-  systemSettings: jest;
-  textSharing: jest;
+  haptics: ReturnType<typeof createFakeHaptics>;
+  systemSettings: ReturnType<typeof createFakeSystemSettings>;
+  textSharing: ReturnType<typeof createFakeTextSharing>;
 }
 
 export function createFakeServices(): FakeServices {

@@ -7,6 +7,7 @@ import { openBrowserFileStore } from './fileStore';
 import { createBrowserImageCache } from './imageCache';
 import { createBrowserJpegEncoder } from './jpegEncoder';
 import { createBrowserMediaPicker } from './mediaPicker';
+import { createBrowserPush } from './push';
 import { createBrowserSystemSettings } from './systemSettings';
 import { createBrowserTextSharing } from './textSharing';
 import { createBrowserTokenStore } from './tokenStore';
@@ -14,15 +15,17 @@ import { createBrowserUploader } from './uploader';
 import { BrowserVideoPlayer } from './videoPlayer';
 
 /** Replacements for the services whose native modules do not run in a browser. */
-export async function createBrowserStandIns(): Promise<Partial<Services>> {
+export async function createBrowserStandIns({ httpClient }: Services): Promise<Partial<Services>> {
   const fileStore = await openBrowserFileStore();
+  const tokenStore = createBrowserTokenStore();
   return {
     dictation: createBrowserDictation(),
     fileStore,
     uploader: createBrowserUploader(fileStore),
     imageCache: createBrowserImageCache(),
     dialer: createBrowserDialer(),
-    tokenStore: createBrowserTokenStore(),
+    tokenStore,
+    push: createBrowserPush({ httpClient, tokenStore }),
     backgroundSync: createBrowserBackgroundSync(),
     mediaPicker: createBrowserMediaPicker(),
     jpegEncoder: createBrowserJpegEncoder(),
