@@ -23,20 +23,28 @@ const (
 	completedJobRetention = time.Hour
 )
 
+// RunnerConfig holds the dependencies of a Runner.
+type RunnerConfig struct {
+	// DatabaseURL is for one more connection that runs LISTEN, which database/sql does not support.
+	DatabaseURL  string
+	Workers      *river.Workers
+	PeriodicJobs []*river.PeriodicJob
+	Logger       *slog.Logger
+}
+
 // Runner executes jobs on this replica.
 type Runner struct {
 	client       *river.Client[*sql.Tx]
 	listenerPool *pgxpool.Pool
 }
 
-// StartRunner starts executing the jobs in db with workers. It opens one more connection to
-// databaseURL for LISTEN, which database/sql does not support. ctx bounds only the start.
-func StartRunner(ctx context.Context, db *gorm.DB, databaseURL string, workers *river.Workers, logger *slog.Logger) (*Runner, error) {
+// StartRunner starts executing the jobs in db. They run until Stop, also after ctx is cancelled.
+func StartRunner(ctx context.Context, db *gorm.DB, config RunnerConfig) (*Runner, error) {
 	pool, err := db.DB()
 	if err != nil {
 		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
-	listenerPool, err := pgxpool.New(ctx, databaseURL)
+	listenerPool, err := pgxpool.New(ctx, config.DatabaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("create listener pool: %w", err)
 	}
@@ -45,8 +53,9 @@ func StartRunner(ctx context.Context, db *gorm.DB, databaseURL string, workers *
 			river.QueueDefault: {MaxWorkers: defaultWorkerCount},
 			PushQueue:          {MaxWorkers: pushWorkerCount},
 		},
-		Workers:                     workers,
-		Logger:                      logger,
+		Workers:                     config.Workers,
+		PeriodicJobs:                config.PeriodicJobs,
+		Logger:                      config.Logger,
 		JobTimeout:                  jobTimeout,
 		RescueStuckJobsAfter:        rescueDelay,
 		SoftStopTimeout:             stopTimeout,
