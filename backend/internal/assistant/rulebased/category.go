@@ -1,0 +1,76 @@
+package rulebased
+
+import (
+	"slices"
+
+	"snagline/api"
+)
+
+// Factors on a term's weight. The subject of a report comes early, and is not a landmark.
+const (
+	locationFactor      = 0.2  // "the boiler room"
+	landmarkFactor      = 0.45 // "above the sink"
+	repetitionFactor    = 0.3
+	laterTermFactor     = 0.9
+	laterSentenceFactor = 0.7
+)
+
+// chooseCategory sums the weights of each category's terms. With no term for any of categories, it
+// returns "other" if that is allowed.
+func (r *report) chooseCategory(location place, categories []api.Category) api.Category {
+	scores := r.scoreCategories(location)
+	best := categories[0]
+	if slices.Contains(categories, api.CategoryOther) {
+		best = api.CategoryOther
+	}
+	for _, category := range categories {
+		if scores[category] > scores[best] {
+			best = category
+		}
+	}
+	return best
+}
+
+func (r *report) scoreCategories(location place) map[api.Category]float64 {
+	type termKey struct {
+		categoryTerm
+		lastWord string
+	}
+	scores := map[api.Category]float64{}
+	seenTerms := map[termKey]bool{}
+	positionFactor, sentenceEnd := 1.0, 0
+
+	for match, term := range r.vocabulary.categories.findAll(r.tokens) {
+		if r.tokens[match.start].is(filler) {
+			continue
+		}
+		if match.start >= sentenceEnd {
+			positionFactor *= laterSentenceFactor
+			sentenceEnd = r.findSegmentEnd(match.start, sentenceBoundary)
+		}
+		weight := term.weight * positionFactor * r.getRoleFactor(match, location)
+		key := termKey{term, r.tokens[match.end-1].key}
+		if seenTerms[key] {
+			weight *= repetitionFactor
+		}
+		scores[term.category] += weight
+		seenTerms[key] = true
+		positionFactor *= laterTermFactor
+	}
+	return scores
+}
+
+func (r *report) getRoleFactor(match span, location place) float64 {
+	lastIndex := match.end - 1
+	switch {
+	case r.followsLocative(r.findNounPhraseStart(match.start)) && !r.hasClass(match, problemWord):
+		if location.contains(lastIndex) {
+			return locationFactor
+		}
+		return landmarkFactor
+	case location.contains(lastIndex) && !location.head.contains(lastIndex):
+		return locationFactor
+	default:
+		return 1
+	}
+}

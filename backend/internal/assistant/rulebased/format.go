@@ -1,0 +1,147 @@
+package rulebased
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"snagline/internal/assistant"
+)
+
+const (
+	defaultTitle = "Problem to check"
+	// An unknown word of up to this length keeps its capitals in a location, as it is probably a code.
+	maxCodeWordLength = 3
+)
+
+var spacePattern = regexp.MustCompile(`\s+`)
+
+func (r *report) formatTitle(indexes []int) string {
+	if len(indexes) == 0 {
+		return defaultTitle
+	}
+	title := r.joinTitle(r.shortenTitle(indexes))
+	if utf8.RuneCountInString(title) < assistant.MinTitleLength {
+		title += " problem"
+	}
+	return capitalise(truncateText(title, assistant.MaxTitleLength))
+}
+
+// shortenTitle cuts an overlong title before its last conjunction or preposition that fits.
+func (r *report) shortenTitle(indexes []int) []int {
+	const minWordCount = 4
+	count := min(len(indexes), assistant.MaxTitleLength)
+	for count > 1 && utf8.RuneCountInString(r.joinTitle(indexes[:count])) > assistant.MaxTitleLength {
+		count--
+	}
+	if count == len(indexes) {
+		return indexes
+	}
+	for _, classes := range []wordClass{conjunction, locative | preposition} {
+		for end := count; end >= minWordCount; end-- {
+			if r.tokens[indexes[end]].is(classes) && !r.tokens[indexes[end-1]].is(functionWord) && r.containsClass(indexes[:end], problemWord) {
+				return indexes[:end]
+			}
+		}
+	}
+	for count > 1 && r.tokens[indexes[count-1]].is(functionWord) {
+		count--
+	}
+	return indexes[:count]
+}
+
+func (r *report) joinTitle(indexes []int) string {
+	var title strings.Builder
+	for position, index := range indexes {
+		current := r.tokens[index]
+		switch {
+		case position == 0:
+		case indexes[position-1] != index-1:
+			title.WriteByte(' ')
+		default:
+			title.WriteString(formatSeparator(current))
+		}
+		title.WriteString(r.formatWord(current))
+	}
+	return title.String()
+}
+
+// formatSeparator drops quotes and brackets, whose partner may not be in the title.
+func formatSeparator(current token) string {
+	switch {
+	case current.boundary == joinedBoundary:
+		return current.separator
+	case strings.ContainsAny(current.separator, `"'“”‘’()[]*`):
+		return " "
+	default:
+		return collapseSpaces(current.separator)
+	}
+}
+
+func (r *report) formatWord(current token) string {
+	switch {
+	case current.is(acronym) && len(current.text) > 2 && hasAnySuffix(current.text, "s", "S") && !strings.HasSuffix(current.key, "s"):
+		return strings.ToUpper(current.key) + "s"
+	case current.is(acronym) && (r.isUpperCase || !current.isCapitalised()), current.key == "i":
+		return strings.ToUpper(current.text)
+	case !r.isUpperCase, current.hasDigit() && !current.is(ordinal), len(current.text) == 1 && current.key != "a":
+		return current.text
+	default:
+		return strings.ToLower(current.text)
+	}
+}
+
+// formatLocation returns the text of location, changed only in case, white space and a closing bracket.
+func (r *report) formatLocation(location span) string {
+	var result strings.Builder
+	for index := location.start; index < location.end; index++ {
+		if index > location.start {
+			result.WriteString(collapseSpaces(r.tokens[index].separator))
+		}
+		result.WriteString(r.formatLocationWord(index))
+	}
+	text := result.String()
+	if strings.Count(text, "(") > strings.Count(text, ")") {
+		text += ")"
+	}
+	return capitalise(truncateText(text, assistant.MaxLocationLength))
+}
+
+func (r *report) formatLocationWord(index int) string {
+	current := r.tokens[index]
+	isJoined := current.boundary == joinedBoundary || r.getToken(index+1).boundary == joinedBoundary
+	isLetter := len(current.text) == 1 && (!current.is(functionWord) || r.getPrevious(index).is(placeNoun))
+	switch {
+	case isLetter, current.hasDigit() && !current.is(ordinal):
+		return strings.ToUpper(current.text)
+	case !r.isUpperCase, current.is(functionWord) && !current.is(placeModifier|placeNoun):
+		return r.formatWord(current)
+	case current.isName() && (isJoined || len(current.text) <= maxCodeWordLength || !strings.ContainsAny(current.key, "aeiouy")):
+		return current.text
+	default:
+		return capitalise(r.formatWord(current))
+	}
+}
+
+func collapseSpaces(text string) string {
+	if text == " " {
+		return text
+	}
+	return spacePattern.ReplaceAllString(text, " ")
+}
+
+func capitalise(text string) string {
+	initial, size := utf8.DecodeRuneInString(text)
+	next, _ := utf8.DecodeRuneInString(text[size:])
+	// A capital in second position marks a name such as iPad.
+	if size == 0 || unicode.IsUpper(next) {
+		return text
+	}
+	return string(unicode.ToUpper(initial)) + text[size:]
+}
+
+func truncateText(text string, maxLength int) string {
+	characters := []rune(text)
+	return strings.TrimSpace(string(characters[:min(len(characters), maxLength)]))
+}

@@ -1,0 +1,141 @@
+package rulebased
+
+import (
+	"regexp"
+	"strings"
+)
+
+var (
+	// measurePattern matches times, dates, sizes, telephone numbers and ratings such as 240v.
+	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
+	// roomCodePattern matches codes that name a room even without a noun: B204, 2.14, 305e, 12-4.
+	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL[-.]?\d$`)
+)
+
+// findIdentifierEnd returns the end of the number, letter or code that begins at start and
+// identifies the place noun before it. It returns start if there is none.
+func (r *report) findIdentifierEnd(start int) int {
+	index := start
+	first, second := r.getContinuation(index), r.getContinuation(index+1)
+	isPrefix := first.is(numberLabel) || (len(first.text) <= 3 && first.isName())
+	if isPrefix && (second.hasDigit() || second.is(numberWord)) && !second.is(ordinal) {
+		index++
+	}
+
+	current := r.getContinuation(index)
+	switch {
+	case r.isCode(index) && current.continuesPhrase():
+		return r.findCodeListEnd(index)
+	case current.is(numberWord):
+		for r.getContinuation(index).is(numberWord) {
+			index++
+		}
+		if r.getContinuation(index).is(measure) || r.getContinuation(index).key == "of" && !r.isPlaceAhead(index) {
+			return start
+		}
+		return index
+	case len(current.text) == 1 && current.hasLetter() && !current.is(tradeCompound) && current.key != "i":
+		if current.key != "a" || r.isProperNoun(index) || !r.getToken(index+1).continuesPhrase() || r.getToken(index+1).is(functionWord) {
+			return index + 1
+		}
+	}
+	return start
+}
+
+// isPlaceAhead reports whether a place noun follows within a few words of index.
+func (r *report) isPlaceAhead(index int) bool {
+	return r.hasClass(span{index, min(index+maxLinkLength, len(r.tokens))}, areaNoun)
+}
+
+func (r *report) findCodeStart(index int) int {
+	for r.getToken(index).boundary == joinedBoundary && r.isCodePart(index-1) {
+		index--
+	}
+	return index
+}
+
+func (r *report) findCodeEnd(index int) int {
+	end := index + 1
+	for r.getToken(end).boundary == joinedBoundary && r.isCodePart(end) {
+		end++
+	}
+	return end
+}
+
+func (r *report) isCodePart(index int) bool {
+	current := r.getToken(index)
+	return (current.hasDigit() && !current.is(ordinal)) || current.isName() || (len(current.text) == 1 && !current.is(tradeWord))
+}
+
+// findCodeListEnd extends the code at index over a list such as "12, 14 and 16".
+func (r *report) findCodeListEnd(index int) int {
+	for {
+		end := r.findCodeEnd(index)
+		next := end
+		if r.getToken(end).key == "and" {
+			next++
+		} else if !strings.ContainsAny(r.getToken(end).separator, ",&") {
+			return end
+		}
+		isSimilar := len(r.getToken(next).text) >= min(len(r.tokens[index].text), 2)
+		if !r.isCode(next) || !isSimilar || max(r.getToken(end).boundary, r.getToken(next).boundary) > commaBoundary {
+			return end
+		}
+		index = next
+	}
+}
+
+// getCode returns the lower-case text of the joined tokens around index.
+func (r *report) getCode(index int) string {
+	start, end := r.findCodeStart(index), r.findCodeEnd(index)
+	var code strings.Builder
+	code.WriteString(r.tokens[start].key)
+	for _, part := range r.tokens[start+1 : end] {
+		code.WriteString(part.separator + part.key)
+	}
+	return code.String()
+}
+
+// isCode reports whether the token at index has a digit and is not an ordinal or a measure.
+func (r *report) isCode(index int) bool {
+	current := r.getToken(index)
+	return current.hasDigit() && !current.is(ordinal|tradeWord) &&
+		!r.getContinuation(r.findCodeEnd(index)).is(measure) && !measurePattern.MatchString(r.getCode(index))
+}
+
+// matchCode matches a room or building code that has no place noun: "in B204", "Parker 601 - …".
+// allowsNames also admits one that no preposition introduces.
+func (r *report) matchCode(index, minStart int, allowsNames bool) place {
+	if !r.isCode(index) {
+		return place{}
+	}
+	codeStart := max(r.findCodeStart(index), minStart)
+	start := codeStart
+	for start > minStart && codeStart-start < 2 && (r.getPrevious(start).isName() || r.getPrevious(start).is(placeModifier)) {
+		start--
+	}
+	result := place{span: span{start, r.findCodeListEnd(index)}, score: codeScore}
+	isRoomCode := roomCodePattern.MatchString(r.getCode(index))
+	isNamed := start < codeStart || r.getContinuation(result.end).isName()
+	previous := r.getToken(start - 1)
+
+	switch {
+	case r.hasClass(span{max(start-1, 0), index}, referenceLabel):
+		return place{}
+	case r.getPrevious(start).is(locative) && previous.key != "on":
+		if (isRoomCode && (allowsNames || start == codeStart)) || (isNamed && allowsNames) {
+			return result
+		}
+	case !allowsNames:
+	case r.startsMessage(start), start == minStart && r.tokens[start].boundary <= dashBoundary:
+		if isRoomCode || (start < codeStart && r.isHeading(start)) {
+			return result
+		}
+	case isRoomCode && r.getToken(result.end).boundary >= commaBoundary:
+		if !r.tokens[start].continuesPhrase() || previous.is(symptom) {
+			result.score = nameScore
+			return result
+		}
+	}
+	return place{}
+}

@@ -1,0 +1,95 @@
+package rulebased
+
+const maxNameLength = 3
+
+// matchNounPlace matches the phrase around a place noun at index, starting no earlier than
+// minStart: "room 204", "second floor", "Parker Hall", "12 High Street".
+func (r *report) matchNounPlace(index, minStart int) place {
+	if !r.isPlaceNoun(index) {
+		return place{}
+	}
+	head := span{index, index + 1}
+	for r.getContinuation(head.end).is(roomNoun|areaNoun) && r.isPlaceNoun(head.end) {
+		head.end++
+	}
+	noun := r.tokens[head.end-1]
+	result := place{span: span{r.findQualifierStart(head, minStart), r.findIdentifierEnd(head.end)}, head: head}
+
+	isQualified := result.start < head.start || head.end-head.start > 1
+	switch {
+	case result.end > head.end && noun.is(placeNoun&^streetNoun):
+		result.score = codeScore
+	case noun.is(roomNoun), noun.is(areaNoun|numberedNoun) && isQualified:
+		result.score = roomScore
+	case noun.is(fixtureNoun) && (isQualified || r.followsLocative(r.findNounPhraseStart(index))):
+		result.score = fixtureScore
+	case noun.is(streetNoun):
+		return r.matchStreet(head, minStart)
+	default:
+		return place{}
+	}
+	if isQualified {
+		result.score += qualifierScore
+	}
+	return result
+}
+
+func (r *report) isPlaceNoun(index int) bool {
+	current := r.getToken(index)
+	return current.is(placeNoun) && !current.is(tradeCompound|nonPlace)
+}
+
+// findQualifierStart extends a place to the left over its modifiers and its name.
+func (r *report) findQualifierStart(head span, minStart int) int {
+	noun := r.tokens[head.end-1]
+	takesName := noun.is(roomNoun | areaNoun)
+	isIntroduced := r.followsLocative(r.findNounPhraseStart(head.start))
+
+	start, nameLength := head.start, 0
+	for ; start > minStart; start-- {
+		previous := r.getPrevious(start)
+		isPurpose := start == head.start && r.tokens[start].is(areaNoun) || isIntroduced
+		switch {
+		case previous.is(placeModifier|ordinal) && !previous.is(tradeCompound):
+		case !takesName || nameLength == maxNameLength || previous.is(functionWord|filler|problemWord) && !r.isLetterPrefix(start-1):
+			return start
+		case previous.isName(), previous.is(placeNoun), previous.is(tradeWord) && isPurpose, r.isLetterPrefix(start - 1):
+			nameLength++
+		case previous.hasDigit() && (start < head.start || isIntroduced):
+			return max(r.findCodeStart(start-1), minStart)
+		default:
+			return start
+		}
+	}
+	return start
+}
+
+// isLetterPrefix reports whether the token at index is a letter that names a place, as in "C block".
+func (r *report) isLetterPrefix(index int) bool {
+	current := r.getToken(index)
+	if len(current.text) != 1 || !current.hasLetter() || !r.getToken(index+1).continuesPhrase() || current.is(tradeWord) {
+		return false
+	}
+	return !current.is(functionWord) || (current.text == "A" && !r.isUpperCase && current.continuesPhrase())
+}
+
+// matchStreet matches a name that ends in a noun with other meanings, such as "Close" or "Drive".
+// It needs a house number, capitals, or a preposition with no determiner.
+func (r *report) matchStreet(head span, minStart int) place {
+	start := head.start
+	for start > minStart && head.start-start < maxNameLength && (r.getPrevious(start).isName() || r.getPrevious(start).is(placeModifier|placeNoun)) {
+		start--
+	}
+	result := place{span: span{start, head.end}, score: roomScore + qualifierScore}
+	switch {
+	case start == head.start && (start != minStart || start == 0 || !r.isProperNoun(start)):
+		return place{}
+	case start > minStart && r.getPrevious(start).hasDigit():
+		result.start = max(r.findCodeStart(start-1), minStart)
+		return result
+	case r.isProperNoun(head.start), r.getPrevious(start).is(locative), r.isHeading(start):
+		return result
+	default:
+		return place{}
+	}
+}

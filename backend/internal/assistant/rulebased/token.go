@@ -1,0 +1,125 @@
+package rulebased
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+// boundary is the strength of the separator before a token, in increasing order.
+type boundary int
+
+const (
+	joinedBoundary boundary = iota // no white space, as in B-12, 2.14 and A/C
+	spaceBoundary
+	commaBoundary
+	dashBoundary // also a colon or a bracket
+	sentenceBoundary
+	lineBoundary
+)
+
+var (
+	wordPattern       = regexp.MustCompile(`[\pL\pN][\pL\pN\pM]*(?:['’]\pL+)?`)
+	ordinalPattern    = regexp.MustCompile(`^\d+(?:st|nd|rd|th)$`)
+	apostropheRemover = strings.NewReplacer("'", "", "’", "")
+)
+
+type token struct {
+	text string
+	// key is the form under which the vocabulary holds text.
+	key string
+	// separator is the text between the previous token and this one.
+	separator string
+	boundary  boundary
+	lineIndex int
+	classes   wordClass
+}
+
+func splitTokens(text string) []token {
+	matches := wordPattern.FindAllStringIndex(text, -1)
+	tokens := make([]token, len(matches))
+	offset, lineIndex := 0, -1
+	for index, match := range matches {
+		current := token{text: text[match[0]:match[1]], separator: text[offset:match[0]], boundary: lineBoundary}
+		if index > 0 {
+			current.boundary = classifySeparator(current.separator)
+		}
+		if current.boundary == lineBoundary {
+			lineIndex++
+		}
+		current.key, current.lineIndex = buildKey(current.text), lineIndex
+		tokens[index], offset = current, match[1]
+	}
+	return tokens
+}
+
+func classifySeparator(separator string) boundary {
+	switch {
+	case strings.ContainsAny(separator, "\n\r"):
+		return lineBoundary
+	case len(separator) == 1 && strings.ContainsAny(separator, "-./&_@"):
+		return joinedBoundary
+	case strings.ContainsAny(separator, ".!?;"):
+		return sentenceBoundary
+	case strings.ContainsAny(separator, "-–—:|()[]*>"):
+		return dashBoundary
+	case strings.ContainsAny(separator, ",/"):
+		return commaBoundary
+	default:
+		return spaceBoundary
+	}
+}
+
+// buildKey folds case, apostrophes and regular plurals.
+func buildKey(word string) string {
+	key := apostropheRemover.Replace(strings.ToLower(word))
+	switch {
+	case len(key) < 4 || hasAnySuffix(key, "ss", "us", "is"):
+		return key
+	case len(key) > 4 && strings.HasSuffix(key, "ies"):
+		return strings.TrimSuffix(key, "ies") + "y"
+	case hasAnySuffix(key, "ches", "shes", "sses", "xes"):
+		return strings.TrimSuffix(key, "es")
+	default:
+		return strings.TrimSuffix(key, "s")
+	}
+}
+
+func hasAnySuffix(text string, suffixes ...string) bool {
+	for _, suffix := range suffixes {
+		if strings.HasSuffix(text, suffix) {
+			return true
+		}
+	}
+	return false
+}
+
+func (t token) is(classes wordClass) bool {
+	return t.classes&classes != 0
+}
+
+func (t token) hasDigit() bool {
+	return strings.ContainsFunc(t.text, unicode.IsDigit)
+}
+
+func (t token) hasLetter() bool {
+	return strings.ContainsFunc(t.text, unicode.IsLetter)
+}
+
+func (t token) isCapitalised() bool {
+	initial, _ := utf8.DecodeRuneInString(t.text)
+	return unicode.IsUpper(initial)
+}
+
+// continuesPhrase reports whether no punctuation separates the token from the previous one.
+func (t token) continuesPhrase() bool {
+	return t.boundary <= spaceBoundary
+}
+
+// isName reports whether the token could be part of a proper name: it is in no list of the
+// vocabulary, and does not look like a participle or an adverb.
+func (t token) isName() bool {
+	return t.classes&^acronym == 0 && t.hasLetter() && !t.hasDigit() &&
+		(len(t.key) < 5 || !hasAnySuffix(t.key, "ed", "ly"))
+}

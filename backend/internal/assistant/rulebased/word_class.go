@@ -1,0 +1,76 @@
+package rulebased
+
+// wordClass is a set of grammatical roles. The vocabulary files describe each role's section.
+type wordClass uint64
+
+const (
+	determiner wordClass = 1 << iota
+	auxiliary
+	conjunction
+	locative
+	preposition
+	otherFunctionWord
+	negator
+	negationBridge
+	filler
+	leadIn
+	clauseOpener
+	smallTalk
+	affirmative
+	correction
+	symptom
+	action
+	motionVerb
+	acronym
+	abbreviation
+	measure
+	referenceLabel
+	numberWord
+	numberLabel
+	ordinal
+	nonPlace
+
+	roomNoun
+	areaNoun
+	numberedNoun
+	fixtureNoun
+	streetNoun
+	placeModifier
+	placeConnector
+
+	hazardNoun
+	emergencyEquipment
+	gasWord
+	gasSign
+	waterWord
+	overheadWord
+	liveEquipment
+
+	// tradeWord marks the phrases of every category.
+	tradeWord
+	// tradeCompound marks those of several words, in which a place noun names no place: "exit sign".
+	tradeCompound
+
+	functionWord = determiner | auxiliary | conjunction | locative | preposition | otherFunctionWord | negator
+	placeNoun    = roomNoun | areaNoun | numberedNoun | fixtureNoun | streetNoun
+	problemWord  = symptom | action | negator
+)
+
+var classesBySection = map[string]wordClass{
+	"determiner": determiner, "auxiliary": auxiliary, "conjunction": conjunction,
+	"locative": locative, "preposition": preposition, "other function word": otherFunctionWord,
+	"negator": negator, "negation bridge": negationBridge, "filler": filler, "lead-in": leadIn,
+	"clause opener": clauseOpener, "small talk": smallTalk, "affirmative": affirmative,
+	"correction": correction, "symptom": symptom, "action": action, "motion verb": motionVerb,
+	"acronym": acronym, "abbreviation": abbreviation, "measure": measure,
+	"reference label": referenceLabel, "number word": numberWord, "number label": numberLabel,
+	"ordinal": ordinal, "non-place": nonPlace,
+
+	"room noun": roomNoun, "area noun": areaNoun, "numbered noun": numberedNoun,
+	"fixture noun": fixtureNoun, "street noun": streetNoun, "place modifier": placeModifier,
+	"place connector": placeConnector,
+
+	"hazard noun": hazardNoun, "gas word": gasWord, "gas sign": gasSign, "water word": waterWord,
+	"overhead word": overheadWord, "live equipment": liveEquipment,
+	"emergency equipment": emergencyEquipment,
+}
