@@ -1,7 +1,9 @@
 import type { Dictation, DictationError, DictationOptions } from '@/services/device/dictation';
 
+import { createFakePermission, type FakePermission } from './permission';
+
 export interface FakeDictation extends Dictation {
-  isPermitted: boolean;
+  permission: FakePermission;
   /** The options of the session that is listening, or null. */
   activeOptions: DictationOptions | null;
   emitTranscript: (transcript: string, isFinal: boolean) => void;
@@ -10,9 +12,8 @@ export interface FakeDictation extends Dictation {
 
 export function createFakeDictation(): FakeDictation {
   const fake: FakeDictation = {
-    isPermitted: true,
+    permission: createFakePermission(),
     activeOptions: null,
-    requestPermission: async () => fake.isPermitted,
     startSession: async (options) => {
       fake.activeOptions = options;
       return {

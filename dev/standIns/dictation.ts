@@ -1,5 +1,7 @@
 import type { Dictation, DictationOptions, DictationSession } from '@/services/device/dictation';
 
+import { createBrowserPermission } from './permission';
+
 const SAMPLE_WORDS = 'the tap in the second floor kitchen keeps dripping'.split(' ');
 const WORD_INTERVAL_MS = 250;
 
@@ -23,5 +25,5 @@ async function startSession({ onTranscript, onEnd }: DictationOptions): Promise<
 
 /** Delivers a sample sentence word by word, without using the microphone. */
 export function createBrowserDictation(): Dictation {
-  return { requestPermission: async () => true, startSession };
+  return { permission: createBrowserPermission('microphone'), startSession };
 }

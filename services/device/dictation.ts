@@ -5,6 +5,8 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { createExpoPermission, type Permission } from './permission';
+
 export type DictationError = 'denied' | 'unavailable' | 'network' | 'no-speech' | 'failed';
 
 export interface DictationOptions {
@@ -24,8 +26,8 @@ export interface DictationSession {
 }
 
 export interface Dictation {
-  /** Prompts on first use, and resolves to whether dictation is permitted. */
-  requestPermission: () => Promise<boolean>;
+  /** Covers the microphone and, on iOS, speech recognition. */
+  permission: Permission;
   startSession: (options: DictationOptions) => Promise<DictationSession>;
 }
 
@@ -75,7 +77,7 @@ async function startSession(options: DictationOptions): Promise<DictationSession
   ];
 
   function removeSubscriptions(): void {
-    subscriptions.forEach((subscription) => subscription.remove());
+    subscriptions.splice(0).forEach((subscription) => subscription.remove());
   }
 
   function endSession(error: DictationError | null): void {
@@ -97,6 +99,8 @@ async function startSession(options: DictationOptions): Promise<DictationSession
   return {
     stop: () => recognizer.stop(),
     cancel: () => {
+      // An abort after the end would emit events into the next session.
+      if (subscriptions.length === 0) return;
       removeSubscriptions();
       recognizer.abort();
     },
@@ -105,7 +109,10 @@ async function startSession(options: DictationOptions): Promise<DictationSession
 
 export function createExpoDictation(): Dictation {
   return {
-    requestPermission: async () => (await recognizer.requestPermissionsAsync()).granted,
+    permission: createExpoPermission(
+      () => recognizer.getPermissionsAsync(),
+      () => recognizer.requestPermissionsAsync(),
+    ),
     startSession,
   };
 }

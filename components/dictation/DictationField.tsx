@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+import { useDictation } from '@/hooks/useDictation';
+
+import { DictationButton } from './DictationButton';
+import { DictationStatus } from './DictationStatus';
+
+type DictationFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
+  UseControllerProps<Values, Name>,
+  'control' | 'name' | 'rules'
+> &
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref' | 'trailing'>;
+
+/** A multiline react-hook-form field with a microphone button. Typing stops the dictation. */
+export function DictationField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  rules,
+  ...textFieldProps
+}: DictationFieldProps<Values, Name>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules });
+  const dictation = useDictation(value, onChange);
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        multiline
+        ref={ref}
+        value={value}
+        onChangeText={(text) => {
+          dictation.resetDictation();
+          onChange(text);
+        }}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        trailing={<DictationButton dictation={dictation} />}
+        {...textFieldProps}
+      />
+      <DictationStatus dictation={dictation} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+});
