@@ -2,7 +2,7 @@
 CREATE TABLE organisations (
     id uuid PRIMARY KEY,
     name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 120),
-    invite_code text NOT NULL UNIQUE CHECK (char_length(invite_code) = 6),
+    invite_code text NOT NULL CHECK (char_length(invite_code) = 6),
     -- Part of every ticket's ETag. Incremented when a member's display name changes.
     names_version bigint NOT NULL DEFAULT 0,
     resolution_minutes_low integer NOT NULL DEFAULT 10080 CHECK (resolution_minutes_low > 0),
@@ -12,6 +12,10 @@ CREATE TABLE organisations (
     emergency_number text CHECK (char_length(emergency_number) BETWEEN 1 AND 30),
     created_at timestamptz NOT NULL
 );
+-- The predicate is always true. It makes the index partial, so that PostgreSQL does not treat
+-- invite_code as a key whose update blocks the foreign key checks of concurrent ticket writes.
+CREATE UNIQUE INDEX organisations_invite_code_key ON organisations (invite_code)
+    WHERE invite_code IS NOT NULL;
 
 -- Rows are never deleted, because tickets and events refer to removed and deleted users.
 CREATE TABLE users (

@@ -1,0 +1,36 @@
+package httpapi
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"snagline/internal/account"
+)
+
+var publicRoutes = []string{"/healthz", "/readyz", "/auth/signup", "/auth/signin", "/auth/password-reset"}
+
+// authenticate requires a session on every route outside publicRoutes, before any input is parsed.
+func authenticate(accounts *account.Service) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if slices.Contains(publicRoutes, c.FullPath()) {
+			return
+		}
+		actor, err := accounts.Authenticate(c.Request.Context(), ParseBearerToken(c.GetHeader("Authorization")))
+		if err != nil {
+			writeError(c, err)
+			return
+		}
+		c.Set(actorKey{}, actor)
+	}
+}
+
+// ParseBearerToken returns the token of an Authorization header, or "" for any other scheme.
+func ParseBearerToken(header string) string {
+	scheme, token, _ := strings.Cut(header, " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return strings.TrimSpace(token)
+}

@@ -1,0 +1,52 @@
+// Package httpapi serves the routes of api/openapi.yaml. Each handler binds a request, calls a
+// feature package and builds the response.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+
+	"snagline/api"
+	"snagline/internal/apperror"
+)
+
+func init() {
+	// Gin's default mode prints every route and several warnings to standard output.
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewHandler returns the API. X-Forwarded-For is read only from trustedProxies, which holds IP
+// addresses and CIDR ranges.
+func NewHandler(services Services, trustedProxies []string, logger *slog.Logger) (http.Handler, error) {
+	router := gin.New()
+	router.RedirectTrailingSlash = false
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(trustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES=%q: %w", trustedProxies, err)
+	}
+	router.Use(logRequests(logger), recoverPanic, setDefaultHeaders)
+	router.NoRoute(func(c *gin.Context) {
+		writeError(c, apperror.NewNotFound("This address doesn't exist"))
+	})
+
+	strictHandler := api.NewStrictHandlerWithOptions(newHandlers(services), nil, api.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeBodyError,
+		HandlerErrorFunc:         writeError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	routes := router.Group("", limitDuration, authenticate(services.Accounts), readJSONBody)
+	api.RegisterHandlersWithOptions(routes, strictHandler, api.GinServerOptions{ErrorHandler: writeParameterError})
+
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json", "text/csv"}),
+		gzhttp.EnableZstd(false),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("create gzip wrapper: %w", err)
+	}
+	return compress(router), nil
+}
