@@ -99,7 +99,7 @@ export const radius = {
   full: 999,
 } as const;
 
-export const sizes = { touchTarget: 48, control: 52 } as const;
+export const sizes = { touchTarget: 48, control: 52, narrowScreen: 360 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 

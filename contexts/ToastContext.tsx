@@ -35,7 +35,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 
   useEffect(() => {
-    if (!message) return undefined;
+    if (!message) {
+      return undefined;
+    }
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(() => setMessage(undefined), DURATION_MS[message.kind]);
     return () => clearTimeout(timer);
@@ -50,7 +52,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 export function useToast(): ToastActions {
   const actions = use(ToastActionsContext);
-  if (!actions) throw new Error('useToast requires a ToastProvider ancestor');
+  if (!actions) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
   return actions;
 }
 

@@ -16,7 +16,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Welcome: { email?: string } | undefined;
+  Welcome: { email: string } | undefined;
   ForgotPassword: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TicketForm: { prefill?: TicketPrefill; location?: string; rejectedTicketId?: string } | undefined;
@@ -43,7 +43,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 declare global {
   // Declaration merging is how React Navigation types `useNavigation()`.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

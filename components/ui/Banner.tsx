@@ -55,12 +55,13 @@ export function Banner({
     </View>
   );
 
-  if (onPress)
+  if (onPress) {
     return (
       <Touchable onPress={() => onPress()} style={bannerStyle}>
         {content}
       </Touchable>
     );
+  }
   return (
     <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={bannerStyle}>
       {content}

@@ -19,10 +19,14 @@ export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): React
 
   // Runs before the panel mounts, so an `autoFocus` input in the sheet keeps its keyboard.
   useLayoutEffect(() => {
-    if (visible) Keyboard.dismiss();
+    if (visible) {
+      Keyboard.dismiss();
+    }
   }, [visible]);
 
-  if (!visible) return null;
+  if (!visible) {
+    return null;
+  }
   return (
     <Overlay>
       <NavigationContext value={navigation}>

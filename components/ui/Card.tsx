@@ -16,7 +16,9 @@ interface CardProps extends ViewProps {
 export function Card({ highlighted, onPress, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, highlighted && styles.highlighted, style];
-  if (onPress) return <Touchable onPress={() => onPress()} style={cardStyle} {...viewProps} />;
+  if (onPress) {
+    return <Touchable onPress={() => onPress()} style={cardStyle} {...viewProps} />;
+  }
   return <View style={cardStyle} {...viewProps} />;
 }
 

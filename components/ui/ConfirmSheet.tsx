@@ -6,7 +6,7 @@ import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   visible: boolean;
   title: string;
   /** Names the consequence of confirming. */

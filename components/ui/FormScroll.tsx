@@ -9,6 +9,8 @@ import { Footer } from './Footer';
 
 /** Space under the caret for the rest of the input and its error message. */
 const CARET_CLEARANCE = 48;
+/** Space for the submit button of a form that has no footer. */
+const INLINE_BUTTON_CLEARANCE = 84;
 
 interface FormScrollProps {
   /** Content of a `Footer` that stays above the keyboard. */
@@ -21,12 +23,12 @@ interface FormScrollProps {
 export function FormScroll({ footer, contentStyle, children }: FormScrollProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const heightAboveKeyboard = footer ? Math.max(footerHeight - insets.bottom, 0) : 0;
+  const buttonClearance = footer ? footerHeight - insets.bottom : INLINE_BUTTON_CLEARANCE;
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={heightAboveKeyboard + CARET_CLEARANCE}
+        bottomOffset={buttonClearance + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -18,8 +18,7 @@ export interface ListRowContent {
   disabled?: boolean;
 }
 
-interface ListRowProps
-  extends ListRowContent, Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+interface ListRowProps extends ListRowContent, AccessibilityProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   showsChevron?: boolean;
@@ -67,12 +66,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       disabled={disabled}

@@ -49,7 +49,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 /** Mounts `children` in the nearest `OverlayHost`, where they receive the host's contexts. */
 export function Overlay({ children }: { children: ReactNode }): null {
   const setOverlays = use(OverlayContext);
-  if (!setOverlays) throw new Error('Overlay requires an OverlayHost ancestor');
+  if (!setOverlays) {
+    throw new Error('Overlay requires an OverlayHost ancestor');
+  }
   const overlayId = useId();
 
   useLayoutEffect(() => {

@@ -14,7 +14,9 @@ interface ScreenProps {
 export function Screen({ avoidsKeyboard = false, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!avoidsKeyboard) return <View style={styles.screen}>{children}</View>;
+  if (!avoidsKeyboard) {
+    return <View style={styles.screen}>{children}</View>;
+  }
   return (
     <KeyboardAvoidingView
       behavior="padding"

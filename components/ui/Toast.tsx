@@ -21,7 +21,9 @@ export function Toast(): ReactElement | null {
   const message = useToastMessage();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!message) return null;
+  if (!message) {
+    return null;
+  }
   return (
     <Animated.View
       accessible

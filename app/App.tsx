@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ServicesProvider } from '@/contexts/ServicesContext';
+import { SessionProvider } from '@/contexts/SessionContext';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { usePreferences } from '@/hooks/usePreferences';
+import type { Services } from '@/services/Services';
+
+import { AppNavigation } from './navigation/AppNavigation';
+import { StartupErrorScreen } from './screens/StartupErrorScreen';
+import { SplashGate } from './SplashGate';
+
+function renderStartupError(retryStartup: () => void): ReactElement {
+  return (
+    <SplashGate>
+      <StartupErrorScreen onRetry={retryStartup} />
+    </SplashGate>
+  );
+}
+
+function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { preferences } = usePreferences();
+  return <ThemeProvider appearance={preferences.appearance}>{children}</ThemeProvider>;
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesProvider services={services} renderStartupError={renderStartupError}>
+          <SplashGate>
+            <PreferredThemeProvider>
+              <ToastProvider>
+                <SessionProvider>
+                  <AppNavigation />
+                </SessionProvider>
+              </ToastProvider>
+            </PreferredThemeProvider>
+          </SplashGate>
+        </ServicesProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

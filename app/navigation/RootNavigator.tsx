@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ChangePasswordScreen } from '@/app/screens/ChangePasswordScreen';
+import { ForgotPasswordScreen } from '@/app/screens/ForgotPasswordScreen';
+import { TeamScreen } from '@/app/screens/TeamScreen';
+import { WelcomeScreen } from '@/app/screens/WelcomeScreen';
+import { useSession } from '@/hooks/useSession';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useReportLinks } from './useReportLinks';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** A screen closes by itself when a sign-out or a role change removes its group. */
+export function RootNavigator(): ReactElement {
+  const { user } = useSession();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  useReportLinks(user !== null);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {user ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        </Stack.Group>
+      )}
+      {user?.role === 'supervisor' && (
+        <Stack.Group>
+          <Stack.Screen name="Team" component={TeamScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
