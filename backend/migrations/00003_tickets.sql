@@ -57,22 +57,28 @@ CREATE TABLE tickets (
         CHECK (assignee_id IS NOT NULL OR status IN ('open', 'closed'))
 );
 
--- One index per scope and filter, each in the list's order (updated_at, id).
-CREATE INDEX tickets_by_org ON tickets (org_id, updated_at, id);
-CREATE INDEX tickets_by_status ON tickets (org_id, status, updated_at, id);
-CREATE INDEX tickets_by_priority ON tickets (org_id, priority, updated_at, id);
-CREATE INDEX tickets_by_category ON tickets (org_id, category, updated_at, id);
-CREATE INDEX tickets_by_reporter ON tickets (org_id, reporter_id, updated_at, id);
-CREATE INDEX tickets_by_reporter_status ON tickets (org_id, reporter_id, status, updated_at, id);
-CREATE INDEX tickets_by_assignee ON tickets (org_id, assignee_id, updated_at, id)
+-- One index per scope and filter, each in the list's order (updated_at, id). The columns after
+-- those let a rare combination of filters skip rows without reading them from the table.
+CREATE INDEX tickets_org_idx ON tickets (org_id, updated_at, id);
+CREATE INDEX tickets_status_idx ON tickets (org_id, status, updated_at, id, priority, category);
+CREATE INDEX tickets_priority_idx ON tickets (org_id, priority, updated_at, id, status, category);
+CREATE INDEX tickets_category_idx ON tickets (org_id, category, updated_at, id, status, priority);
+CREATE INDEX tickets_reporter_idx
+    ON tickets (org_id, reporter_id, updated_at, id, priority, category);
+CREATE INDEX tickets_reporter_status_idx
+    ON tickets (org_id, reporter_id, status, updated_at, id, priority, category);
+CREATE INDEX tickets_assignee_idx
+    ON tickets (org_id, assignee_id, updated_at, id, priority, category)
     WHERE assignee_id IS NOT NULL;
-CREATE INDEX tickets_by_assignee_status ON tickets (org_id, assignee_id, status, updated_at, id)
+CREATE INDEX tickets_assignee_status_idx
+    ON tickets (org_id, assignee_id, status, updated_at, id, priority, category)
     WHERE assignee_id IS NOT NULL;
-CREATE INDEX tickets_unassigned ON tickets (org_id, updated_at, id)
+CREATE INDEX tickets_unassigned_idx ON tickets (org_id, updated_at, id, priority, category)
     WHERE status = 'open' AND assignee_id IS NULL;
-CREATE INDEX tickets_active ON tickets (org_id, updated_at, id, due_at)
+CREATE INDEX tickets_active_idx
+    ON tickets (org_id, updated_at, id, due_at, status, priority, category)
     WHERE status IN ('open', 'in_progress');
-CREATE INDEX tickets_search ON tickets USING gin (org_id, search_text gin_trgm_ops);
+CREATE INDEX tickets_search_idx ON tickets USING gin (org_id, search_text gin_trgm_ops);
 
 -- The references to tickets below are deferred so that a create can insert the ticket last, and
 -- hold its counter's lock for one statement.
@@ -91,7 +97,7 @@ CREATE TABLE ticket_events (
     text        varchar(2000)
 );
 
-CREATE INDEX ticket_events_by_ticket ON ticket_events (ticket_id, sequence);
+CREATE INDEX ticket_events_ticket_idx ON ticket_events (ticket_id, sequence);
 
 CREATE TABLE attachments (
     id            uuid PRIMARY KEY,
@@ -106,8 +112,8 @@ CREATE TABLE attachments (
     created_at    timestamptz NOT NULL
 );
 
-CREATE INDEX attachments_by_ticket ON attachments (ticket_id, created_at);
-CREATE INDEX attachments_by_uploader ON attachments (uploader_id);
+CREATE INDEX attachments_ticket_idx ON attachments (ticket_id, created_at);
+CREATE INDEX attachments_uploader_idx ON attachments (uploader_id);
 
 CREATE TABLE notifications (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -121,8 +127,8 @@ CREATE TABLE notifications (
     read       boolean NOT NULL DEFAULT false
 );
 
-CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
-CREATE INDEX notifications_unread ON notifications (user_id, kind) WHERE NOT read;
+CREATE INDEX notifications_user_idx ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_unread_idx ON notifications (user_id, kind) WHERE NOT read;
 
 -- +goose Down
 DROP TABLE notifications, attachments, ticket_events, tickets, ticket_counters;

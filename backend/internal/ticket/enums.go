@@ -17,11 +17,14 @@ const (
 	CategoryOther      Category = "other"
 )
 
+// Categories lists every Category.
+var Categories = []Category{
+	CategoryElectrical, CategoryPlumbing, CategoryHVAC, CategoryCleaning,
+	CategorySecurity, CategoryStructural, CategoryIT, CategoryOther,
+}
+
 func (c Category) isValid() bool {
-	return slices.Contains([]Category{
-		CategoryElectrical, CategoryPlumbing, CategoryHVAC, CategoryCleaning,
-		CategorySecurity, CategoryStructural, CategoryIT, CategoryOther,
-	}, c)
+	return slices.Contains(Categories, c)
 }
 
 // Priority selects a ticket's resolution target and push channel.
@@ -35,8 +38,11 @@ const (
 	PriorityUrgent Priority = "urgent"
 )
 
+// Priorities lists every Priority, lowest first.
+var Priorities = []Priority{PriorityLow, PriorityMedium, PriorityHigh, PriorityUrgent}
+
 func (p Priority) isValid() bool {
-	return slices.Contains([]Priority{PriorityLow, PriorityMedium, PriorityHigh, PriorityUrgent}, p)
+	return slices.Contains(Priorities, p)
 }
 
 // Status is a ticket's state in its workflow.

@@ -66,7 +66,7 @@ func (i *EventInput) cleanEditedFields(fieldErrors apperror.FieldErrors) {
 		fieldErrors.Add("title", "Enter a new title or description")
 	}
 	if i.Title != nil {
-		i.Title = new(titleRule.CleanText(*i.Title, fieldErrors))
+		i.Title = new(TitleRule.CleanText(*i.Title, fieldErrors))
 	}
 	if i.Description != nil {
 		i.Description = new(descriptionRule.CleanText(*i.Description, fieldErrors))

@@ -10,10 +10,14 @@ import (
 	"snagline/internal/textinput"
 )
 
+// The limits of a ticket's title and location, which drafts and saved locations must also meet.
 var (
-	titleRule       = textinput.Rule{Field: "title", Label: "Title", MinLength: 3, MaxLength: 80}
+	TitleRule    = textinput.Rule{Field: "title", Label: "Title", MinLength: 3, MaxLength: 80}
+	LocationRule = textinput.Rule{Field: "location", Label: "Location", MinLength: 1, MaxLength: 120}
+)
+
+var (
 	descriptionRule = textinput.Rule{Field: "description", Label: "Description", MaxLength: 2000}
-	locationRule    = textinput.Rule{Field: "location", Label: "Location", MinLength: 1, MaxLength: 120}
 	commentRule     = textinput.Rule{Field: "text", Label: "Comment", MaxLength: 2000}
 	queryRule       = textinput.Rule{Field: "q", Label: "Search", MaxLength: 200}
 )
@@ -43,9 +47,9 @@ type CreateInput struct {
 // cleanFields trims the text, applies the defaults and reports every invalid field.
 func (i *CreateInput) cleanFields() error {
 	fieldErrors := apperror.FieldErrors{}
-	i.Title = titleRule.CleanText(i.Title, fieldErrors)
+	i.Title = TitleRule.CleanText(i.Title, fieldErrors)
 	i.Description = descriptionRule.CleanText(i.Description, fieldErrors)
-	i.Location = locationRule.CleanText(i.Location, fieldErrors)
+	i.Location = LocationRule.CleanText(i.Location, fieldErrors)
 	i.Priority = cmp.Or(i.Priority, new(PriorityMedium))
 	i.Source = cmp.Or(i.Source, new(SourceForm))
 

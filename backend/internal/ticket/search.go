@@ -6,7 +6,7 @@ import (
 	"snagline/internal/pagination"
 )
 
-const recentTicketCount = 2000
+const recentTicketLimit = 2000
 
 // searchPage runs in two steps, because no single plan suits both common and rare terms. Common
 // terms fill the page from the most recent tickets. Rare ones have few candidates in the index.
@@ -14,20 +14,31 @@ func (q listQuery) searchPage(filter Filter) ([]Summary, error) {
 	terms := parseSearchTerms(filter.Query)
 	filter.Query = ""
 
-	recent := q.selectMatching(filter).Order(ListOrder).Limit(recentTicketCount)
-	summaries, err := q.searchCandidates(recent, terms)
+	summaries, err := q.searchCandidates(q.selectRecent(filter), terms)
 	if err != nil || len(summaries) == pagination.FetchLimit {
 		return summaries, err
 	}
+	var recentCount int64
+	err = q.db.Table("(?) AS tickets", q.selectRecent(filter)).Count(&recentCount).Error
+	if err != nil || recentCount < recentTicketLimit {
+		return summaries, err
+	}
+	return q.searchCandidates(q.selectIndexed(filter, terms), terms)
+}
 
-	indexed := q.selectMatching(filter)
+func (q listQuery) selectRecent(filter Filter) *gorm.DB {
+	return q.selectMatching(filter).Order(ListOrder).Limit(recentTicketLimit)
+}
+
+func (q listQuery) selectIndexed(filter Filter, terms []searchTerm) *gorm.DB {
+	tickets := q.selectMatching(filter)
 	for _, term := range terms {
 		if term.hasTrigram() {
-			indexed = indexed.Where(term.buildIndexCondition())
+			tickets = tickets.Where(term.buildIndexCondition())
 		}
 	}
 	// OFFSET 0 hides the page's order from the planner, which would otherwise scan in that order.
-	return q.searchCandidates(q.db.Raw("? OFFSET 0", indexed), terms)
+	return q.db.Raw("? OFFSET 0", tickets)
 }
 
 func (q listQuery) searchCandidates(candidates *gorm.DB, terms []searchTerm) ([]Summary, error) {
