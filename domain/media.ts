@@ -4,6 +4,8 @@ export const MAX_ATTACHMENT_COUNT = 5;
 export const MAX_VIDEO_DURATION_SEC = 60;
 export const MAX_VIDEO_SIZE_BYTES = 50_000_000;
 
+export const KIND_LABELS: Record<AttachmentKind, string> = { photo: 'Photo', video: 'Video' };
+
 /** A photo or video in the file store. Drafts and outbox items persist it as JSON. */
 export interface LocalMedia {
   /** The attachment's `clientId`, and therefore its `id` on the server. */

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Field } from '@/components/ui/Field';
+import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/media';
+import type { AttachmentView } from '@/domain/ticketViews';
+
+import { AttachmentGallery } from './AttachmentGallery';
+
+interface AttachmentFieldProps {
+  value: LocalMedia[];
+  /** A removed item's files stay until the next start, since a rejected ticket may refer to them. */
+  onChange: (media: LocalMedia[]) => void;
+  /** A form that is submitted during an import would omit the new items. */
+  onImportingChange: (isImporting: boolean) => void;
+  rejectedTicketId?: string;
+}
+
+function buildAttachmentView(media: LocalMedia): AttachmentView {
+  const { id, kind, durationSec, thumbnailPath } = media;
+  const hasThumbnail = kind === 'photo' || thumbnailPath !== undefined;
+  return { id, kind, durationSec, hasThumbnail, localMedia: media };
+}
+
+export function AttachmentField({
+  value,
+  onChange,
+  onImportingChange,
+  rejectedTicketId,
+}: AttachmentFieldProps): ReactElement {
+  return (
+    <Field label="Photos and videos" labelDetail={`${value.length} of ${MAX_ATTACHMENT_COUNT}`}>
+      <AttachmentGallery
+        attachments={value.map(buildAttachmentView)}
+        target={{ screen: 'form', ticketId: rejectedTicketId }}
+        canAdd
+        onAdd={(media) => onChange([...value, ...media])}
+        onRemove={(mediaId) => onChange(value.filter(({ id }) => id !== mediaId))}
+        onImportingChange={onImportingChange}
+      />
+    </Field>
+  );
+}

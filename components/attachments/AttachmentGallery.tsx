@@ -1,0 +1,109 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { spacing } from '@/constants/theme';
+import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/media';
+import type { PickerTarget } from '@/domain/pickerTarget';
+import type { AttachmentView } from '@/domain/ticketViews';
+import { useMediaImport } from '@/hooks/useMediaImport';
+
+import { AddAttachmentTile } from './AddAttachmentTile';
+import { AttachmentTile } from './AttachmentTile';
+import { MediaSourceSheet } from './MediaSourceSheet';
+import { TILE_GAP } from './tileLayout';
+import { AttachmentViewer } from './viewer/AttachmentViewer';
+
+interface AttachmentGalleryProps {
+  attachments: AttachmentView[];
+  target: PickerTarget;
+  canAdd: boolean;
+  onAdd: (media: LocalMedia[]) => void | Promise<void>;
+  onRemove: (attachmentId: string) => void;
+  onImportingChange?: (isImporting: boolean) => void;
+}
+
+/** The tiles, viewer and add and remove flows that the form and the ticket's detail share. */
+export function AttachmentGallery({
+  attachments,
+  target,
+  canAdd,
+  onAdd,
+  onRemove,
+  onImportingChange,
+}: AttachmentGalleryProps): ReactElement {
+  const maxCount = MAX_ATTACHMENT_COUNT - attachments.length;
+  const { isImporting, errorMessages, startImport } = useMediaImport({
+    target,
+    maxCount,
+    onImport: onAdd,
+  });
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [openedId, setOpenedId] = useState<string>();
+  const [removalId, setRemovalId] = useState<string>();
+  // The confirmation closes by itself if the upload completes meanwhile.
+  const removal = attachments.find(({ id, localMedia }) => id === removalId && localMedia);
+
+  useEffect(() => {
+    onImportingChange?.(isImporting);
+  }, [isImporting, onImportingChange]);
+
+  return (
+    <View style={styles.gallery}>
+      <View style={styles.grid}>
+        {attachments.map((attachment, index) => (
+          <AttachmentTile
+            key={attachment.id}
+            attachment={attachment}
+            name={`${attachment.kind} ${index + 1}`}
+            onOpen={() => setOpenedId(attachment.id)}
+            onRemove={() => setRemovalId(attachment.id)}
+          />
+        ))}
+        {canAdd && (
+          <AddAttachmentTile
+            isFull={maxCount <= 0}
+            isImporting={isImporting}
+            onPress={() => setIsChoosingSource(true)}
+          />
+        )}
+      </View>
+      {errorMessages.length > 0 && <Banner tone="error" message={errorMessages.join('\n')} />}
+
+      <MediaSourceSheet
+        visible={isChoosingSource}
+        maxCount={maxCount}
+        onPick={startImport}
+        onClose={() => setIsChoosingSource(false)}
+      />
+      {openedId && (
+        <AttachmentViewer
+          attachments={attachments}
+          initialId={openedId}
+          onClose={() => setOpenedId(undefined)}
+        />
+      )}
+      {removal && (
+        <ConfirmSheet
+          visible
+          destructive
+          title={`Remove this ${removal.kind}?`}
+          message="It won’t be sent with the ticket. If you took it in Snagline, there is no other copy."
+          confirmLabel="Remove"
+          onConfirm={() => {
+            setRemovalId(undefined);
+            onRemove(removal.id);
+          }}
+          onClose={() => setRemovalId(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin offsets the gap above the first row of tiles.
+  gallery: { marginTop: 2 - TILE_GAP, gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import type { AttachmentView } from '@/domain/ticketViews';
+import { useAttachmentSources } from '@/hooks/useAttachmentSources';
+
+import { FittedImage } from './FittedImage';
+
+/** Shows the cached thumbnail during a swipe, and until the full photo or video covers it. */
+export function ThumbnailBackdrop({
+  attachment,
+}: {
+  attachment: AttachmentView;
+}): ReactElement | null {
+  const { thumbnail } = useAttachmentSources(attachment);
+  return thumbnail ? <FittedImage source={thumbnail} /> : null;
+}

@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { LocalMedia, PickedMedia } from '@/domain/media';
+import { PICKER_TARGET_STORAGE_KEY, type PickerTarget } from '@/domain/pickerTarget';
+import { importMedia } from '@/services/media/importMedia';
+
+import { useDraftStorage } from './useDraftStorage';
+import { usePreferences } from './usePreferences';
+import { useServices } from './useServices';
+
+export type PickMedia = () => Promise<PickedMedia[]>;
+
+interface MediaImportOptions {
+  target: PickerTarget;
+  maxCount: number;
+  onImport: (media: LocalMedia[]) => void | Promise<void>;
+}
+
+interface MediaImportState {
+  isImporting: boolean;
+  /** Why the last selection, or part of it, was not added. */
+  errorMessages: string[];
+  startImport: (pickMedia: PickMedia) => void;
+}
+
+/** Stores what the user picks, including a result that the previous process did not receive. */
+export function useMediaImport({
+  target,
+  maxCount,
+  onImport,
+}: MediaImportOptions): MediaImportState {
+  const services = useServices();
+  const draftStorage = useDraftStorage();
+  const { dataSaver } = usePreferences().preferences;
+  const [isImporting, setIsImporting] = useState(false);
+  const [errorMessages, setErrorMessages] = useState<string[]>([]);
+
+  // The user can remove an attachment during an import, which replaces `onImport`.
+  const onImportRef = useRef(onImport);
+  useEffect(() => {
+    onImportRef.current = onImport;
+  });
+
+  async function runImport(pickMedia: PickMedia): Promise<string[]> {
+    await draftStorage.write(PICKER_TARGET_STORAGE_KEY, target);
+    try {
+      const result = await importMedia(services, await pickMedia(), { maxCount, dataSaver });
+      if (result.media.length > 0) {
+        await onImportRef.current(result.media);
+      }
+      return result.errorMessages;
+    } finally {
+      await draftStorage.remove(PICKER_TARGET_STORAGE_KEY);
+    }
+  }
+
+  function startImport(pickMedia: PickMedia): void {
+    setIsImporting(true);
+    setErrorMessages([]);
+    runImport(pickMedia)
+      .then(setErrorMessages)
+      .catch((error: unknown) => {
+        services.crashReporter.reportError(error);
+        setErrorMessages(['That photo or video couldn’t be added. Please try again.']);
+      })
+      .finally(() => setIsImporting(false));
+  }
+
+  const importPendingResult = useEffectEvent(async () => {
+    const storedTarget = await draftStorage.read<PickerTarget>(PICKER_TARGET_STORAGE_KEY);
+    if (storedTarget?.screen === target.screen && storedTarget.ticketId === target.ticketId) {
+      startImport(() => services.mediaPicker.takePendingResult());
+    }
+  });
+  useEffect(() => {
+    importPendingResult().catch(services.crashReporter.reportError);
+  }, [services]);
+
+  return { isImporting, errorMessages, startImport };
+}
