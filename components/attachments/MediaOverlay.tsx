@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Overlay } from '@/components/ui/OverlayHost';
 import { themes } from '@/constants/theme';
-import { ThemeContext } from '@/contexts/ThemeContext';
+import { ThemeProvider } from '@/contexts/ThemeContext';
 
 interface MediaOverlayProps {
   label: string;
@@ -20,7 +20,7 @@ export function MediaOverlay({ label, children }: MediaOverlayProps): ReactEleme
 
   return (
     <Overlay>
-      <ThemeContext value={themes.dark}>
+      <ThemeProvider appearance="dark">
         <StatusBar style="light" />
         <View
           role="dialog"
@@ -30,7 +30,7 @@ export function MediaOverlay({ label, children }: MediaOverlayProps): ReactEleme
         >
           {children}
         </View>
-      </ThemeContext>
+      </ThemeProvider>
     </Overlay>
   );
 }

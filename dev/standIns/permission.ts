@@ -17,7 +17,11 @@ export function createBrowserPermission(
   return {
     getStatus,
     async request() {
-      if ((await getStatus()) === 'undetermined') localStorage.setItem(storageKey, 'granted');
+      if ((await getStatus()) === 'undetermined') {
+        localStorage.setItem(storageKey, 'granted');
+        // On a phone, the app becomes active again when the system prompt closes.
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
       return getStatus();
     },
   };

@@ -2,6 +2,8 @@ import type { LocalMedia, MediaSource } from '@/domain/media';
 import type { FileStore } from '@/services/device/fileStore';
 import type { UploadRequest } from '@/services/device/uploader';
 
+import type { ApiClient } from './client';
+
 /** Returns the multipart body of `POST /attachments`. A missing thumbnail file is omitted. */
 export async function buildAttachmentUpload(
   fileStore: FileStore,
@@ -18,14 +20,10 @@ export async function buildAttachmentUpload(
 }
 
 export function getAttachmentSource(
-  apiUrl: string,
-  token: string,
+  api: Pick<ApiClient, 'getUrl' | 'headers'>,
   attachmentId: string,
   variant: 'thumbnail' | 'original',
 ): MediaSource {
   const suffix = variant === 'thumbnail' ? '/thumb' : '';
-  return {
-    uri: `${apiUrl}/attachments/${attachmentId}${suffix}`,
-    headers: { Authorization: `Bearer ${token}` },
-  };
+  return { uri: api.getUrl(`/attachments/${attachmentId}${suffix}`), headers: api.headers };
 }

@@ -1,0 +1,133 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { spacing } from '@/constants/theme';
+import { groupByDay, type NotificationListRow } from '@/domain/notifications';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useNow } from '@/hooks/useNow';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { getErrorMessage } from '@/services/api/errors';
+import type { Notification } from '@/types/models';
+
+import { NotificationCard } from './NotificationCard';
+import { NotificationListSkeleton } from './NotificationListSkeleton';
+import { NotificationPermissionNotice } from './NotificationPermissionNotice';
+
+interface NotificationListProps {
+  onOpen: (notification: Notification) => void;
+  onShowTickets: () => void;
+}
+
+export function NotificationList({ onOpen, onShowTickets }: NotificationListProps): ReactElement {
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+    useNotifications();
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const bottomInset = useTabBarInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const rows = useMemo(
+    () => groupByDay(data?.pages.flatMap((page) => page.items) ?? [], nowMs),
+    [data, nowMs],
+  );
+
+  const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function renderRow({ item }: { item: NotificationListRow }): ReactElement {
+    return item.type === 'day' ? (
+      <SectionLabel style={styles.day}>{item.label}</SectionLabel>
+    ) : (
+      <NotificationCard
+        notification={item.notification}
+        timeLabel={item.timeLabel}
+        onPress={onOpen}
+      />
+    );
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (data) {
+      return (
+        <EmptyState
+          icon="notifications-outline"
+          title="No notifications yet"
+          message="Updates to your tickets will appear here."
+          action={{ label: 'View tickets', onPress: onShowTickets }}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState
+        title="Couldn’t load notifications"
+        message={getErrorMessage(error)}
+        onRetry={refreshList}
+      />
+    ) : (
+      <NotificationListSkeleton />
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      // The default would keep the old first row in view and hide a new notification above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      onEndReached={hasNextPage && !error ? loadNextPage : undefined}
+      ListHeaderComponent={
+        <View style={styles.notices}>
+          {!isOnline && (
+            <Banner
+              tone="warning"
+              icon="cloud-offline"
+              title="You’re offline"
+              message="Connect to get new notifications or mark all as read."
+            />
+          )}
+          {isOnline && data && error && (
+            <Banner
+              tone="error"
+              title="Couldn’t update notifications"
+              message={getErrorMessage(error)}
+              action={{ label: 'Retry', onPress: refreshList }}
+            />
+          )}
+          <NotificationPermissionNotice />
+        </View>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        hasNextPage && isOnline ? (
+          <Button
+            variant="ghost"
+            label="Show older"
+            loading={isFetchingNextPage}
+            onPress={loadNextPage}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  notices: { gap: spacing.sm, paddingTop: spacing.md },
+  day: { paddingTop: spacing.sm, paddingBottom: 10 },
+});

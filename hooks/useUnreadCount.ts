@@ -1,0 +1,5 @@
+import { useNotifications } from './useNotifications';
+
+export function useUnreadCount(): number {
+  return useNotifications().data?.pages[0]?.unreadCount ?? 0;
+}
