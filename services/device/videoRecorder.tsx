@@ -1,4 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import {
   type ComponentType,
   type ReactElement,
@@ -45,6 +46,8 @@ function ExpoViewfinder({
   onError,
 }: ViewfinderProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  // A screen timeout would end the recording.
+  useKeepAwake();
 
   useImperativeHandle(ref, () => ({
     async recordVideo() {
