@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -16,11 +20,12 @@ interface FormScrollProps {
   /** Content of a `Footer` that stays above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** Scrolls the focused input clear of the keyboard and the footer. */
-export function FormScroll({ footer, contentStyle, children }: FormScrollProps): ReactElement {
+export function FormScroll({ footer, contentStyle, ref, children }: FormScrollProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const buttonClearance = footer ? footerHeight - insets.bottom : INLINE_BUTTON_CLEARANCE;
@@ -28,6 +33,7 @@ export function FormScroll({ footer, contentStyle, children }: FormScrollProps):
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={buttonClearance + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
