@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { fetchOrganisation } from '@/services/api/me';
+import type { Organisation } from '@/types/models';
+
+import { useCachedQuery } from './useCachedQuery';
+
+export const ORGANISATION_QUERY_KEY = ['organisation'];
+
+/** Several screens read the organisation, and opening one should not cost a request. */
+const ORGANISATION_STALE_TIME_MS = 60 * 60_000;
+
+export function useOrganisation(): UseQueryResult<Organisation> {
+  return useCachedQuery({
+    queryKey: ORGANISATION_QUERY_KEY,
+    queryFn: fetchOrganisation,
+    staleTime: ORGANISATION_STALE_TIME_MS,
+  });
+}

@@ -1,0 +1,72 @@
+import type { DeliveryRecord, OutboxItem } from '@/domain/outbox';
+import { deleteMediaFiles, type FileStore } from '@/services/device/fileStore';
+import { Observable } from '@/services/Observable';
+import type { LocalDatabase, Statement } from '@/services/storage/LocalDatabase';
+import {
+  buildDeliveryUpdate,
+  buildItemDeletion,
+  buildItemUpsert,
+  readOutboxItems,
+} from '@/services/storage/outboxTable';
+
+interface OutboxChange {
+  /** New items join the end of the queue. Existing ones are replaced in position. */
+  savedItems?: OutboxItem[];
+  removedItems?: OutboxItem[];
+  /** Further statements of the same transaction. */
+  statements?: Statement[];
+}
+
+/** One user's unsent writes, oldest first. `items` changes only after SQLite has committed. */
+export class Outbox {
+  readonly items = new Observable<readonly OutboxItem[]>([]);
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly fileStore: FileStore,
+    private readonly userId: string,
+  ) {}
+
+  async load(): Promise<void> {
+    this.items.setValue(await readOutboxItems(this.database, this.userId));
+  }
+
+  getTicketItems(ticketId: string): OutboxItem[] {
+    return this.items.getValue().filter((item) => item.ticketId === ticketId);
+  }
+
+  /** Commits a change atomically, then deletes the files of the removed uploads. */
+  async commitChange({
+    savedItems = [],
+    removedItems = [],
+    statements = [],
+  }: OutboxChange): Promise<void> {
+    await this.database.commit([
+      ...savedItems.map((item) => buildItemUpsert(this.userId, item)),
+      ...removedItems.map(buildItemDeletion),
+      ...statements,
+    ]);
+
+    const itemsById = new Map(this.items.getValue().map((item) => [item.id, item]));
+    savedItems.forEach((item) => itemsById.set(item.id, item));
+    removedItems.forEach((item) => itemsById.delete(item.id));
+    this.items.setValue([...itemsById.values()]);
+
+    for (const item of removedItems) {
+      if (item.op === 'uploadAttachment') {
+        await deleteMediaFiles(this.fileStore, item.payload);
+      }
+    }
+  }
+
+  /** Has no effect on an item that was discarded in the meantime. */
+  async updateDelivery(itemIds: string[], delivery: DeliveryRecord): Promise<void> {
+    await this.database.commit(itemIds.map((id) => buildDeliveryUpdate(id, delivery)));
+    const update = { lastError: undefined, ...delivery };
+    this.items.setValue(
+      this.items
+        .getValue()
+        .map((item) => (itemIds.includes(item.id) ? { ...item, ...update } : item)),
+    );
+  }
+}

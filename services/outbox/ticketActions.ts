@@ -1,0 +1,74 @@
+import type { LocalMedia } from '@/domain/media';
+import type { OutboxItem, OutboxOperation, TicketChange, TicketValues } from '@/domain/outbox';
+import type { UserStores } from '@/services/session/userStores';
+
+/** Each action resolves when SQLite has committed it, whatever the state of the network. */
+export interface TicketActions {
+  /**
+   * Resolves to the ticket's ID. The draft at `draftKey` is deleted in the same transaction, so
+   * that a crash cannot leave it to be submitted again.
+   */
+  createTicket(values: TicketValues, media: LocalMedia[], draftKey?: string): Promise<string>;
+  addEvent(ticketId: string, change: TicketChange): Promise<void>;
+  addAttachment(ticketId: string, media: LocalMedia): Promise<void>;
+}
+
+type TicketReference = Pick<OutboxItem, 'ticketId' | 'ticketTitle'>;
+
+function buildItem(id: string, ticket: TicketReference, operation: OutboxOperation): OutboxItem {
+  const createdAt = new Date().toISOString();
+  return { id, ...ticket, ...operation, status: 'queued', attemptCount: 0, createdAt };
+}
+
+function buildUploadItem(ticket: TicketReference, media: LocalMedia): OutboxItem {
+  return buildItem(media.id, ticket, { op: 'uploadAttachment', payload: media });
+}
+
+/** Returns the items that create a ticket and upload its media. */
+export function buildTicketItems(
+  ticketId: string,
+  values: TicketValues,
+  media: LocalMedia[],
+): OutboxItem[] {
+  const payload: TicketValues = {
+    title: values.title.trim(),
+    description: values.description.trim(),
+    location: values.location.trim(),
+    category: values.category,
+    priority: values.priority,
+    source: values.source,
+  };
+  const ticket = { ticketId, ticketTitle: payload.title };
+  return [
+    buildItem(ticketId, ticket, { op: 'createTicket', payload }),
+    ...media.map((file) => buildUploadItem(ticket, file)),
+  ];
+}
+
+export function createTicketActions(stores: UserStores): TicketActions {
+  const { drafts, outbox, services, ticketCache } = stores;
+
+  function getTicketReference(ticketId: string): TicketReference {
+    const ticketTitle =
+      ticketCache.getSummary(ticketId)?.title ?? outbox.getTicketItems(ticketId)[0]?.ticketTitle;
+    return { ticketId, ticketTitle: ticketTitle ?? 'Ticket' };
+  }
+
+  return {
+    async createTicket(values, media, draftKey) {
+      const ticketId = services.createId();
+      await outbox.commitChange({
+        savedItems: buildTicketItems(ticketId, values, media),
+        statements: draftKey === undefined ? [] : [drafts.buildRemoval(draftKey)],
+      });
+      return ticketId;
+    },
+    addEvent(ticketId, payload) {
+      const ticket = getTicketReference(ticketId);
+      const item = buildItem(services.createId(), ticket, { op: 'addEvent', payload });
+      return outbox.commitChange({ savedItems: [item] });
+    },
+    addAttachment: (ticketId, media) =>
+      outbox.commitChange({ savedItems: [buildUploadItem(getTicketReference(ticketId), media)] }),
+  };
+}
