@@ -10,6 +10,7 @@ import (
 const (
 	locationFactor      = 0.2  // "the boiler room"
 	landmarkFactor      = 0.45 // "above the sink"
+	modifierFactor      = 0.45 // "toilet door"
 	repetitionFactor    = 0.3
 	laterTermFactor     = 0.9
 	laterSentenceFactor = 0.7
@@ -70,6 +71,8 @@ func (r *report) getRoleFactor(match span, location place) float64 {
 		return landmarkFactor
 	case location.contains(lastIndex) && !location.head.contains(lastIndex):
 		return locationFactor
+	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && !r.hasClass(match, problemWord):
+		return modifierFactor
 	default:
 		return 1
 	}

@@ -60,7 +60,7 @@ func (r *report) joinTitle(indexes []int) string {
 		case indexes[position-1] != index-1:
 			title.WriteByte(' ')
 		default:
-			title.WriteString(formatSeparator(current))
+			title.WriteString(r.formatSeparator(index))
 		}
 		title.WriteString(r.formatWord(current))
 	}
@@ -68,9 +68,11 @@ func (r *report) joinTitle(indexes []int) string {
 }
 
 // formatSeparator drops quotes and brackets, whose partner may not be in the title.
-func formatSeparator(current token) string {
+func (r *report) formatSeparator(index int) string {
+	current := r.tokens[index]
+	isInchMark := current.separator == `" ` && r.tokens[index-1].hasDigit()
 	switch {
-	case current.boundary == joinedBoundary:
+	case current.boundary == joinedBoundary, isInchMark:
 		return current.separator
 	case strings.ContainsAny(current.separator, `"'“”‘’()[]*`):
 		return " "
@@ -85,7 +87,7 @@ func (r *report) formatWord(current token) string {
 		return strings.ToUpper(current.key) + "s"
 	case current.is(acronym) && (r.isUpperCase || !current.isCapitalised()), current.key == "i":
 		return strings.ToUpper(current.text)
-	case !r.isUpperCase, current.hasDigit() && !current.is(ordinal), len(current.text) == 1 && current.key != "a":
+	case !r.isUpperCase, current.hasDigit() && !current.is(ordinal), current.isInitialism():
 		return current.text
 	default:
 		return strings.ToLower(current.text)
@@ -117,7 +119,7 @@ func (r *report) formatLocationWord(index int) string {
 		return strings.ToUpper(current.text)
 	case !r.isUpperCase, current.is(functionWord) && !current.is(placeModifier|placeNoun):
 		return r.formatWord(current)
-	case current.isName() && (isJoined || len(current.text) <= maxCodeWordLength || !strings.ContainsAny(current.key, "aeiouy")):
+	case current.isName() && (isJoined || len(current.text) <= maxCodeWordLength || current.isInitialism()):
 		return current.text
 	default:
 		return capitalise(r.formatWord(current))

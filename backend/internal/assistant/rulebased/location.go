@@ -8,8 +8,8 @@ const (
 	qualifierScore  = 1
 	locativeScore   = 1
 	codeScore       = 5
-	headingScore    = 2
-	correctionScore = 20
+	headingScore    = 10
+	correctionScore = 50
 
 	maxLinkLength     = 5
 	maxLocationLength = 16
@@ -56,6 +56,9 @@ func (r *report) findPlaces(allowsNames bool) []place {
 		if current.isEmpty() {
 			current = r.matchCode(index, minStart, allowsNames)
 		}
+		if current.isEmpty() {
+			current = r.matchDepartmentOrJunction(index)
+		}
 		if current.isEmpty() && allowsNames {
 			current = r.matchName(index, minStart)
 		}
@@ -73,6 +76,9 @@ func (r *report) areLinked(first, second place) bool {
 	if second.start-first.end > maxLinkLength || second.end-first.start > maxLocationLength {
 		return false
 	}
+	if r.tokens[first.end].is(determiner) && first.end < second.start {
+		return false
+	}
 	for index := first.end; index < second.start; index++ {
 		link := r.tokens[index]
 		if link.boundary > dashBoundary || !link.is(locative|determiner|placeConnector|placeModifier) {
@@ -87,8 +93,10 @@ func (r *report) scoreContext(current place) int {
 	if r.followsLocative(current.start) {
 		score += locativeScore
 	}
-	if current.score > nameScore && r.isHeading(current.start) {
+	if current.score > nameScore && r.isHeading(current.start) || current.score >= codeScore && r.startsMessage(current.start) {
 		score += headingScore
+	} else if current.score > roomScore && r.startsMessage(current.start) {
+		score += locativeScore
 	}
 	for index := current.start - 1; r.getToken(index).lineIndex > 0 && r.tokens[index].is(functionWord|filler|correction); index-- {
 		if r.tokens[index].is(correction) {

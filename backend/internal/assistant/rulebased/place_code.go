@@ -7,9 +7,9 @@ import (
 
 var (
 	// measurePattern matches times, dates, sizes, telephone numbers and ratings such as 240v.
-	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
+	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:%|°|am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
 	// roomCodePattern matches codes that name a room even without a noun: B204, 2.14, 305e, 12-4.
-	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL[-.]?\d$`)
+	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL{1,3}[-.]?\d$`)
 )
 
 // findIdentifierEnd returns the end of the number, letter or code that begins at start and
@@ -34,7 +34,7 @@ func (r *report) findIdentifierEnd(start int) int {
 			return start
 		}
 		return index
-	case len(current.text) == 1 && current.hasLetter() && !current.is(tradeCompound) && current.key != "i":
+	case len(current.text) == 1 && current.hasLetter() && !current.is(tradeCompound) && current.key != "i" && !r.getContinuation(index+1).is(areaNoun):
 		if current.key != "a" || r.isProperNoun(index) || !r.getToken(index+1).continuesPhrase() || r.getToken(index+1).is(functionWord) {
 			return index + 1
 		}

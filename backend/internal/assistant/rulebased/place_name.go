@@ -1,5 +1,7 @@
 package rulebased
 
+import "strings"
+
 const maxHeadingLength = 7
 
 // matchName matches a place name that has no place noun: "at Riverside", "Maple - no heating".
@@ -23,6 +25,27 @@ func (r *report) matchName(index, previousEnd int) place {
 	name := span{start, end}
 	if r.isHeading(start) || r.isIntroducedName(name) || r.extendsPlace(name, previousEnd) {
 		return place{span: name, score: nameScore}
+	}
+	return place{}
+}
+
+// matchDepartmentOrJunction matches "in accounts" and "at 5th and Main".
+func (r *report) matchDepartmentOrJunction(index int) place {
+	previous, current := r.getPrevious(index), r.tokens[index]
+	if previous.key == "in" && current.is(department) && r.endsNounPhrase(index+1) {
+		return place{span: span{index, index + 1}, score: nameScore}
+	}
+
+	secondIndex := index + 1
+	if r.getContinuation(secondIndex).key == "and" {
+		secondIndex++
+	} else if !strings.Contains(r.getToken(secondIndex).separator, "&") {
+		return place{}
+	}
+	isStreetName := func(t token) bool { return t.isName() || t.is(ordinal|placeModifier) }
+	isIntroduced := previous.key == "at" || previous.key == "on" || previous.key == "of" && r.getToken(index-2).is(placeNoun)
+	if isIntroduced && isStreetName(current) && isStreetName(r.getToken(secondIndex)) && r.endsNounPhrase(secondIndex+1) {
+		return place{span: span{index, secondIndex + 1}, score: roomScore}
 	}
 	return place{}
 }

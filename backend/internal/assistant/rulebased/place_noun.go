@@ -5,7 +5,8 @@ const maxNameLength = 3
 // matchNounPlace matches the phrase around a place noun at index, starting no earlier than
 // minStart: "room 204", "second floor", "Parker Hall", "12 High Street".
 func (r *report) matchNounPlace(index, minStart int) place {
-	if !r.isPlaceNoun(index) {
+	modifiesNextNoun := r.tokens[index].is(placeModifier) && !r.tokens[index].is(roomNoun|areaNoun) && r.getContinuation(index+1).is(placeNoun)
+	if !r.isPlaceNoun(index) || modifiesNextNoun {
 		return place{}
 	}
 	head := span{index, index + 1}
@@ -16,12 +17,13 @@ func (r *report) matchNounPlace(index, minStart int) place {
 	result := place{span: span{r.findQualifierStart(head, minStart), r.findIdentifierEnd(head.end)}, head: head}
 
 	isQualified := result.start < head.start || head.end-head.start > 1
+	followsFloor := index == minStart && r.getPrevious(index).is(numberedNoun)
 	switch {
 	case result.end > head.end && noun.is(placeNoun&^streetNoun):
 		result.score = codeScore
 	case noun.is(roomNoun), noun.is(areaNoun|numberedNoun) && isQualified:
 		result.score = roomScore
-	case noun.is(fixtureNoun) && (isQualified || r.followsLocative(r.findNounPhraseStart(index))):
+	case noun.is(fixtureNoun) && (isQualified || followsFloor || r.followsLocative(r.findNounPhraseStart(index))):
 		result.score = fixtureScore
 	case noun.is(streetNoun):
 		return r.matchStreet(head, minStart)
@@ -55,7 +57,7 @@ func (r *report) findQualifierStart(head span, minStart int) int {
 			return start
 		case previous.isName(), previous.is(placeNoun), previous.is(tradeWord) && isPurpose, r.isLetterPrefix(start - 1):
 			nameLength++
-		case previous.hasDigit() && (start < head.start || isIntroduced):
+		case previous.hasDigit() && (start < head.start || isIntroduced || len(previous.text) >= 3):
 			return max(r.findCodeStart(start-1), minStart)
 		default:
 			return start

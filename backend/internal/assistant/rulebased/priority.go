@@ -12,6 +12,8 @@ func (r *report) choosePriority(location place) api.Priority {
 			stated[api.PriorityLow] = true
 		case isStated:
 			stated[priority] = true
+		case priority == api.PriorityLow && match.start >= r.findSegmentEnd(0, sentenceBoundary):
+			// A minor detail in a later sentence does not make the fault minor.
 		case !r.isNegated(match.start) && !r.isHazardModifier(match):
 			implied[priority] = true
 		}

@@ -22,7 +22,7 @@ func (r *report) findTitle(location place) []int {
 			if r.isCompleteStatement(trimmed, strongestBoundary) {
 				return trimmed
 			}
-			if !r.containsClass(trimmed, tradeWord|problemWord) {
+			if !r.mentionsProblem(trimmed) {
 				if len(trimmed) > len(fallback) {
 					fallback = trimmed
 				}
@@ -33,7 +33,7 @@ func (r *report) findTitle(location place) []int {
 	}
 
 	statement = r.trimStatement(statement)
-	if r.containsClass(statement, tradeWord|problemWord) || len(statement) > len(fallback) {
+	if r.mentionsProblem(statement) || len(statement) > len(fallback) {
 		return statement
 	}
 	return fallback
@@ -91,7 +91,7 @@ func (r *report) isOnlyContent(location place) bool {
 // opener such as "because", and a subject after the location.
 func (r *report) getClauseBoundary(index int, omitted span) boundary {
 	current := r.tokens[index]
-	opensClause := current.is(clauseOpener) && !r.getPrevious(index).is(clauseOpener)
+	opensClause := current.is(clauseOpener) && !r.getPrevious(index).is(clauseOpener|conjunction)
 	followsLocation := index == omitted.end && r.hasClass(omitted, locative) && !current.is(auxiliary|problemWord|locative|preposition)
 	if opensClause || followsLocation {
 		return max(current.boundary, commaBoundary)
@@ -101,9 +101,15 @@ func (r *report) getClauseBoundary(index int, omitted span) boundary {
 
 func (r *report) isCompleteStatement(statement []int, next boundary) bool {
 	if next >= sentenceBoundary {
-		return r.containsClass(statement, tradeWord|problemWord)
+		return r.mentionsProblem(statement)
 	}
 	return len(statement) >= 2 && r.containsClass(statement, problemWord)
+}
+
+func (r *report) mentionsProblem(statement []int) bool {
+	return slices.ContainsFunc(statement, func(index int) bool {
+		return r.tokens[index].is(tradeWord|problemWord) && !r.tokens[index].is(roomNoun|numberedNoun)
+	})
 }
 
 func (r *report) containsClass(indexes []int, classes wordClass) bool {
@@ -114,7 +120,8 @@ func (r *report) containsClass(indexes []int, classes wordClass) bool {
 func (r *report) trimStatement(statement []int) []int {
 	for len(statement) > 0 {
 		first := r.tokens[statement[0]]
-		if !first.is(leadIn|determiner|conjunction|auxiliary) || first.is(negator|tradeCompound) && !first.is(leadIn) {
+		isJoined := r.getToken(statement[0]+1).boundary == joinedBoundary
+		if !first.is(leadIn|determiner|conjunction|auxiliary) || first.is(negator|tradeCompound) && !first.is(leadIn) || isJoined {
 			break
 		}
 		statement = statement[1:]

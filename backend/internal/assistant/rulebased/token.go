@@ -20,7 +20,7 @@ const (
 )
 
 var (
-	wordPattern       = regexp.MustCompile(`[\pL\pN][\pL\pN\pM]*(?:['’]\pL+)?`)
+	wordPattern       = regexp.MustCompile(`[\pL\pN][\pL\pN\pM]*(?:['’]\pL+|[%°])?`)
 	ordinalPattern    = regexp.MustCompile(`^\d+(?:st|nd|rd|th)$`)
 	apostropheRemover = strings.NewReplacer("'", "", "’", "")
 )
@@ -122,4 +122,9 @@ func (t token) continuesPhrase() bool {
 func (t token) isName() bool {
 	return t.classes&^acronym == 0 && t.hasLetter() && !t.hasDigit() &&
 		(len(t.key) < 5 || !hasAnySuffix(t.key, "ed", "ly"))
+}
+
+// isInitialism reports whether the token is a single letter other than the article, or has no vowel.
+func (t token) isInitialism() bool {
+	return (len(t.key) == 1 && t.key != "a") || !strings.ContainsAny(t.key, "aeiouy")
 }

@@ -35,6 +35,7 @@ const (
 	numberedNoun
 	fixtureNoun
 	streetNoun
+	department
 	placeModifier
 	placeConnector
 
@@ -68,7 +69,7 @@ var classesBySection = map[string]wordClass{
 
 	"room noun": roomNoun, "area noun": areaNoun, "numbered noun": numberedNoun,
 	"fixture noun": fixtureNoun, "street noun": streetNoun, "place modifier": placeModifier,
-	"place connector": placeConnector,
+	"place connector": placeConnector, "department": department,
 
 	"hazard noun": hazardNoun, "gas word": gasWord, "gas sign": gasSign, "water word": waterWord,
 	"overhead word": overheadWord, "live equipment": liveEquipment,
