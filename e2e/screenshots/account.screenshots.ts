@@ -1,0 +1,54 @@
+import { expect, test } from '@playwright/test';
+
+import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
+
+import { selectSystemAppearance } from '../support/appearance';
+import { captureState } from '../support/captureState';
+import { signOut } from '../support/navigation';
+import { signIn, submitSignIn } from '../support/session';
+
+test.beforeEach(async ({ page }) => {
+  await signIn(page, SAMPLE_LOGINS.reporter);
+  await selectSystemAppearance(page);
+  await signOut(page);
+});
+
+test('sign in', async ({ page, context }) => {
+  await captureState(page, 'sign-in');
+
+  await submitSignIn(page, { email: 'nobody@example.com', password: 'wrong password' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState(page, 'sign-in-rejected');
+
+  await context.setOffline(true);
+  await submitSignIn(page, SAMPLE_LOGINS.technician);
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureState(page, 'sign-in-offline');
+});
+
+test('sign up', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Sign up' }).click();
+  await page.getByRole('tab', { name: 'Create one' }).click();
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await expect(page.getByText('Enter your name')).toBeVisible();
+  await captureState(page, 'sign-up-invalid');
+
+  await page.getByLabel('Display name').fill('Dana Okafor');
+  await page.getByLabel('E-mail').fill('dana@example.com');
+  await page.getByLabel('Password').fill('boiler room 42');
+  await page.getByRole('tab', { name: 'Join an organisation' }).click();
+  await page.getByLabel('Invite code').fill('K7M4Q');
+  await captureState(page, 'sign-up');
+});
+
+test('forgot password', async ({ page }) => {
+  await page.getByLabel('E-mail').fill('nobody@example.com');
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await captureState(page, 'forgot-password');
+
+  await page.getByLabel('Reset code').fill('K7M4QDW9');
+  await page.getByLabel('New password').fill('boiler room 42');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState(page, 'forgot-password-rejected');
+});
