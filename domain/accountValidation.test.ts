@@ -1,13 +1,26 @@
-import { normaliseCode, validateCode, validateDisplayName, validateEmail, validateNewPassword, validateOrganisationName } from './accountValidation';
+import {
+  normaliseCode,
+  validateCode,
+  validateDisplayName,
+  validateEmail,
+  validateNewPassword,
+  validateOrganisationName,
+} from './accountValidation';
 
 describe('validateEmail', () => {
-  it.each(['dana@example.com', '  Dana@Example.COM ', "o'neil+site@example.co.uk"])('accepts %j', (email) => {
-    expect(validateEmail(email)).toBeUndefined();
-  });
+  it.each(['dana@example.com', '  Dana@Example.COM ', "o'neil+site@example.co.uk"])(
+    'accepts %j',
+    (email) => {
+      expect(validateEmail(email)).toBeUndefined();
+    },
+  );
 
-  it.each(['dana', 'dana@', '@example.com', 'dana okafor@example.com', 'a@b@example.com'])('rejects %j', (email) => {
-    expect(validateEmail(email)).toBe('Enter an address like name@example.com');
-  });
+  it.each(['dana', 'dana@', '@example.com', 'dana okafor@example.com', 'a@b@example.com'])(
+    'rejects %j',
+    (email) => {
+      expect(validateEmail(email)).toBe('Enter an address like name@example.com');
+    },
+  );
 });
 
 describe('validateNewPassword', () => {
@@ -38,12 +51,22 @@ describe('name validation', () => {
   });
 
   it('limits an organisation name to 120 characters', () => {
-    expect(validateOrganisationName('a'.repeat(121))).toBe('Use at most 120 characters. This has 121.');
+    expect(validateOrganisationName('a'.repeat(121))).toBe(
+      'Use at most 120 characters. This has 121.',
+    );
   });
 });
 
 describe('codes', () => {
-  it.each(['K7M4QD', 'k7m4qd', ' K7M-4QD\n', 'K 7 M 4 Q D', 'k7m–4qd', 'K7M4QDX', 'Join Site: North on Snagline. Enter this invite code: K7M4QD'])('normalises %j', (text) => {
+  it.each([
+    'K7M4QD',
+    'k7m4qd',
+    ' K7M-4QD\n',
+    'K 7 M 4 Q D',
+    'k7m–4qd',
+    'K7M4QDX',
+    'Join Site: North on Snagline. Enter this invite code: K7M4QD',
+  ])('normalises %j', (text) => {
     expect(normaliseCode(text, 6)).toBe('K7M4QD');
   });
 

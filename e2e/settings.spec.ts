@@ -73,5 +73,7 @@ test('priority toggles change only their own preferences', async ({ page }) => {
   await page.getByRole('switch', { name: 'Low' }).click();
   await page.getByRole('switch', { name: 'High' }).click();
 
-  await expect.poll(async () => (await fetchUser(reporter)).notifyPrefs).toEqual({ low: false, medium: true, high: false });
+  await expect
+    .poll(async () => (await fetchUser(reporter)).notifyPrefs)
+    .toEqual({ low: false, medium: true, high: false });
 });

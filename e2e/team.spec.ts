@@ -15,7 +15,10 @@ test.beforeEach(async ({ page }) => {
   await openTeam(page);
 });
 
-test('a reporter who becomes a technician gets the Assigned to me tab', async ({ page, browser }) => {
+test('a reporter who becomes a technician gets the Assigned to me tab', async ({
+  page,
+  browser,
+}) => {
   await getMemberRow(page, member).click();
   await page.getByRole('radio', { name: 'Technician' }).click();
 

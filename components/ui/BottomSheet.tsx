@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Overlay } from './OverlayHost';
@@ -15,8 +14,6 @@ interface BottomSheetProps extends SheetPanelProps {
  * `value` resets the native input's text and caret.
  */
 export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactElement | null {
-  const navigation = use(NavigationContext);
-
   // Runs before the panel mounts, so an `autoFocus` input in the sheet keeps its keyboard.
   useLayoutEffect(() => {
     if (visible) {
@@ -29,9 +26,7 @@ export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): React
   }
   return (
     <Overlay>
-      <NavigationContext value={navigation}>
-        <SheetPanel {...panelProps} />
-      </NavigationContext>
+      <SheetPanel {...panelProps} />
     </Overlay>
   );
 }

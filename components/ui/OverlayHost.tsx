@@ -1,3 +1,4 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -13,7 +14,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Toast } from './Toast';
 
-type Overlays = ReadonlyMap<string, ReactNode>;
+interface OverlayEntry {
+  content: ReactNode;
+  isVisible: boolean;
+}
+
+type Overlays = ReadonlyMap<string, OverlayEntry>;
 
 const OverlayContext = createContext<Dispatch<SetStateAction<Overlays>> | undefined>(undefined);
 
@@ -24,20 +30,21 @@ const OverlayContext = createContext<Dispatch<SetStateAction<Overlays>> | undefi
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
+  const topOverlay = [...overlays.values()].findLast((overlay) => overlay.isVisible);
   return (
     <OverlayContext value={setOverlays}>
       <View style={styles.host}>
-        <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>
+        <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.content}>
           {children}
         </View>
-        {[...overlays].map(([overlayId, overlay], index) => (
+        {[...overlays].map(([overlayId, overlay]) => (
           <View
             key={overlayId}
             collapsable={false}
-            aria-hidden={index < overlays.size - 1}
-            style={StyleSheet.absoluteFill}
+            aria-hidden={overlay !== topOverlay}
+            style={overlay.isVisible ? StyleSheet.absoluteFill : styles.hidden}
           >
-            {overlay}
+            {overlay.content}
           </View>
         ))}
         <Toast />
@@ -46,17 +53,24 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-/** Mounts `children` in the nearest `OverlayHost`, where they receive the host's contexts. */
+/**
+ * Mounts `children` in the nearest `OverlayHost`, where they receive the host's contexts and the
+ * calling screen's navigation. They are hidden, with their state kept, while another screen has
+ * the focus, for example after a press on a push notification.
+ */
 export function Overlay({ children }: { children: ReactNode }): null {
   const setOverlays = use(OverlayContext);
   if (!setOverlays) {
     throw new Error('Overlay requires an OverlayHost ancestor');
   }
   const overlayId = useId();
+  const navigation = use(NavigationContext);
+  const isVisible = useIsFocused();
 
   useLayoutEffect(() => {
-    setOverlays((overlays) => new Map(overlays).set(overlayId, children));
-  }, [setOverlays, overlayId, children]);
+    const content = <NavigationContext value={navigation}>{children}</NavigationContext>;
+    setOverlays((overlays) => new Map(overlays).set(overlayId, { content, isVisible }));
+  }, [setOverlays, overlayId, navigation, children, isVisible]);
 
   useLayoutEffect(() => {
     return () =>
@@ -69,4 +83,5 @@ export function Overlay({ children }: { children: ReactNode }): null {
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
+  hidden: { display: 'none' },
 });

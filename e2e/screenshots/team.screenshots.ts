@@ -51,7 +51,10 @@ test.describe('sample organisation', () => {
 
   test('error', async ({ page }) => {
     await page.route('**/members', (route) =>
-      route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Snagline is unavailable. Try again shortly.' } }),
+      route.fulfill({
+        status: 503,
+        json: { code: 'unavailable', message: 'Snagline is unavailable. Try again shortly.' },
+      }),
     );
     await openTeam(page);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
