@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -33,11 +34,13 @@ export function App({ services }: { services: Services }): ReactElement {
         <ServicesProvider services={services} renderStartupError={renderStartupError}>
           <SplashGate>
             <PreferredThemeProvider>
-              <ToastProvider>
-                <SessionProvider>
-                  <AppNavigation />
-                </SessionProvider>
-              </ToastProvider>
+              <ErrorBoundary crashReporter={services.crashReporter}>
+                <ToastProvider>
+                  <SessionProvider>
+                    <AppNavigation />
+                  </SessionProvider>
+                </ToastProvider>
+              </ErrorBoundary>
             </PreferredThemeProvider>
           </SplashGate>
         </ServicesProvider>

@@ -10,6 +10,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { IconName } from '@/components/ui/Icon';
 import { applyAlpha, radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
 
 import { NewTicketButton } from './NewTicketButton';
 import type { TabParamList } from './routes';
@@ -26,6 +27,7 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const unreadCount = useUnreadCount();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const paddingHorizontal = useSafeAreaFrame().width <= sizes.narrowScreen ? 6 : spacing.md;
 
@@ -43,6 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         label={name}
         icon={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
         selected={isSelected}
+        unreadCount={name === 'Notifications' ? unreadCount : 0}
         onPress={() => selectTab(name)}
       />
     );

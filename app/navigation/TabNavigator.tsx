@@ -1,16 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { NotificationsScreen } from '@/app/screens/NotificationsScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { useExternalNavigation } from './useExternalNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useExternalNavigation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Notifications" component={NotificationsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { PRIORITY_ICONS } from '@/components/tickets/ticketIcons';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ToggleRow } from '@/components/ui/ToggleRow';
@@ -41,6 +42,7 @@ function PriorityToggle({ priority }: { priority: keyof NotifyPrefs }): ReactEle
 export function NotificationSection(): ReactElement {
   return (
     <SettingsSection title="Notify me about">
+      <NotificationPermissionNotice />
       <ListGroup>
         <ToggleRow
           title={PRIORITY_LABELS.urgent}
