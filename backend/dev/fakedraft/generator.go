@@ -4,8 +4,8 @@ package fakedraft
 import (
 	"context"
 
-	"snagline/api"
 	"snagline/internal/assistant"
+	"snagline/internal/ticket"
 )
 
 // Generator is an assistant.DraftGenerator that returns one fixed draft, or Err if it is set.
@@ -14,14 +14,14 @@ type Generator struct {
 }
 
 // GenerateDraft ignores its arguments.
-func (g Generator) GenerateDraft(context.Context, string, []api.Category) (assistant.Reply, error) {
+func (g Generator) GenerateDraft(context.Context, string, []ticket.Category) (assistant.Reply, error) {
 	if g.Err != nil {
 		return assistant.Reply{}, g.Err
 	}
 	return assistant.Reply{Draft: &assistant.Draft{
 		Title:    "Water leaking from ceiling",
-		Category: api.CategoryPlumbing,
-		Priority: api.PriorityHigh,
+		Category: ticket.CategoryPlumbing,
+		Priority: ticket.PriorityHigh,
 		Location: "Room 204",
 		FollowUp: "Is the water near any lights or sockets?",
 	}}, nil

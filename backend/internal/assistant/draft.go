@@ -5,23 +5,17 @@ package assistant
 import (
 	"context"
 
-	"snagline/api"
+	"snagline/internal/ticket"
 )
 
-// Length limits in code points. A draft within them is accepted by the ticket form.
-const (
-	MaxTextLength     = 2000
-	MinTitleLength    = 3
-	MaxTitleLength    = 80
-	MaxLocationLength = 120
-	MaxFollowUpLength = 300
-)
+// MaxTextLength is the limit, in code points, of the text that a draft is made from.
+const MaxTextLength = 2000
 
 // Draft holds proposed values for the ticket form.
 type Draft struct {
 	Title    string
-	Category api.Category
-	Priority api.Priority
+	Category ticket.Category
+	Priority ticket.Priority
 	// Location is empty when the text names none.
 	Location string
 	// FollowUp is one question about what is missing, or empty.
@@ -38,5 +32,5 @@ type Reply struct {
 // The draft's category is one of categories, which is never empty.
 // An error must not contain text, because it is logged.
 type DraftGenerator interface {
-	GenerateDraft(ctx context.Context, text string, categories []api.Category) (Reply, error)
+	GenerateDraft(ctx context.Context, text string, categories []ticket.Category) (Reply, error)
 }

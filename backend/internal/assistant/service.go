@@ -8,21 +8,15 @@ import (
 
 	"gorm.io/gorm"
 
-	"snagline/api"
 	"snagline/internal/account"
 	"snagline/internal/apperror"
 	"snagline/internal/textinput"
+	"snagline/internal/ticket"
 )
 
 const failureText = "I couldn’t draft a ticket just now. Try again, or fill in the form."
 
 var textRule = textinput.Rule{Field: "text", Label: "Message", MinLength: 1, MaxLength: MaxTextLength}
-
-// AllCategories is the category list of a request that gives none.
-var AllCategories = []api.Category{
-	api.CategoryElectrical, api.CategoryPlumbing, api.CategoryHvac, api.CategoryCleaning,
-	api.CategorySecurity, api.CategoryStructural, api.CategoryIt, api.CategoryOther,
-}
 
 // Service answers chat messages.
 type Service struct {
@@ -44,7 +38,7 @@ type Result struct {
 
 // CreateDraft counts one message against the actor's quota and proposes a ticket for text.
 // Invalid input is not counted. A generator failure is logged and becomes a plain-text reply.
-func (s *Service) CreateDraft(ctx context.Context, actor account.Actor, text string, categories []api.Category) (Result, error) {
+func (s *Service) CreateDraft(ctx context.Context, actor account.Actor, text string, categories []ticket.Category) (Result, error) {
 	fieldErrors := apperror.FieldErrors{}
 	text = textRule.CleanText(text, fieldErrors)
 	categories = cleanCategories(categories, fieldErrors)
@@ -65,13 +59,13 @@ func (s *Service) CreateDraft(ctx context.Context, actor account.Actor, text str
 	return Result{Reply: reply, RemainingMessageCount: remainingMessageCount}, nil
 }
 
-func cleanCategories(categories []api.Category, fieldErrors apperror.FieldErrors) []api.Category {
+func cleanCategories(categories []ticket.Category, fieldErrors apperror.FieldErrors) []ticket.Category {
 	if len(categories) == 0 {
-		return AllCategories
+		return ticket.Categories
 	}
-	var distinct []api.Category
+	var distinct []ticket.Category
 	for _, category := range categories {
-		if !category.Valid() {
+		if !slices.Contains(ticket.Categories, category) {
 			fieldErrors.Add("categories", "Choose categories from the list.")
 			return nil
 		}

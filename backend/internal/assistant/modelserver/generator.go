@@ -13,8 +13,8 @@ import (
 	"net/url"
 	"time"
 
-	"snagline/api"
 	"snagline/internal/assistant"
+	"snagline/internal/ticket"
 )
 
 const (
@@ -55,7 +55,7 @@ func NewGenerator(config Config) (*Generator, error) {
 
 // GenerateDraft returns the model's validated draft, or its prose as plain text. A slow, failed,
 // truncated or invalid completion is an error.
-func (g *Generator) GenerateDraft(ctx context.Context, text string, categories []api.Category) (assistant.Reply, error) {
+func (g *Generator) GenerateDraft(ctx context.Context, text string, categories []ticket.Category) (assistant.Reply, error) {
 	completion, err := g.fetchCompletion(ctx, buildRequest(g.config.Model, text, categories))
 	if err != nil {
 		return assistant.Reply{}, fmt.Errorf("fetch completion model=%s: %w", g.config.Model, err)

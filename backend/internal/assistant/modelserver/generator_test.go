@@ -14,8 +14,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"snagline/api"
 	"snagline/internal/assistant"
+	"snagline/internal/ticket"
 )
 
 const (
@@ -24,8 +24,8 @@ const (
 )
 
 var (
-	categories    = []api.Category{api.CategoryPlumbing, api.CategoryOther}
-	expectedDraft = &assistant.Draft{Title: "Tap dripping", Category: api.CategoryPlumbing, Priority: api.PriorityLow, Location: "Kitchen"}
+	categories    = []ticket.Category{ticket.CategoryPlumbing, ticket.CategoryOther}
+	expectedDraft = &assistant.Draft{Title: "Tap dripping", Category: ticket.CategoryPlumbing, Priority: ticket.PriorityLow, Location: "Kitchen"}
 )
 
 func startGenerator(t *testing.T, handler http.HandlerFunc) *Generator {

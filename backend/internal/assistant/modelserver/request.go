@@ -4,7 +4,7 @@ import (
 	_ "embed"
 	"strings"
 
-	"snagline/api"
+	"snagline/internal/ticket"
 )
 
 const maxTokenCount = 512
@@ -28,7 +28,7 @@ type message struct {
 	Content string `json:"content"`
 }
 
-func buildRequest(model, text string, categories []api.Category) completionRequest {
+func buildRequest(model, text string, categories []ticket.Category) completionRequest {
 	categoryNames := make([]string, len(categories))
 	for index, category := range categories {
 		categoryNames[index] = string(category)
@@ -49,7 +49,6 @@ func buildRequest(model, text string, categories []api.Category) completionReque
 
 // buildSchema keeps to flat, required strings, the subset that every supported server enforces.
 func buildSchema(categoryNames []string) map[string]any {
-	priorities := []api.Priority{api.PriorityLow, api.PriorityMedium, api.PriorityHigh, api.PriorityUrgent}
 	return map[string]any{
 		"type":                 "object",
 		"additionalProperties": false,
@@ -57,7 +56,7 @@ func buildSchema(categoryNames []string) map[string]any {
 		"properties": map[string]any{
 			"title":    map[string]any{"type": "string"},
 			"category": map[string]any{"type": "string", "enum": categoryNames},
-			"priority": map[string]any{"type": "string", "enum": priorities},
+			"priority": map[string]any{"type": "string", "enum": ticket.Priorities},
 			"location": map[string]any{"type": "string"},
 			"followUp": map[string]any{"type": "string"},
 		},

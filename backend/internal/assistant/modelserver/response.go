@@ -8,18 +8,16 @@ import (
 	"slices"
 	"strings"
 
-	"snagline/api"
 	"snagline/internal/apperror"
 	"snagline/internal/assistant"
 	"snagline/internal/textinput"
+	"snagline/internal/ticket"
 )
 
 var (
 	codeFencePattern = regexp.MustCompile("(?is)```(?:json)?(.*?)```")
 
-	titleRule    = textinput.Rule{Field: "title", Label: "title", MinLength: assistant.MinTitleLength, MaxLength: assistant.MaxTitleLength}
-	locationRule = textinput.Rule{Field: "location", Label: "location", MaxLength: assistant.MaxLocationLength}
-	followUpRule = textinput.Rule{Field: "followUp", Label: "followUp", MaxLength: assistant.MaxFollowUpLength}
+	followUpRule = textinput.Rule{Field: "followUp", Label: "followUp", MaxLength: 300}
 	proseRule    = textinput.Rule{Field: "content", Label: "content", MinLength: 1, MaxLength: assistant.MaxTextLength}
 )
 
@@ -38,7 +36,7 @@ type draftContent struct {
 	FollowUp string `json:"followUp"`
 }
 
-func parseCompletion(completion completionResponse, categories []api.Category) (assistant.Reply, error) {
+func parseCompletion(completion completionResponse, categories []ticket.Category) (assistant.Reply, error) {
 	if len(completion.Choices) == 0 {
 		return assistant.Reply{}, errors.New("choices is empty")
 	}
@@ -67,7 +65,7 @@ func parseProse(content string) (assistant.Reply, error) {
 	return assistant.Reply{Text: text}, nil
 }
 
-func parseDraft(content string, categories []api.Category) (assistant.Reply, error) {
+func parseDraft(content string, categories []ticket.Category) (assistant.Reply, error) {
 	var fields draftContent
 	if err := json.Unmarshal([]byte(content), &fields); err != nil {
 		return assistant.Reply{}, fmt.Errorf("decode draft: %w", err)
@@ -75,16 +73,16 @@ func parseDraft(content string, categories []api.Category) (assistant.Reply, err
 
 	fieldErrors := apperror.FieldErrors{}
 	draft := assistant.Draft{
-		Title:    titleRule.CleanText(collapseWhitespace(fields.Title), fieldErrors),
-		Category: api.Category(strings.ToLower(strings.TrimSpace(fields.Category))),
-		Priority: api.Priority(strings.ToLower(strings.TrimSpace(fields.Priority))),
-		Location: locationRule.CleanText(collapseWhitespace(fields.Location), fieldErrors),
+		Title:    ticket.TitleRule.CleanText(collapseWhitespace(fields.Title), fieldErrors),
+		Category: ticket.Category(strings.ToLower(strings.TrimSpace(fields.Category))),
+		Priority: ticket.Priority(strings.ToLower(strings.TrimSpace(fields.Priority))),
+		Location: ticket.LocationRule.CleanText(collapseWhitespace(fields.Location), fieldErrors),
 		FollowUp: followUpRule.CleanText(collapseWhitespace(fields.FollowUp), fieldErrors),
 	}
 	if !slices.Contains(categories, draft.Category) {
 		fieldErrors.Add("category", "category is not in the requested list")
 	}
-	if !draft.Priority.Valid() {
+	if !slices.Contains(ticket.Priorities, draft.Priority) {
 		fieldErrors.Add("priority", "priority is not a known value")
 	}
 	if err := fieldErrors.Err(); err != nil {

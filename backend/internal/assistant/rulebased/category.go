@@ -3,7 +3,7 @@ package rulebased
 import (
 	"slices"
 
-	"snagline/api"
+	"snagline/internal/ticket"
 )
 
 // Factors on a term's weight. The subject of a report comes early, and is not a landmark.
@@ -18,11 +18,11 @@ const (
 
 // chooseCategory sums the weights of each category's terms. With no term for any of categories, it
 // returns "other" if that is allowed.
-func (r *report) chooseCategory(location place, categories []api.Category) api.Category {
+func (r *report) chooseCategory(location place, categories []ticket.Category) ticket.Category {
 	scores := r.scoreCategories(location)
 	best := categories[0]
-	if slices.Contains(categories, api.CategoryOther) {
-		best = api.CategoryOther
+	if slices.Contains(categories, ticket.CategoryOther) {
+		best = ticket.CategoryOther
 	}
 	for _, category := range categories {
 		if scores[category] > scores[best] {
@@ -32,12 +32,12 @@ func (r *report) chooseCategory(location place, categories []api.Category) api.C
 	return best
 }
 
-func (r *report) scoreCategories(location place) map[api.Category]float64 {
+func (r *report) scoreCategories(location place) map[ticket.Category]float64 {
 	type termKey struct {
 		categoryTerm
 		lastWord string
 	}
-	scores := map[api.Category]float64{}
+	scores := map[ticket.Category]float64{}
 	seenTerms := map[termKey]bool{}
 	positionFactor, sentenceEnd := 1.0, 0
 
@@ -71,7 +71,7 @@ func (r *report) getRoleFactor(match span, location place) float64 {
 		return landmarkFactor
 	case location.contains(lastIndex) && !location.head.contains(lastIndex):
 		return locationFactor
-	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && !r.hasClass(match, problemWord):
+	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && !location.contains(match.end) && !r.hasClass(match, problemWord):
 		return modifierFactor
 	default:
 		return 1

@@ -3,7 +3,7 @@ package rulebased
 import (
 	"slices"
 
-	"snagline/api"
+	"snagline/internal/ticket"
 )
 
 const (
@@ -12,13 +12,13 @@ const (
 	waterHazardQuestion = "Is the water near any lights or sockets?"
 )
 
-func (r *report) chooseFollowUp(title []int, location place, priority api.Priority) string {
+func (r *report) chooseFollowUp(title []int, location place, priority ticket.Priority) string {
 	switch {
 	case len(title) == 0:
 		return problemQuestion
 	case location.isEmpty():
 		return locationQuestion
-	case priority != api.PriorityUrgent && r.findClass(liveEquipment) < 0 &&
+	case priority != ticket.PriorityUrgent && r.findClass(liveEquipment) < 0 &&
 		r.findWaterQuestionLine(location) == r.tokens[len(r.tokens)-1].lineIndex:
 		return waterHazardQuestion
 	default:

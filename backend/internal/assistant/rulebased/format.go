@@ -6,7 +6,7 @@ import (
 	"unicode"
 	"unicode/utf8"
 
-	"snagline/internal/assistant"
+	"snagline/internal/ticket"
 )
 
 const (
@@ -22,17 +22,17 @@ func (r *report) formatTitle(indexes []int) string {
 		return defaultTitle
 	}
 	title := r.joinTitle(r.shortenTitle(indexes))
-	if utf8.RuneCountInString(title) < assistant.MinTitleLength {
+	if utf8.RuneCountInString(title) < ticket.TitleRule.MinLength {
 		title += " problem"
 	}
-	return capitalise(truncateText(title, assistant.MaxTitleLength))
+	return capitalise(truncateText(title, ticket.TitleRule.MaxLength))
 }
 
 // shortenTitle cuts an overlong title before its last conjunction or preposition that fits.
 func (r *report) shortenTitle(indexes []int) []int {
 	const minWordCount = 4
-	count := min(len(indexes), assistant.MaxTitleLength)
-	for count > 1 && utf8.RuneCountInString(r.joinTitle(indexes[:count])) > assistant.MaxTitleLength {
+	count := min(len(indexes), ticket.TitleRule.MaxLength)
+	for count > 1 && utf8.RuneCountInString(r.joinTitle(indexes[:count])) > ticket.TitleRule.MaxLength {
 		count--
 	}
 	if count == len(indexes) {
@@ -107,7 +107,7 @@ func (r *report) formatLocation(location span) string {
 	if strings.Count(text, "(") > strings.Count(text, ")") {
 		text += ")"
 	}
-	return capitalise(truncateText(text, assistant.MaxLocationLength))
+	return capitalise(truncateText(text, ticket.LocationRule.MaxLength))
 }
 
 func (r *report) formatLocationWord(index int) string {

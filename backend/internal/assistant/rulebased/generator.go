@@ -6,8 +6,8 @@ package rulebased
 import (
 	"context"
 
-	"snagline/api"
 	"snagline/internal/assistant"
+	"snagline/internal/ticket"
 )
 
 const promptText = "Tell me what’s wrong and where it is. For example: “The tap in the staff kitchen is dripping.”"
@@ -27,7 +27,7 @@ func NewGenerator() (*Generator, error) {
 }
 
 // GenerateDraft returns a draft, or asks what is wrong if text holds only a greeting or the like.
-func (g *Generator) GenerateDraft(_ context.Context, text string, categories []api.Category) (assistant.Reply, error) {
+func (g *Generator) GenerateDraft(_ context.Context, text string, categories []ticket.Category) (assistant.Reply, error) {
 	report := parseReport(text, g.vocabulary)
 	if !report.hasContent(report.getFullSpan()) {
 		return assistant.Reply{Text: promptText}, nil
@@ -36,7 +36,7 @@ func (g *Generator) GenerateDraft(_ context.Context, text string, categories []a
 	location := report.findLocation(true)
 	category := report.chooseCategory(location, categories)
 	// In an IT request, an unknown name or code is usually an application or a device.
-	if category == api.CategoryIt {
+	if category == ticket.CategoryIT {
 		location = report.findLocation(false)
 	}
 

@@ -37,7 +37,8 @@ func (r *report) findLocation(allowsNames bool) place {
 			chain.score += current.score
 		} else {
 			chain = current
-			chain.score += r.scoreContext(current)
+			chain.start = r.findPartStart(current.start)
+			chain.score += r.scoreContext(chain)
 		}
 		if chain.score > best.score {
 			best = chain
@@ -69,6 +70,18 @@ func (r *report) findPlaces(allowsNames bool) []place {
 		index = max(index+1, current.end)
 	}
 	return places
+}
+
+// findPartStart extends a place over the part of it that is meant: "corner of Oak Street".
+func (r *report) findPartStart(start int) int {
+	link := r.findPreposition(start)
+	if link.end-link.start == 1 && r.tokens[link.start].key == "of" {
+		part := r.getPrevious(link.start)
+		if part.is(placeConnector|placeModifier) && !part.is(functionWord|symptom) {
+			return link.start - 1
+		}
+	}
+	return start
 }
 
 // areLinked reports whether only linking words separate two places: "kitchen on the second floor".

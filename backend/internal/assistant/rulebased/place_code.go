@@ -54,6 +54,15 @@ func (r *report) findCodeStart(index int) int {
 	return index
 }
 
+// findHouseNumberStart returns the start of the number at index, with its label: "no 23".
+func (r *report) findHouseNumberStart(index int) int {
+	start := r.findCodeStart(index)
+	if r.getPrevious(start).is(numberLabel) {
+		return start - 1
+	}
+	return start
+}
+
 func (r *report) findCodeEnd(index int) int {
 	end := index + 1
 	for r.getToken(end).boundary == joinedBoundary && r.isCodePart(end) {
@@ -122,6 +131,12 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 	switch {
 	case r.hasClass(span{max(start-1, 0), index}, referenceLabel):
 		return place{}
+	case r.getContinuation(result.end).is(compassPoint) && (r.followsLocative(start) || r.startsMessage(start)):
+		result.end++
+		return result
+	case start > minStart && r.getPrevious(start).is(numberLabel) && r.followsLocative(start-1):
+		result.start--
+		return result
 	case r.getPrevious(start).is(locative) && previous.key != "on":
 		if (isRoomCode && (allowsNames || start == codeStart)) || (isNamed && allowsNames) {
 			return result

@@ -33,6 +33,9 @@ func (r *report) matchNounPlace(index, minStart int) place {
 	if isQualified {
 		result.score += qualifierScore
 	}
+	if r.getContinuation(result.end).is(compassPoint) && r.endsNounPhrase(result.end+1) {
+		result.end++
+	}
 	return result
 }
 
@@ -50,15 +53,16 @@ func (r *report) findQualifierStart(head span, minStart int) int {
 	start, nameLength := head.start, 0
 	for ; start > minStart; start-- {
 		previous := r.getPrevious(start)
-		isPurpose := start == head.start && r.tokens[start].is(areaNoun) || isIntroduced
+		isPurpose := start == head.start && (r.tokens[start].is(areaNoun) || isIntroduced)
 		switch {
-		case previous.is(placeModifier|ordinal) && !previous.is(tradeCompound):
+		case previous.is(placeModifier|ordinal) && (!previous.is(tradeCompound) || takesName):
+		case previous.isName() && r.tokens[start].is(ordinal) && (r.startsMessage(start-1) || r.followsLocative(start-1)):
 		case !takesName || nameLength == maxNameLength || previous.is(functionWord|filler|problemWord) && !r.isLetterPrefix(start-1):
 			return start
 		case previous.isName(), previous.is(placeNoun), previous.is(tradeWord) && isPurpose, r.isLetterPrefix(start - 1):
 			nameLength++
 		case previous.hasDigit() && (start < head.start || isIntroduced || len(previous.text) >= 3):
-			return max(r.findCodeStart(start-1), minStart)
+			return max(r.findHouseNumberStart(start-1), minStart)
 		default:
 			return start
 		}
@@ -87,7 +91,7 @@ func (r *report) matchStreet(head span, minStart int) place {
 	case start == head.start && (start != minStart || start == 0 || !r.isProperNoun(start)):
 		return place{}
 	case start > minStart && r.getPrevious(start).hasDigit():
-		result.start = max(r.findCodeStart(start-1), minStart)
+		result.start = max(r.findHouseNumberStart(start-1), minStart)
 		return result
 	case r.isProperNoun(head.start), r.getPrevious(start).is(locative), r.isHeading(start):
 		return result

@@ -1,38 +1,38 @@
 package rulebased
 
-import "snagline/api"
+import "snagline/internal/ticket"
 
 // choosePriority ranks danger first, then the priority that the user states, then the kind of fault.
-func (r *report) choosePriority(location place) api.Priority {
-	stated, implied := map[api.Priority]bool{}, map[api.Priority]bool{}
+func (r *report) choosePriority(location place) ticket.Priority {
+	stated, implied := map[ticket.Priority]bool{}, map[ticket.Priority]bool{}
 	for match, priority := range r.vocabulary.priorities.findAll(r.tokens) {
 		isStated := r.tokens[match.start].is(filler)
 		switch {
 		case isStated && r.isNegated(match.start):
-			stated[api.PriorityLow] = true
+			stated[ticket.PriorityLow] = true
 		case isStated:
 			stated[priority] = true
-		case priority == api.PriorityLow && match.start >= r.findSegmentEnd(0, sentenceBoundary):
+		case priority == ticket.PriorityLow && match.start >= r.findSegmentEnd(0, sentenceBoundary):
 			// A minor detail in a later sentence does not make the fault minor.
 		case !r.isNegated(match.start) && !r.isHazardModifier(match):
 			implied[priority] = true
 		}
 	}
 
-	if implied[api.PriorityUrgent] || r.hasGasEscape() || r.hasWaterOnEquipment() || r.confirmsWaterHazard(location) {
-		return api.PriorityUrgent
+	if implied[ticket.PriorityUrgent] || r.hasGasEscape() || r.hasWaterOnEquipment() || r.confirmsWaterHazard(location) {
+		return ticket.PriorityUrgent
 	}
-	for _, priority := range []api.Priority{api.PriorityLow, api.PriorityUrgent, api.PriorityHigh, api.PriorityMedium} {
+	for _, priority := range []ticket.Priority{ticket.PriorityLow, ticket.PriorityUrgent, ticket.PriorityHigh, ticket.PriorityMedium} {
 		if stated[priority] {
 			return priority
 		}
 	}
-	for _, priority := range []api.Priority{api.PriorityHigh, api.PriorityLow} {
+	for _, priority := range []ticket.Priority{ticket.PriorityHigh, ticket.PriorityLow} {
 		if implied[priority] {
 			return priority
 		}
 	}
-	return api.PriorityMedium
+	return ticket.PriorityMedium
 }
 
 // isNegated reports whether a negator governs the token at index, as in "no sign of smoke".

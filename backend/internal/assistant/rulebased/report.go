@@ -18,6 +18,7 @@ type report struct {
 func parseReport(text string, vocabulary *vocabulary) *report {
 	r := &report{tokens: splitTokens(text), vocabulary: vocabulary, prepositionStarts: map[int]int{}}
 	r.classifyPhrases()
+	r.markSalutations()
 
 	upperCaseCount := 0
 	for index, current := range r.tokens {

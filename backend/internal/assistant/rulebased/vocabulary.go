@@ -4,9 +4,10 @@ import (
 	"embed"
 	"fmt"
 	"io/fs"
+	"slices"
 	"strings"
 
-	"snagline/api"
+	"snagline/internal/ticket"
 )
 
 // A vocabulary file has sections headed "[name]", each with phrases separated by commas or line
@@ -19,7 +20,7 @@ var vocabularyFiles embed.FS
 var weightsByName = map[string]float64{"decisive": 12, "strong": 6, "moderate": 3, "weak": 1}
 
 type categoryTerm struct {
-	category api.Category
+	category ticket.Category
 	weight   float64
 }
 
@@ -27,7 +28,7 @@ type vocabulary struct {
 	// Each class has its own trie, so that a longer phrase hides a shorter one only within a class.
 	classes    []classPhrases
 	categories phraseTrie[categoryTerm]
-	priorities phraseTrie[api.Priority]
+	priorities phraseTrie[ticket.Priority]
 }
 
 type classPhrases struct {
@@ -63,10 +64,10 @@ func (v *vocabulary) addSection(name string, phrases []string) error {
 		section := classPhrases{class: classesBySection[name]}
 		section.phrases.addPhrases(phrases, struct{}{})
 		v.classes = append(v.classes, section)
-	case firstWord == "priority" && api.Priority(secondWord).Valid():
-		v.priorities.addPhrases(phrases, api.Priority(secondWord))
-	case api.Category(firstWord).Valid() && weightsByName[secondWord] > 0:
-		v.categories.addPhrases(phrases, categoryTerm{api.Category(firstWord), weightsByName[secondWord]})
+	case firstWord == "priority" && slices.Contains(ticket.Priorities, ticket.Priority(secondWord)):
+		v.priorities.addPhrases(phrases, ticket.Priority(secondWord))
+	case slices.Contains(ticket.Categories, ticket.Category(firstWord)) && weightsByName[secondWord] > 0:
+		v.categories.addPhrases(phrases, categoryTerm{ticket.Category(firstWord), weightsByName[secondWord]})
 	default:
 		return fmt.Errorf("unknown section name=%q", name)
 	}

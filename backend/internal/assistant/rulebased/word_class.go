@@ -13,6 +13,8 @@ const (
 	negator
 	negationBridge
 	filler
+	greeting
+	selfIntroduction
 	leadIn
 	clauseOpener
 	smallTalk
@@ -37,6 +39,7 @@ const (
 	streetNoun
 	department
 	placeModifier
+	compassPoint
 	placeConnector
 
 	hazardNoun
@@ -65,11 +68,11 @@ var classesBySection = map[string]wordClass{
 	"correction": correction, "symptom": symptom, "action": action, "motion verb": motionVerb,
 	"acronym": acronym, "abbreviation": abbreviation, "measure": measure,
 	"reference label": referenceLabel, "number word": numberWord, "number label": numberLabel,
-	"ordinal": ordinal, "non-place": nonPlace,
+	"ordinal": ordinal, "non-place": nonPlace, "greeting": greeting, "self-introduction": selfIntroduction,
 
 	"room noun": roomNoun, "area noun": areaNoun, "numbered noun": numberedNoun,
 	"fixture noun": fixtureNoun, "street noun": streetNoun, "place modifier": placeModifier,
-	"place connector": placeConnector, "department": department,
+	"place connector": placeConnector, "department": department, "compass point": compassPoint,
 
 	"hazard noun": hazardNoun, "gas word": gasWord, "gas sign": gasSign, "water word": waterWord,
 	"overhead word": overheadWord, "live equipment": liveEquipment,
