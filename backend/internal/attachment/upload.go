@@ -15,9 +15,9 @@ import (
 	"snagline/internal/ticket"
 )
 
-// saveTimeout must stay well below orphanDeletionDelay, or a file could be deleted as an orphan
-// just before its row commits.
-const saveTimeout = 2 * time.Minute
+// SaveTimeout limits the work after an upload has arrived. It must stay well below
+// orphanDeletionDelay, or a file could be deleted as an orphan just before its row commits.
+const SaveTimeout = 2 * time.Minute
 
 // Upload is a request to attach a file to a ticket.
 type Upload struct {
@@ -58,7 +58,7 @@ func (s *Service) CreateAttachment(ctx context.Context, actor account.Actor, upl
 	}
 
 	// The whole file has arrived, so it is saved even if the phone now loses its connection.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), SaveTimeout)
 	defer cancel()
 	processed, err := s.processFile(ctx, file, upload.Thumbnail)
 	if err != nil {

@@ -73,15 +73,14 @@ func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes 
 }
 
 func limitEdge(source image.Image, edgePixels int) image.Image {
-	const isOpaque = true
 	// A target dimension of 0 preserves the aspect ratio.
 	switch size := source.Bounds().Size(); {
 	case max(size.X, size.Y) <= edgePixels:
 		return source
 	case size.X >= size.Y:
-		return imaging.ResizeWithOpacity(source, edgePixels, 0, imaging.Linear, isOpaque)
+		return imaging.Resize(source, edgePixels, 0, imaging.Linear)
 	default:
-		return imaging.ResizeWithOpacity(source, 0, edgePixels, imaging.Linear, isOpaque)
+		return imaging.Resize(source, 0, edgePixels, imaging.Linear)
 	}
 }
 
