@@ -1,18 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back action while the component is mounted. The last one mounted wins. */
+/** Handles Android's back action while the screen is focused. The caller mounted last wins. */
 export function useAndroidBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const navigation = useNavigation();
+  const handleBack = useEffectEvent((): boolean => {
+    if (!navigation.isFocused()) {
+      return false;
+    }
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, []);
 }

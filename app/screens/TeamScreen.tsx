@@ -15,6 +15,7 @@ import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useMembers } from '@/hooks/useMembers';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
@@ -27,7 +28,6 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
   const paddingBottom = useTabBarInset();
   const [searchText, setSearchText] = useState('');
   const [memberStep, setMemberStep] = useState<MemberStep>();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const organisationQuery = useOrganisation();
   const membersQuery = useMembers(q);
@@ -46,11 +46,9 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
     void refetchOrganisation({ cancelRefetch: false });
   }, [refetchOrganisation]);
 
-  async function refreshTeam(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([refetchOrganisation(), membersQuery.refetch()]);
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, refresh: refreshTeam } = useManualRefresh(() =>
+    Promise.all([refetchOrganisation(), membersQuery.refetch()]),
+  );
 
   return (
     <Screen>
