@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { NotificationsScreen } from '@/app/screens/NotificationsScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import { ConflictToast } from '@/components/sync/ConflictToast';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -13,9 +14,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   useExternalNavigation();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Notifications" component={NotificationsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <ConflictToast />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="Notifications" component={NotificationsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
