@@ -17,9 +17,14 @@ const (
 	connectTimeout      = 10 * time.Second
 )
 
-// GenerateTemporaryURL returns the URL of a database with a random name on the same server.
-func GenerateTemporaryURL(databaseURL *url.URL) *url.URL {
-	return ReplaceName(databaseURL, "snagline_temporary_"+strings.ToLower(rand.Text()))
+// GenerateTemporaryURL returns the URL of a database with a random name on the same server. Its
+// commits do not wait for the disk.
+func GenerateTemporaryURL(serverURL *url.URL) *url.URL {
+	databaseURL := ReplaceName(serverURL, "snagline_temporary_"+strings.ToLower(rand.Text()))
+	query := databaseURL.Query()
+	query.Set("synchronous_commit", "off")
+	databaseURL.RawQuery = query.Encode()
+	return databaseURL
 }
 
 // CreateIfAbsent creates the database that databaseURL names, unless it exists.

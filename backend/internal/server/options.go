@@ -10,7 +10,7 @@ import (
 )
 
 // Options holds the settings and dependencies that differ between production, development and
-// tests. Only TrustedProxies is optional.
+// tests.
 type Options struct {
 	DatabaseURL    string
 	TrustedProxies []string

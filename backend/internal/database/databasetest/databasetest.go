@@ -53,9 +53,6 @@ func reserveURL(t testing.TB) *url.URL {
 	serverURL, err := devdatabase.ReadURL()
 	require.NoError(t, err)
 	databaseURL := devdatabase.GenerateTemporaryURL(serverURL)
-	query := databaseURL.Query()
-	query.Set("synchronous_commit", "off")
-	databaseURL.RawQuery = query.Encode()
 	t.Cleanup(func() { assert.NoError(t, devdatabase.Drop(context.Background(), databaseURL)) })
 	return databaseURL
 }
