@@ -6,6 +6,7 @@ import (
 	"snagline/api"
 	"snagline/internal/account"
 	"snagline/internal/assistant"
+	"snagline/internal/attachment"
 	"snagline/internal/deletion"
 	"snagline/internal/notification"
 	"snagline/internal/push"
@@ -18,6 +19,7 @@ type Services struct {
 	PingDatabase  func(ctx context.Context) error
 	Accounts      *account.Service
 	Assistant     *assistant.Service
+	Attachments   *attachment.Service
 	Deletions     *deletion.Service
 	Notifications *notification.Service
 	Push          *push.Service
@@ -31,8 +33,10 @@ type handlers struct {
 	deletionHandlers
 	healthHandlers
 	memberHandlers
+	notificationHandlers
 	organisationHandlers
 	profileHandlers
+	ticketHandlers
 
 	unimplementedHandlers
 }
@@ -48,7 +52,9 @@ func newHandlers(services Services) *handlers {
 		deletionHandlers:     deletionHandlers{deletions: services.Deletions},
 		healthHandlers:       healthHandlers{pingDatabase: services.PingDatabase},
 		memberHandlers:       memberHandlers{team: services.Team},
+		notificationHandlers: notificationHandlers{notifications: services.Notifications},
 		organisationHandlers: organisationHandlers{team: services.Team},
 		profileHandlers:      profileHandlers{accounts: services.Accounts, deletions: services.Deletions},
+		ticketHandlers:       ticketHandlers{tickets: services.Tickets},
 	}
 }

@@ -8,6 +8,7 @@ import (
 
 	"snagline/internal/account"
 	"snagline/internal/assistant"
+	"snagline/internal/attachment"
 	"snagline/internal/database"
 	"snagline/internal/deletion"
 	"snagline/internal/httpapi"
@@ -27,6 +28,7 @@ func newServices(db *gorm.DB, queue *jobs.Queue, options Options) httpapi.Servic
 		PingDatabase:  func(ctx context.Context) error { return database.Ping(ctx, db) },
 		Accounts:      account.NewService(db, now, options.PasswordCost),
 		Assistant:     assistant.NewService(db, options.DraftGenerator, now),
+		Attachments:   attachment.NewService(db, queue, options.MediaStore, now, options.Logger),
 		Deletions:     deletion.NewService(db, queue, teamService, now),
 		Notifications: notifications,
 		Push:          push.NewService(db),
@@ -39,6 +41,7 @@ func newRunnerConfig(db *gorm.DB, services httpapi.Services, options Options) jo
 	now := options.readClock
 	workers := river.NewWorkers()
 	river.AddWorker(workers, account.NewCleanupWorker(db, now))
+	river.AddWorker(workers, attachment.NewFileDeletionWorker(db, options.MediaStore))
 	river.AddWorker(workers, deletion.NewWorker(services.Deletions))
 	river.AddWorker(workers, push.NewWorker(db, options.PushSender, now, options.Logger))
 	river.AddWorker(workers, ticket.NewReminderWorker(services.Tickets))
