@@ -12,15 +12,13 @@ import (
 
 // newDevHandler adds what the browser preview needs to the API: CORS and the recorded pushes.
 func newDevHandler(replica *server.Server, pushSender *fakepush.Sender) http.Handler {
-	routes := http.NewServeMux()
-	routes.Handle("/", replica.Handler)
-	routes.Handle("GET /dev/pushes", fakepush.NewHandler(pushSender, replica.Services.Accounts))
-
 	corsConfig := cors.DefaultConfig()
 	corsConfig.AllowAllOrigins = true
 	corsConfig.AddAllowHeaders("Authorization", "Cache-Control", "If-None-Match", "Range")
 	corsConfig.AddExposeHeaders("ETag", "Retry-After", "Content-Disposition", "Content-Range")
 	router := gin.New()
-	router.Any("/*path", cors.New(corsConfig), gin.WrapH(routes))
+	router.Use(cors.New(corsConfig))
+	router.GET("/dev/pushes", fakepush.NewListHandler(pushSender, replica.Services.Accounts))
+	router.NoRoute(gin.WrapH(replica.Handler))
 	return router
 }

@@ -30,6 +30,7 @@ func runServer(ctx context.Context, environment map[string]string, output io.Wri
 		}
 	}
 	logger := slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: settings.LogLevel}))
+	slog.SetDefault(logger)
 	options, err := buildOptions(settings, logger)
 	if err != nil {
 		return err

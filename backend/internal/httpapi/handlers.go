@@ -29,6 +29,8 @@ type Services struct {
 
 // handlers implements api.StrictServerInterface through one embedded struct per resource.
 type handlers struct {
+	assistantHandlers
+	attachmentHandlers
 	authHandlers
 	deletionHandlers
 	healthHandlers
@@ -36,6 +38,7 @@ type handlers struct {
 	notificationHandlers
 	organisationHandlers
 	profileHandlers
+	pushTokenHandlers
 	ticketHandlers
 
 	unimplementedHandlers
@@ -48,6 +51,8 @@ type unimplementedHandlers struct {
 
 func newHandlers(services Services) *handlers {
 	return &handlers{
+		assistantHandlers:    assistantHandlers{assistant: services.Assistant},
+		attachmentHandlers:   attachmentHandlers{attachments: services.Attachments},
 		authHandlers:         authHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		deletionHandlers:     deletionHandlers{deletions: services.Deletions},
 		healthHandlers:       healthHandlers{pingDatabase: services.PingDatabase},
@@ -55,6 +60,7 @@ func newHandlers(services Services) *handlers {
 		notificationHandlers: notificationHandlers{notifications: services.Notifications},
 		organisationHandlers: organisationHandlers{team: services.Team},
 		profileHandlers:      profileHandlers{accounts: services.Accounts, deletions: services.Deletions},
+		pushTokenHandlers:    pushTokenHandlers{push: services.Push},
 		ticketHandlers:       ticketHandlers{tickets: services.Tickets},
 	}
 }
