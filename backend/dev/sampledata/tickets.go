@@ -22,6 +22,14 @@ func (s *seeder) planTicketSteps(sample sampleTicket, endTime time.Time) []step 
 		name: fmt.Sprintf("ticket title=%q", sample.Title),
 		run:  func(ctx context.Context) error { return s.createTicket(ctx, ticketID, sample) },
 	}}
+	for _, photoName := range sample.Photos {
+		stepTime = stepTime.Add(time.Second)
+		steps = append(steps, step{
+			time: stepTime,
+			name: fmt.Sprintf("photo name=%q", photoName),
+			run:  func(ctx context.Context) error { return s.attachPhoto(ctx, ticketID, sample.Reporter, photoName) },
+		})
+	}
 
 	status := ticket.StatusOpen
 	for index, event := range sample.History {
@@ -47,15 +55,7 @@ func (s *seeder) createTicket(ctx context.Context, ticketID uuid.UUID, sample sa
 		Priority:    &sample.Priority,
 		Source:      sample.Source,
 	})
-	if err != nil {
-		return err
-	}
-	for _, photoName := range sample.Photos {
-		if err := s.attachPhoto(ctx, ticketID, sample.Reporter, photoName); err != nil {
-			return err
-		}
-	}
-	return nil
+	return err
 }
 
 func (s *seeder) attachPhoto(ctx context.Context, ticketID uuid.UUID, login, photoName string) error {
