@@ -38,9 +38,13 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-icon-background.png',
     },
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
+    './plugins/withoutDocumentBackup',
     'expo-background-task',
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-camera', { cameraPermission, microphonePermission }],
