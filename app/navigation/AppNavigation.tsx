@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
-import { OverlayHost } from '@/components/ui/OverlayHost';
 import { themes } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -25,9 +24,7 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
       {/* The header gradient behind the status bar is dark in both themes. */}
       <StatusBar style="light" />
-      <OverlayHost>
         <RootNavigator />
-      </OverlayHost>
     </NavigationContainer>
   );
 }

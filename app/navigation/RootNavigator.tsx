@@ -6,6 +6,7 @@ import { ChangePasswordScreen } from '@/app/screens/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '@/app/screens/ForgotPasswordScreen';
 import { TeamScreen } from '@/app/screens/TeamScreen';
 import { WelcomeScreen } from '@/app/screens/WelcomeScreen';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useSession } from '@/hooks/useSession';
 
 import type { RootStackParamList } from './routes';
@@ -20,24 +21,27 @@ export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   useReportLinks(user !== null);
 
+  // The key unmounts open sheets in the render that ends the session, before their hooks miss it.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {user ? (
-        <Stack.Group>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        </Stack.Group>
-      ) : (
-        <Stack.Group>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-        </Stack.Group>
-      )}
-      {user?.role === 'supervisor' && (
-        <Stack.Group>
-          <Stack.Screen name="Team" component={TeamScreen} />
-        </Stack.Group>
-      )}
-    </Stack.Navigator>
+    <OverlayHost key={user?.id}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {user ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          </Stack.Group>
+        )}
+        {user?.role === 'supervisor' && (
+          <Stack.Group>
+            <Stack.Screen name="Team" component={TeamScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </OverlayHost>
   );
 }
