@@ -21,7 +21,9 @@ function describePriorityChange({ toValue }: DescribedEvent): string {
 }
 
 function describeAssignment({ actor, assignee }: DescribedEvent): string {
-  if (assignee?.id === actor.id) return 'took this on';
+  if (assignee?.id === actor.id) {
+    return 'took this on';
+  }
   return `assigned ${assignee?.displayName ?? 'this'}`;
 }
 

@@ -34,7 +34,9 @@ function buildTicketState(status: string, isAssigned: boolean, relation: string)
 function canSendEvent(ticket: TicketState, role: Role, event: (typeof caseTable.actions)[number]) {
   const actor = { ...CALLER, role };
   const action = ACTION_BY_EVENT_TYPE[event.type];
-  if (action) return getPermittedActions(ticket, actor).includes(action);
+  if (action) {
+    return getPermittedActions(ticket, actor).includes(action);
+  }
   return getStatusActions(ticket, actor)
     .map((statusAction) => TRANSITIONS[statusAction])
     .some(({ to, requiresComment }) => to === event.toValue && (!requiresComment || event.text));

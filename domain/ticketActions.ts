@@ -1,7 +1,9 @@
 import type { Person, TicketStatus, User } from '@/types/models';
 
+import type { TicketChange } from './outbox';
+
 export type StatusAction = 'start' | 'resolve' | 'close' | 'reopen' | 'closeUnresolved';
-export type TicketAction = StatusAction | 'comment' | 'attach' | 'edit' | 'assign' | 'setPriority';
+export type TicketAction = StatusAction | 'comment' | 'edit' | 'assign' | 'setPriority';
 
 /** The fields of a ticket that decide which actions are permitted. */
 export interface TicketState {
@@ -51,9 +53,15 @@ const PRIMARY_ACTIONS: TicketAction[] = ['close', 'resolve', 'start', 'assign'];
 
 function getRelations(ticket: TicketState, actor: Actor): Relation[] {
   const relations: Relation[] = [];
-  if (ticket.reporter.id === actor.id) relations.push('author');
-  if (ticket.assignee?.id === actor.id) relations.push('assignee');
-  if (actor.role === 'supervisor') relations.push('supervisor');
+  if (ticket.reporter.id === actor.id) {
+    relations.push('author');
+  }
+  if (ticket.assignee?.id === actor.id) {
+    relations.push('assignee');
+  }
+  if (actor.role === 'supervisor') {
+    relations.push('supervisor');
+  }
   return relations;
 }
 
@@ -62,7 +70,9 @@ export function getStatusActions(ticket: TicketState, actor: Actor): StatusActio
   const relations = getRelations(ticket, actor);
   return STATUS_ACTIONS.filter((action) => {
     const { from, permittedRelations, requiresAssignee } = TRANSITIONS[action];
-    if (from !== ticket.status || (requiresAssignee && !ticket.assignee)) return false;
+    if (from !== ticket.status || (requiresAssignee && !ticket.assignee)) {
+      return false;
+    }
     return permittedRelations.some((relation) => relations.includes(relation));
   });
 }
@@ -70,17 +80,26 @@ export function getStatusActions(ticket: TicketState, actor: Actor): StatusActio
 /** Returns every action that the app offers to `actor` on `ticket`. */
 export function getPermittedActions(ticket: TicketState, actor: Actor): TicketAction[] {
   const relations = getRelations(ticket, actor);
-  if (ticket.status === 'closed' || relations.length === 0) return [];
+  if (ticket.status === 'closed' || relations.length === 0) {
+    return [];
+  }
 
-  const actions: TicketAction[] = ['comment', 'attach'];
+  const actions: TicketAction[] = ['comment'];
   if (relations.includes('author') && ticket.status === 'open' && !ticket.assignee) {
     actions.push('edit');
   }
-  if (relations.includes('supervisor')) actions.push('assign', 'setPriority');
+  if (relations.includes('supervisor')) {
+    actions.push('assign', 'setPriority');
+  }
   return [...actions, ...getStatusActions(ticket, actor)];
 }
 
 /** Returns the ticket's next step among `permittedActions`, if it has one. */
 export function getPrimaryAction(permittedActions: TicketAction[]): TicketAction | undefined {
   return PRIMARY_ACTIONS.find((action) => permittedActions.includes(action));
+}
+
+export function buildStatusChange(action: StatusAction, comment = ''): TicketChange {
+  const { from, to } = TRANSITIONS[action];
+  return { type: 'status_changed', fromValue: from, toValue: to, text: comment || undefined };
 }

@@ -1,6 +1,6 @@
 import caseTable from '@/backend/api/testdata/ticket-validation.json';
 
-import { type TicketTextField, validateTicketText } from './ticketValidation';
+import { type TicketTextName, validateTicketText } from './ticketValidation';
 
 interface ValidationCase {
   name: string;
@@ -9,7 +9,7 @@ interface ValidationCase {
   isValid: boolean;
 }
 
-const casesByField: Record<TicketTextField, ValidationCase[]> = caseTable.fields;
+const casesByField: Record<TicketTextName, ValidationCase[]> = caseTable.fields;
 
 describe('validateTicketText', () => {
   describe.each(['title', 'description', 'location', 'comment'] as const)('%s', (field) => {

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { TicketForm } from '@/components/tickets/form/TicketForm';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useInitialDraft } from '@/hooks/useInitialDraft';
+
+/** Leaving needs no confirmation, because the draft is stored on each change. */
+export function TicketFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'TicketForm'>): ReactElement {
+  const { prefill, location, rejectedTicketId } = route.params ?? {};
+  const initialDraft = useInitialDraft(rejectedTicketId);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={rejectedTicketId ? 'Edit ticket' : 'New ticket'}
+        onClose={navigation.goBack}
+      />
+      {initialDraft && (
+        <TicketForm
+          initialDraft={initialDraft}
+          incomingValues={prefill || location ? { prefill, location } : undefined}
+          onIncomingValuesHandled={() =>
+            navigation.setParams({ prefill: undefined, location: undefined })
+          }
+          onSubmitted={(ticketId) => navigation.replace('TicketDetail', { ticketId })}
+        />
+      )}
+    </Screen>
+  );
+}

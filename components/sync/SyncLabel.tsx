@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import type { SyncState } from '@/domain/outbox';
+import { needsAttention, SYNC_STATE_LABELS } from '@/domain/outboxDescriptions';
+
+const ICONS: Record<SyncState, IconName> = {
+  pending: 'cloud-upload-outline',
+  waitingForWifi: 'wifi',
+  failed: 'alert-circle',
+  rejected: 'alert-circle',
+  reverted: 'arrow-undo',
+};
+
+export function SyncLabel({ state }: { state: SyncState }): ReactElement {
+  const color = needsAttention(state) ? 'error' : 'warning';
+  return (
+    <Chip variant="plain" label={SYNC_STATE_LABELS[state]} icon={ICONS[state]} color={color} />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { TicketChange } from '@/domain/outbox';
+import { buildStatusChange, TRANSITIONS, type StatusAction } from '@/domain/ticketActions';
+
+import { TicketTextField } from '../TicketTextField';
+import { TextEntrySheet } from './TextEntrySheet';
+
+type CommentAction = 'comment' | Exclude<StatusAction, 'start'>;
+
+interface Wording {
+  title: string;
+  subtitle?: string;
+  placeholder: string;
+  submitLabel: string;
+}
+
+const WORDING: Record<CommentAction, Wording> = {
+  comment: { title: 'Add a comment', placeholder: 'Share an update', submitLabel: 'Send' },
+  resolve: {
+    title: 'Resolve this ticket?',
+    subtitle: 'The reporter or a supervisor can then close or reopen it.',
+    placeholder: 'What did you do?',
+    submitLabel: 'Resolve',
+  },
+  reopen: {
+    title: 'Reopen this ticket?',
+    subtitle: 'It goes back to In-Progress.',
+    placeholder: 'What is still wrong?',
+    submitLabel: 'Reopen',
+  },
+  close: {
+    title: 'Close this ticket?',
+    subtitle: 'A closed ticket can’t be reopened.',
+    placeholder: 'Anything to add?',
+    submitLabel: 'Close ticket',
+  },
+  closeUnresolved: {
+    title: 'Close without a fix?',
+    subtitle: 'For a duplicate or invalid report. A closed ticket can’t be reopened.',
+    placeholder: 'Why is it being closed?',
+    submitLabel: 'Close ticket',
+  },
+};
+
+interface CommentSheetProps {
+  action: CommentAction;
+  onSave: (change: TicketChange) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Takes a comment, alone or as the confirmation of a status change. */
+export function CommentSheet({ action, onSave, onClose }: CommentSheetProps): ReactElement {
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { comment: '' } });
+  const { placeholder, ...sheetWording } = WORDING[action];
+  const isOptional = action !== 'comment' && !TRANSITIONS[action].requiresComment;
+
+  const saveComment = handleSubmit(({ comment }) => {
+    const text = comment.trim();
+    return onSave(
+      action === 'comment' ? { type: 'comment', text } : buildStatusChange(action, text),
+    );
+  });
+
+  return (
+    <TextEntrySheet
+      {...sheetWording}
+      isDirty={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={saveComment}
+      onClose={onClose}
+    >
+      <TicketTextField
+        control={control}
+        name="comment"
+        label={isOptional ? 'Comment (optional)' : 'Comment'}
+        placeholder={placeholder}
+        isOptional={isOptional}
+        autoFocus={!isOptional}
+        multiline
+      />
+    </TextEntrySheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { STATUS_LABELS, STATUSES } from '@/domain/labels';
+import type { TicketStatus } from '@/types/models';
+
+import { StatusChip } from '../StatusChip';
+
+const MAX_FONT_SCALE_FOR_STEP_LABELS = 1.15;
+
+export function ProgressBar({ status }: { status: TicketStatus }): ReactElement {
+  const { colors } = useTheme();
+  const showsStepLabels = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_STEP_LABELS;
+  const currentIndex = STATUSES.indexOf(status);
+
+  function renderStep(step: TicketStatus, index: number): ReactElement {
+    const isCurrent = step === status;
+    return (
+      <View key={step} style={[styles.step, step === 'in_progress' && styles.wideStep]}>
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor: colors[index <= currentIndex ? status : 'muted'] },
+          ]}
+        />
+        {showsStepLabels && (
+          <AppText
+            variant="chip"
+            weight={isCurrent ? 'semibold' : 'regular'}
+            color={isCurrent ? status : 'textSecondary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {STATUS_LABELS[step]}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Status: ${STATUS_LABELS[status]}`}
+      aria-valuetext={`Step ${currentIndex + 1} of ${STATUSES.length}`}
+      style={styles.container}
+    >
+      <View style={styles.steps}>{STATUSES.map(renderStep)}</View>
+      {!showsStepLabels && <StatusChip status={status} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'flex-start', gap: spacing.sm },
+  steps: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.xs },
+  step: { flex: 1, gap: 6 },
+  wideStep: { minWidth: 74 },
+  bar: { height: 6, borderRadius: radius.full },
+});

@@ -1,0 +1,102 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TicketAttachments } from '@/components/attachments/TicketAttachments';
+import { Button } from '@/components/ui/Button';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { spacing } from '@/constants/theme';
+import { formatCount } from '@/domain/labels';
+import type { TicketAction } from '@/domain/ticketActions';
+import type { EventView, TicketView } from '@/domain/ticketViews';
+import { useNow } from '@/hooks/useNow';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+
+import { TicketRecord } from './TicketRecord';
+import { TicketSummaryCard } from './TicketSummaryCard';
+import { TimelineEvent } from './TimelineEvent';
+
+/** Earlier events start collapsed, so that the latest are a short scroll away. */
+const INITIAL_EVENT_COUNT = 15;
+
+// By default the list anchors on its first event, which leaves expanded events out of view.
+const CONTENT_POSITION = { disabled: true };
+
+export type TicketContentRef = FlashListRef<EventView>;
+
+interface TicketContentProps {
+  ticket: TicketView;
+  notices: ReactNode;
+  permittedActions: TicketAction[];
+  isRefreshing: boolean;
+  onRefresh: () => void;
+  onAction: (action: TicketAction) => void;
+  ref: Ref<TicketContentRef>;
+}
+
+export function TicketContent({
+  ticket,
+  notices,
+  permittedActions,
+  isRefreshing,
+  onRefresh,
+  onAction,
+  ref,
+}: TicketContentProps): ReactElement {
+  const nowMs = useNow();
+  const bottomInset = useTabBarInset();
+  const [collapsedCount, setCollapsedCount] = useState(
+    Math.max(ticket.events.length - INITIAL_EVENT_COUNT, 0),
+  );
+  const canContribute = permittedActions.includes('comment');
+  const lastEventId = ticket.events.at(-1)?.id;
+
+  const header = (
+    <View style={styles.header}>
+      {notices}
+      <TicketSummaryCard
+        ticket={ticket}
+        nowMs={nowMs}
+        permittedActions={permittedActions}
+        onAction={onAction}
+      />
+      <TicketAttachments
+        ticketId={ticket.id}
+        attachments={ticket.attachments}
+        canAdd={canContribute}
+      />
+      <SectionLabel>Timeline</SectionLabel>
+      {collapsedCount > 0 && (
+        <Button
+          variant="outline"
+          size="small"
+          label={`Show ${formatCount(collapsedCount, 'earlier update')}`}
+          onPress={() => setCollapsedCount(0)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={ref}
+      tabIndex={0}
+      data={ticket.events.slice(collapsedCount)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <TimelineEvent event={item} isLast={item.id === lastEventId} nowMs={nowMs} />
+      )}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: canContribute ? spacing.lg : bottomInset,
+      }}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={<TicketRecord ticket={ticket} nowMs={nowMs} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingVertical: spacing.md } });

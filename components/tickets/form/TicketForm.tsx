@@ -1,0 +1,114 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { AttachmentField } from '@/components/attachments/AttachmentField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormScroll } from '@/components/ui/FormScroll';
+import { spacing } from '@/constants/theme';
+import type { IncomingValues, TicketDraft } from '@/domain/ticketDraft';
+import type { InitialDraft } from '@/hooks/useInitialDraft';
+import { useOutboxItems } from '@/hooks/useOutboxItems';
+import { useTicketForm } from '@/hooks/useTicketForm';
+
+import { TicketTextField } from '../TicketTextField';
+import { CategoryField } from './CategoryField';
+import { IncomingValuesPrompt } from './IncomingValuesPrompt';
+import { LocationField } from './LocationField';
+import { PriorityField } from './PriorityField';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+
+interface TicketFormProps {
+  initialDraft: InitialDraft;
+  incomingValues: IncomingValues | undefined;
+  onIncomingValuesHandled: () => void;
+  onSubmitted: (ticketId: string) => void;
+}
+
+export function TicketForm({
+  initialDraft,
+  incomingValues,
+  onIncomingValuesHandled,
+  onSubmitted,
+}: TicketFormProps): ReactElement {
+  const { baseValues, storedDraft, rejectedTicketId } = initialDraft;
+  const { form, isSubmitting, submitTicket } = useTicketForm(initialDraft, onSubmitted);
+  const { control } = form;
+  const rejectionReason = useOutboxItems().find(({ id }) => id === rejectedTicketId)?.sync.error;
+  const [isRestored, setIsRestored] = useState(storedDraft !== undefined);
+  const [isImporting, setIsImporting] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function replaceDraft(draft: TicketDraft): void {
+    form.reset(draft);
+    setIsRestored(false);
+  }
+
+  function scrollToField(offsetY: number): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: offsetY - spacing.lg });
+  }
+
+  return (
+    <>
+      <FormScroll
+        ref={scrollRef}
+        footer={
+          <Button
+            label="Submit"
+            loading={isSubmitting}
+            disabled={isImporting}
+            onPress={submitTicket}
+          />
+        }
+      >
+        {!!rejectionReason && (
+          <Banner tone="error" title="This ticket wasn’t accepted" message={rejectionReason} />
+        )}
+        {isRestored && <RestoredDraftNotice onDiscard={() => replaceDraft(baseValues)} />}
+        <TicketTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="What’s wrong?"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('description')}
+        />
+        <TicketTextField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="Add details (optional)"
+          multiline
+        />
+        <CategoryField control={control} onScrollRequest={scrollToField} />
+        <LocationField control={control} />
+        <PriorityField control={control} />
+        <Controller
+          control={control}
+          name="media"
+          render={({ field: { value, onChange } }) => (
+            <AttachmentField
+              value={value}
+              onChange={onChange}
+              onImportingChange={setIsImporting}
+              rejectedTicketId={rejectedTicketId}
+            />
+          )}
+        />
+      </FormScroll>
+      {incomingValues && (
+        <IncomingValuesPrompt
+          key={JSON.stringify(incomingValues)}
+          values={incomingValues}
+          getDraft={form.getValues}
+          onApply={incomingValues.prefill ? replaceDraft : form.reset}
+          onDone={onIncomingValuesHandled}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { formatTicketNumber, PRIORITY_LABELS, STATUS_LABELS } from './labels';
+import { SYNC_STATE_LABELS } from './outboxDescriptions';
+import { isOverdue } from './ticketFilters';
+import type { TicketListItem } from './ticketViews';
+import { formatDateTime } from './timeFormats';
+
+/** The server assigns the number, so a ticket without one has alerted nobody. */
+export function isUnsentUrgent(ticket: Pick<TicketListItem, 'priority' | 'number'>): boolean {
+  return ticket.priority === 'urgent' && ticket.number === undefined;
+}
+
+/** Returns a list row's content as one sentence for screen readers. */
+export function describeTicket(ticket: TicketListItem, nowMs: number): string {
+  const parts = [
+    ticket.title,
+    ticket.number === undefined ? 'no number yet' : formatTicketNumber(ticket.number),
+    ticket.location,
+    STATUS_LABELS[ticket.status],
+    `${PRIORITY_LABELS[ticket.priority]} priority`,
+    isOverdue(ticket, nowMs) && 'overdue',
+    ticket.assignee && `assigned to ${ticket.assignee.displayName}`,
+    ticket.sync
+      ? SYNC_STATE_LABELS[ticket.sync.state]
+      : `updated ${formatDateTime(ticket.updatedAt, nowMs)}`,
+    isUnsentUrgent(ticket) && 'nobody has been told yet',
+  ];
+  return parts.filter(Boolean).join(', ');
+}
