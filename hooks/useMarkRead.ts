@@ -1,61 +1,73 @@
-import { type InfiniteData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { applyReadMarks } from '@/domain/notifications';
 import { markNotificationsRead } from '@/services/api/notifications';
+import { sendReadMarks } from '@/services/notifications/readMarks';
 import type { NotificationPage } from '@/types/models';
 
 import { useApiClient } from './useApiClient';
+import { useDraftStorage } from './useDraftStorage';
 import { NOTIFICATIONS_QUERY_KEY as queryKey } from './useNotifications';
+import { useServices } from './useServices';
 
 type NotificationPages = InfiniteData<NotificationPage>;
 
 interface MarkReadActions {
+  /** Shows at once, and works offline. */
   markRead: (notificationId: string) => void;
-  markAllRead: (onError: (error: Error) => void) => void;
   /** Fetches first, because a push can be newer than the cached list. */
-  markTicketRead: (ticketId: string) => Promise<void>;
+  markTicketRead: (ticketId: string) => void;
+  /** Needs a connection: a delayed request would also mark notifications that arrived later. */
+  markAllRead: () => Promise<void>;
 }
 
-/** Each mark shows at once. Offline, its request waits for a connection while the app runs. */
 export function useMarkRead(): MarkReadActions {
   const api = useApiClient();
+  const draftStorage = useDraftStorage();
   const queryClient = useQueryClient();
+  const { reportError } = useServices().crashReporter;
 
-  const { mutate } = useMutation({
-    networkMode: 'online',
-    mutationFn: (notificationIds: string[] | undefined) =>
-      markNotificationsRead(api, notificationIds),
-    async onMutate(notificationIds) {
-      await queryClient.cancelQueries({ queryKey });
-      const previous = queryClient.getQueryData<NotificationPages>(queryKey);
-      if (previous) {
-        const pages = applyReadMarks(previous.pages, notificationIds);
-        queryClient.setQueryData(queryKey, { ...previous, pages });
+  return useMemo(() => {
+    function updateCache(notificationIds: string[] | undefined): void {
+      queryClient.setQueryData<NotificationPages>(
+        queryKey,
+        (data) => data && { ...data, pages: applyReadMarks(data.pages, notificationIds) },
+      );
+    }
+
+    /** Restarts a fetch in progress, whose response may predate a mark. */
+    async function restartFetch(): Promise<void> {
+      await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+    }
+
+    async function markIdsRead(notificationIds: string[]): Promise<void> {
+      updateCache(notificationIds);
+      await sendReadMarks(api, draftStorage, notificationIds);
+      // A fetch that completed during the request has replaced the first update.
+      updateCache(notificationIds);
+      await restartFetch();
+    }
+
+    async function markTicketRead(ticketId: string): Promise<void> {
+      await queryClient.refetchQueries({ queryKey });
+      const unreadIds = (queryClient.getQueryData<NotificationPages>(queryKey)?.pages ?? [])
+        .flatMap((page) => page.items)
+        .filter((item) => item.ticketId === ticketId && !item.read)
+        .map((item) => item.id);
+      if (unreadIds.length > 0) {
+        await markIdsRead(unreadIds);
       }
-      return previous;
-    },
-    onError(_error, _notificationIds, previous) {
-      queryClient.setQueryData(queryKey, previous);
-      void queryClient.invalidateQueries({ queryKey });
-    },
-  });
+    }
 
-  return useMemo(
-    () => ({
-      markRead: (notificationId) => mutate([notificationId]),
-      markAllRead: (onError) => mutate(undefined, { onError }),
-      async markTicketRead(ticketId) {
-        await queryClient.invalidateQueries({ queryKey });
-        const unreadIds = (queryClient.getQueryData<NotificationPages>(queryKey)?.pages ?? [])
-          .flatMap((page) => page.items)
-          .filter((item) => item.ticketId === ticketId && !item.read)
-          .map((item) => item.id);
-        if (unreadIds.length > 0) {
-          mutate(unreadIds);
-        }
+    return {
+      markRead: (notificationId) => void markIdsRead([notificationId]).catch(reportError),
+      markTicketRead: (ticketId) => void markTicketRead(ticketId).catch(reportError),
+      async markAllRead() {
+        await markNotificationsRead(api, undefined);
+        updateCache(undefined);
+        await restartFetch();
       },
-    }),
-    [mutate, queryClient],
-  );
+    };
+  }, [api, draftStorage, queryClient, reportError]);
 }

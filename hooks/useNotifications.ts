@@ -1,12 +1,21 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { fetchNotifications } from '@/services/api/notifications';
+import { resendReadMarks } from '@/services/notifications/readMarks';
 import type { NotificationPage } from '@/types/models';
 
 import { useCachedPagedQuery } from './useCachedPagedQuery';
+import { useDraftStorage } from './useDraftStorage';
 
 export const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 
 export function useNotifications(): UseInfiniteQueryResult<InfiniteData<NotificationPage>> {
-  return useCachedPagedQuery({ queryKey: NOTIFICATIONS_QUERY_KEY, queryFn: fetchNotifications });
+  const draftStorage = useDraftStorage();
+  return useCachedPagedQuery({
+    queryKey: NOTIFICATIONS_QUERY_KEY,
+    async queryFn(api, cursor) {
+      await resendReadMarks(api, draftStorage);
+      return fetchNotifications(api, cursor);
+    },
+  });
 }

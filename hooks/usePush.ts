@@ -1,47 +1,36 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { registerPushToken } from '@/services/api/notifications';
+import { createTokenRegistrar } from '@/services/notifications/tokenRegistrar';
 
 import { useApiClient } from './useApiClient';
+import { useIsForeground } from './useIsForeground';
+import { useIsOnline } from './useIsOnline';
 import { useMarkRead } from './useMarkRead';
 import { NOTIFICATIONS_QUERY_KEY } from './useNotifications';
 import { useRefreshTickets } from './useRefreshTickets';
 import { useServices } from './useServices';
 
-const DEVICE_TOKEN_QUERY_KEY = ['deviceToken'];
-
-/** Such a query runs once per start, and after a failure again on reconnect and on foreground. */
-const UNTIL_SUCCESS = {
-  staleTime: Infinity,
-  gcTime: 0,
-  refetchOnReconnect: true,
-  refetchOnWindowFocus: true,
-};
-
-function usePushRegistration(): void {
-  const api = useApiClient();
-  const { push } = useServices();
-
-  const { data: deviceToken } = useQuery({
-    ...UNTIL_SUCCESS,
-    queryKey: DEVICE_TOKEN_QUERY_KEY,
-    queryFn: () => push.getToken(),
-  });
-  useQuery({
-    ...UNTIL_SUCCESS,
-    queryKey: ['pushRegistration', deviceToken],
-    queryFn: deviceToken ? () => registerPushToken(api, deviceToken).then(() => true) : skipToken,
-  });
-}
-
 /** Registers the phone for the signed-in user's pushes and handles them. Mount it once. */
 export function usePush(onOpenTicket: (ticketId: string) => void): void {
-  const { push } = useServices();
+  const { crashReporter, push } = useServices();
+  const api = useApiClient();
   const queryClient = useQueryClient();
   const refreshTickets = useRefreshTickets();
   const { markTicketRead } = useMarkRead();
-  usePushRegistration();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const registerToken = useMemo(
+    () => createTokenRegistrar(api, { crashReporter, push }),
+    [api, crashReporter, push],
+  );
+
+  // A failed registration is repeated on reconnect and on return to the foreground.
+  useEffect(() => {
+    if (isOnline && isForeground) {
+      registerToken();
+    }
+  }, [isForeground, isOnline, registerToken]);
 
   const handleReceive = useEffectEvent(() => {
     refreshTickets();
@@ -50,17 +39,16 @@ export function usePush(onOpenTicket: (ticketId: string) => void): void {
 
   const handleOpen = useEffectEvent((ticketId: string) => {
     onOpenTicket(ticketId);
-    void markTicketRead(ticketId);
+    markTicketRead(ticketId);
   });
 
   useEffect(
     () =>
       push.subscribe({
-        onTokenChange: (deviceToken) =>
-          queryClient.setQueryData(DEVICE_TOKEN_QUERY_KEY, deviceToken),
+        onTokenChange: registerToken,
         onReceive: () => handleReceive(),
         onOpen: (ticketId) => handleOpen(ticketId),
       }),
-    [push, queryClient],
+    [push, registerToken],
   );
 }

@@ -46,9 +46,12 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
               variant="header"
               icon="checkmark-done"
               label="Mark all as read"
-              // A delayed request would also mark notifications that the user has never seen.
               disabled={!isOnline}
-              onPress={() => markAllRead((error) => showToast(getErrorMessage(error), 'error'))}
+              onPress={() =>
+                void markAllRead().catch((error: unknown) =>
+                  showToast(getErrorMessage(error), 'error'),
+                )
+              }
             />
           )
         }

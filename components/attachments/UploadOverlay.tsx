@@ -23,7 +23,7 @@ export function getUploadIndicator(
   progress: number | undefined,
 ): UploadIndicator {
   if (progress !== undefined) {
-    const percentage = `${Math.floor(progress * 100)}%`;
+    const percentage = `${Math.round(progress * 100)}%`;
     return { icon: 'cloud-upload', label: percentage, description: `${percentage} sent` };
   }
   switch (state) {

@@ -1,15 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { groupByDay, type NotificationListRow } from '@/domain/notifications';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useNow } from '@/hooks/useNow';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
@@ -31,18 +34,13 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const bottomInset = useTabBarInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useManualRefresh(refetch);
   const rows = useMemo(
     () => groupByDay(data?.pages.flatMap((page) => page.items) ?? [], nowMs),
     [data, nowMs],
   );
 
   const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
-
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
-  }
 
   function renderRow({ item }: { item: NotificationListRow }): ReactElement {
     return item.type === 'day' ? (
@@ -71,7 +69,7 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
       <ErrorState
         title="Couldn’t load notifications"
         message={getErrorMessage(error)}
-        onRetry={refreshList}
+        onRetry={refresh}
       />
     ) : (
       <NotificationListSkeleton />
@@ -87,25 +85,17 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
       // The default would keep the old first row in view and hide a new notification above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       onEndReached={hasNextPage && !error ? loadNextPage : undefined}
       ListHeaderComponent={
         <View style={styles.notices}>
-          {!isOnline && (
-            <Banner
-              tone="warning"
-              icon="cloud-offline"
-              title="You’re offline"
-              message="Connect to get new notifications or mark all as read."
-            />
-          )}
+          <OfflineBanner message="Connect to get new notifications or mark all as read." />
           {isOnline && data && error && (
             <Banner
               tone="error"
               title="Couldn’t update notifications"
               message={getErrorMessage(error)}
-              action={{ label: 'Retry', onPress: refreshList }}
+              action={{ label: 'Retry', onPress: refresh }}
             />
           )}
           <NotificationPermissionNotice />

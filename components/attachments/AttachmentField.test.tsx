@@ -1,0 +1,174 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { chooseMediaSource } from '@/dev/testing/attachments';
+import { renderWithServices } from '@/dev/testing/renderWithServices';
+import type { LocalMedia } from '@/domain/media';
+
+import { AttachmentField } from './AttachmentField';
+
+const photo = { kind: 'photo', uri: 'file:///cache/a.jpg' } as const;
+const onImportingChange = jest.fn();
+
+function StatefulField() {
+  const [media, setMedia] = useState<LocalMedia[]>([]);
+  return (
+    <AttachmentField value={media} onChange={setMedia} onImportingChange={onImportingChange} />
+  );
+}
+
+async function renderField() {
+  return (await renderWithServices(<StatefulField />)).services;
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function getAddButton() {
+  return screen.getByRole('button', { name: 'Add photo or video' });
+}
+
+it('adds a camera photo', async () => {
+  await renderField();
+
+  await chooseMediaSource('Take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Open photo 1' })).toBeOnTheScreen();
+});
+
+it('shows a video’s duration', async () => {
+  const { mediaPicker } = await renderField();
+  mediaPicker.result = [{ kind: 'video', uri: 'file:///cache/a.mp4', durationMs: 12_000 }];
+
+  await chooseMediaSource('Record a video');
+
+  expect(await screen.findByText('0:12')).toBeOnTheScreen();
+});
+
+it('disables the add button at 5 attachments', async () => {
+  const { mediaPicker } = await renderField();
+  mediaPicker.result = Array(5).fill(photo);
+
+  await chooseMediaSource('Choose from gallery');
+
+  expect(await screen.findByText('5 of 5')).toBeOnTheScreen();
+  expect(getAddButton()).toBeDisabled();
+});
+
+it('limits the gallery to the remaining count', async () => {
+  const { mediaPicker } = await renderField();
+  const pickFromGallery = jest.spyOn(mediaPicker, 'pickFromGallery');
+  await chooseMediaSource('Take a photo');
+
+  await chooseMediaSource('Choose from gallery');
+
+  expect(pickFromGallery).toHaveBeenCalledWith({ maxCount: 4, dataSaver: false });
+});
+
+it('removes an attachment after confirmation', async () => {
+  await renderField();
+  await chooseMediaSource('Take a photo');
+
+  pressButton('Remove photo 1');
+  pressButton('Remove');
+
+  expect(screen.getByText('0 of 5')).toBeOnTheScreen();
+});
+
+it('stays usable when the picker fails', async () => {
+  const { mediaPicker } = await renderField();
+  jest.spyOn(mediaPicker, 'takePhoto').mockRejectedValue(new Error('no camera app'));
+
+  await chooseMediaSource('Take a photo');
+
+  expect(await screen.findByText(/couldn’t be added/)).toBeOnTheScreen();
+  expect(getAddButton()).toBeEnabled();
+});
+
+describe('during an import', () => {
+  async function startSecondImport() {
+    const { jpegEncoder } = await renderField();
+    await chooseMediaSource('Take a photo');
+    const resolveEncoding = jest.fn();
+    jpegEncoder.encodePhoto = () =>
+      new Promise((resolve) => resolveEncoding.mockImplementation(resolve));
+    await chooseMediaSource('Take a photo');
+    return () => act(async () => resolveEncoding('file:///cache/b.jpg'));
+  }
+
+  it('reports the import to the form', async () => {
+    await startSecondImport();
+
+    expect(onImportingChange).toHaveBeenLastCalledWith(true);
+  });
+
+  it('does not restore an attachment that the user removes', async () => {
+    const finishImport = await startSecondImport();
+    pressButton('Remove photo 1');
+    pressButton('Remove');
+
+    await finishImport();
+
+    expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
+  });
+});
+
+describe('with the camera denied', () => {
+  it('explains and links to the system settings', async () => {
+    const { mediaPicker, systemSettings } = await renderField();
+    const openSettings = jest.spyOn(systemSettings, 'openSettings');
+    mediaPicker.cameraPermission.promptResult = 'denied';
+    await chooseMediaSource('Take a photo');
+    await screen.findByText('Camera access is off');
+
+    pressButton('Open settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  it('still adds from the gallery', async () => {
+    const { mediaPicker } = await renderField();
+    mediaPicker.cameraPermission.status = 'denied';
+
+    await chooseMediaSource('Choose from gallery');
+
+    expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
+  });
+});
+
+describe('where the picker cannot limit a recording', () => {
+  async function startRecording(microphoneStatus: 'granted' | 'denied' = 'granted') {
+    const { mediaPicker, videoRecorder } = await renderField();
+    mediaPicker.canLimitRecording = false;
+    videoRecorder.microphonePermission.promptResult = microphoneStatus;
+    await chooseMediaSource('Record a video');
+    await screen.findByRole('button', { name: 'Start recording', disabled: false });
+    pressButton('Start recording');
+    await act(() => jest.advanceTimersByTimeAsync(7000));
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('shows the elapsed time against the limit', async () => {
+    await startRecording();
+
+    expect(screen.getByText('0:07 / 1:00')).toBeOnTheScreen();
+  });
+
+  it.each(['Stop recording', 'Close'])('attaches the recording on %s', async (buttonName) => {
+    await startRecording();
+
+    pressButton(buttonName);
+
+    expect(await screen.findByRole('button', { name: 'Open video 1' })).toBeOnTheScreen();
+  });
+
+  it('records without sound when the microphone is denied', async () => {
+    await startRecording('denied');
+
+    expect(screen.getByText(/will have no sound/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop recording' })).toBeEnabled();
+  });
+});

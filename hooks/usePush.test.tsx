@@ -1,0 +1,125 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { FakeApi } from '@/dev/testing/FakeApi';
+import { buildTicket } from '@/dev/testing/fixtures';
+import { buildNotification, serveNotifications } from '@/dev/testing/notificationFixtures';
+import { renderApp } from '@/dev/testing/renderApp';
+import { renderHookWithServices } from '@/dev/testing/renderWithServices';
+import { setAppState, type TestDeviceOptions } from '@/dev/testing/testDevice';
+
+import { usePush } from './usePush';
+
+describe('registration', () => {
+  function renderPush(options?: TestDeviceOptions) {
+    return renderHookWithServices(() => usePush(jest.fn()), options);
+  }
+
+  async function expectSentTokens(api: FakeApi, expectedTokens: string[]) {
+    await waitFor(() =>
+      expect(api.mock.history.put.map(({ data }) => JSON.parse(data).token)).toEqual(
+        expectedTokens,
+      ),
+    );
+  }
+
+  async function returnToForeground() {
+    await act(async () => setAppState('background'));
+    await act(async () => setAppState('active'));
+  }
+
+  it('sends the token once per start', async () => {
+    const { api } = await renderPush();
+
+    await returnToForeground();
+
+    await expectSentTokens(api, ['device-token']);
+  });
+
+  it('sends the token on reconnect after an offline start', async () => {
+    const { api } = await renderPush({ isOnline: false });
+
+    await act(async () => api.setOnline(true));
+
+    await expectSentTokens(api, ['device-token']);
+  });
+
+  it('repeats a failed registration on return to the foreground', async () => {
+    const services = createFakeServices();
+    const api = new FakeApi(services);
+    api.mock.onPut('/me/push-token').reply(503);
+    await renderPush({ services, api });
+
+    await returnToForeground();
+
+    await expectSentTokens(api, ['device-token', 'device-token']);
+  });
+
+  it('sends a rotated token', async () => {
+    const { api, services } = await renderPush();
+
+    services.push.listener?.onTokenChange({ token: 'rotated-token', platform: 'android' });
+
+    await expectSentTokens(api, ['device-token', 'rotated-token']);
+  });
+});
+
+describe('a received push', () => {
+  it('refreshes the unread count', async () => {
+    const { api, services } = await renderApp();
+    await screen.findByText(/No tickets yet/);
+    serveNotifications(api, [buildNotification()]);
+
+    act(() => services.push.listener?.onReceive());
+
+    expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  });
+
+  it('refreshes the ticket list', async () => {
+    const ticket = buildTicket();
+    const { api, services } = await renderApp();
+    await screen.findByText(/No tickets yet/);
+    api.tickets.set(ticket.id, ticket);
+
+    act(() => services.push.listener?.onReceive());
+
+    expect(await screen.findByText(ticket.title)).toBeOnTheScreen();
+  });
+});
+
+describe('a tapped push', () => {
+  const ticket = buildTicket();
+
+  it('opens its ticket while the app runs', async () => {
+    const { services } = await renderApp({ tickets: [ticket] });
+    await screen.findByText(ticket.title);
+
+    act(() => services.push.listener?.onOpen(ticket.id));
+
+    expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
+  });
+
+  it('opens its ticket on a cold start', async () => {
+    const services = createFakeServices();
+    services.push.launchTicketId = ticket.id;
+
+    await renderApp({ services, tickets: [ticket] });
+
+    expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
+  });
+
+  it('marks only that ticket’s notifications as read when it resumes the app', async () => {
+    const notifications = [buildNotification({ ticketId: ticket.id }), buildNotification()];
+    const { api, services } = await renderApp({ tickets: [ticket] });
+    await screen.findByText(ticket.title);
+    act(() => setAppState('background'));
+    serveNotifications(api, notifications);
+
+    act(() => {
+      services.push.listener?.onOpen(ticket.id);
+      setAppState('active');
+    });
+
+    await waitFor(() => expect(notifications).toMatchObject([{ read: true }, { read: false }]));
+  });
+});
