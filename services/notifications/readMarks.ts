@@ -6,8 +6,8 @@ import type { KeyValueStore } from '@/services/storage/KeyValueStore';
 type Storage = Pick<KeyValueStore, 'read' | 'write'>;
 
 const STORAGE_KEY = 'unsentReadMarks';
-/** The API's limit on `notificationIds`. */
-const MAX_ID_COUNT = 100;
+/** Keeps a request under the API's body limit of 64 KiB. */
+const MAX_ID_COUNT = 1000;
 
 async function readUnsentIds(storage: Storage): Promise<string[]> {
   return (await storage.read<string[]>(STORAGE_KEY)) ?? [];

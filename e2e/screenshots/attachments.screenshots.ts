@@ -1,0 +1,85 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { createSupervisor, createTicket } from '../support/api';
+import { selectSystemAppearance } from '../support/appearance';
+import { addMedia, getAddButton, uploadFixture } from '../support/attachments';
+import { captureState } from '../support/captureState';
+import { openTab, pressSheetButton } from '../support/navigation';
+import { setPermission } from '../support/permissions';
+import { signIn } from '../support/session';
+import { fillTicketForm, getButton, openTicket } from '../support/tickets';
+
+async function startWithTicket(page: Page) {
+  const account = await createSupervisor();
+  const ticket = await createTicket(account);
+  await signIn(page, account);
+  await selectSystemAppearance(page);
+  return { account, ticket };
+}
+
+test('attachments on the form', async ({ page }) => {
+  await startWithTicket(page);
+  await openTab(page, 'New ticket');
+  await fillTicketForm(page);
+
+  await addMedia(page, ['leak.jpg', 'video-12s.mp4', 'video-61s.mp4']);
+  await captureState(page, 'attachments-refused');
+
+  await addMedia(page, ['gauge.jpg', 'leak.jpg', 'gauge.jpg']);
+  await captureState(page, 'attachments-full');
+
+  await getButton(page, 'Remove photo 1').click();
+  await captureState(page, 'attachments-remove');
+  await pressSheetButton(page, 'Remove');
+
+  await getAddButton(page).click();
+  await captureState(page, 'attachments-sources');
+});
+
+test('camera denied', async ({ page }) => {
+  await setPermission(page, 'camera', 'denied');
+  await startWithTicket(page);
+  await openTab(page, 'New ticket');
+  await getAddButton(page).click();
+  await pressSheetButton(page, 'Take a photo');
+  await captureState(page, 'attachments-camera-denied');
+});
+
+test('upload states', async ({ page }) => {
+  const { ticket } = await startWithTicket(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Data saver' }).click();
+  await openTab(page, 'Tickets');
+  await openTicket(page, ticket.title);
+
+  const json = { code: 'unsupported_media', message: 'That photo is damaged.' };
+  await page.route('**/attachments', (route) => route.fulfill({ status: 415, json }));
+  await addMedia(page, ['gauge.jpg']);
+  await expect(page.getByText('Photo 1 failed to send')).toBeVisible();
+  // The next upload never gets a response, and the one after it stays queued.
+  await page.route('**/attachments', () => undefined);
+  await addMedia(page, ['leak.jpg', 'gauge.jpg', 'video-12s.mp4']);
+  await page.getByText('Photo 1 failed to send').scrollIntoViewIfNeeded();
+  await captureState(page, 'attachments-upload-states');
+});
+
+test('viewer', async ({ page, context }) => {
+  const { account, ticket } = await startWithTicket(page);
+  await uploadFixture(account, ticket.id, 'gauge.jpg');
+  await openTicket(page, ticket.title);
+  await addMedia(page, ['leak.jpg', 'video-12s.mp4']);
+  await expect(getButton(page, 'Open video 3')).toBeVisible();
+  await captureState(page, 'attachments-uploaded');
+
+  await getButton(page, 'Open photo 2').click();
+  await captureState(page, 'viewer-photo');
+
+  await getButton(page, 'Next').click();
+  await captureState(page, 'viewer-video');
+
+  await context.setOffline(true);
+  await getButton(page, 'Previous').click();
+  await getButton(page, 'Previous').click();
+  await expect(page.getByText('The full photo needs a connection.')).toBeVisible();
+  await captureState(page, 'viewer-offline');
+});
