@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChangePasswordScreen } from '@/app/screens/ChangePasswordScreen';
+import { FilteredTicketsScreen } from '@/app/screens/FilteredTicketsScreen';
 import { ForgotPasswordScreen } from '@/app/screens/ForgotPasswordScreen';
+import { PendingChangesScreen } from '@/app/screens/PendingChangesScreen';
+import { QuickChatScreen } from '@/app/screens/QuickChatScreen';
 import { TeamScreen } from '@/app/screens/TeamScreen';
+import { TicketDetailScreen } from '@/app/screens/TicketDetailScreen';
+import { TicketFormScreen } from '@/app/screens/TicketFormScreen';
 import { WelcomeScreen } from '@/app/screens/WelcomeScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useSession } from '@/hooks/useSession';
@@ -28,6 +33,14 @@ export function RootNavigator(): ReactElement {
         {user ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="TicketForm" component={TicketFormScreen} />
+            <Stack.Screen
+              name="TicketDetail"
+              component={TicketDetailScreen}
+              getId={({ params }) => params.ticketId}
+            />
+            <Stack.Screen name="QuickChat" component={QuickChatScreen} />
+            <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           </Stack.Group>
         ) : (
@@ -39,6 +52,7 @@ export function RootNavigator(): ReactElement {
         {user?.role === 'supervisor' && (
           <Stack.Group>
             <Stack.Screen name="Team" component={TeamScreen} />
+            <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

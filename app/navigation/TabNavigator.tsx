@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { NotificationsScreen } from '@/app/screens/NotificationsScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import { TicketListScreen } from '@/app/screens/TicketListScreen';
 import { ConflictToast } from '@/components/sync/ConflictToast';
 
 import type { TabParamList } from './routes';
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
+        <Tab.Screen name="Tickets" component={TicketListScreen} />
         <Tab.Screen name="Notifications" component={NotificationsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
