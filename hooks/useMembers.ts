@@ -7,12 +7,13 @@ import { useCachedPagedQuery } from './useCachedPagedQuery';
 
 /** The prefix of every member list's query key. */
 export const MEMBERS_QUERY_KEY = ['members'];
+export const TEAM_QUERY_KEY = [...MEMBERS_QUERY_KEY, 'team'];
 
 export type MembersQuery = UseInfiniteQueryResult<InfiniteData<MemberPage>>;
 
 export function useMembers(q: string): MembersQuery {
   return useCachedPagedQuery({
-    queryKey: [...MEMBERS_QUERY_KEY, 'team', q],
+    queryKey: [...TEAM_QUERY_KEY, q],
     queryFn: (api, cursor) => fetchMembers(api, { q, cursor }),
     isPersisted: q === '',
     staleTime: 0,

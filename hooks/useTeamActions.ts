@@ -6,7 +6,7 @@ import type { Member, MemberPage, Role } from '@/types/models';
 import { useAccountActions } from './useAccountActions';
 import { useApiClient } from './useApiClient';
 import { useCurrentUser } from './useCurrentUser';
-import { MEMBERS_QUERY_KEY } from './useMembers';
+import { MEMBERS_QUERY_KEY, TEAM_QUERY_KEY } from './useMembers';
 import { ORGANISATION_QUERY_KEY } from './useOrganisation';
 import { useRefreshTickets } from './useRefreshTickets';
 
@@ -26,7 +26,7 @@ export function useTeamActions(): TeamActions {
 
   function updateCachedMembers(updateItems: (members: Member[]) => Member[]): void {
     queryClient.setQueriesData<InfiniteData<MemberPage>>(
-      { queryKey: MEMBERS_QUERY_KEY },
+      { queryKey: TEAM_QUERY_KEY },
       (data) =>
         data && {
           ...data,

@@ -33,7 +33,11 @@ export function RootNavigator(): ReactElement {
         {user ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="TicketForm" component={TicketFormScreen} />
+            <Stack.Screen
+              name="TicketForm"
+              component={TicketFormScreen}
+              getId={({ params }) => params?.rejectedTicketId ?? 'new'}
+            />
             <Stack.Screen
               name="TicketDetail"
               component={TicketDetailScreen}
