@@ -52,7 +52,8 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
     },
     {
-      command: `npx expo export dev --platform web --no-minify && npx expo serve dev --port ${APP_PORT}`,
+      command: `npx expo export --platform web --no-minify && npx expo serve --port ${APP_PORT}`,
+      cwd: 'dev',
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: APP_URL,
       timeout: START_TIMEOUT_MS,
