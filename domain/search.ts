@@ -48,8 +48,11 @@ function getSearchText(ticket: SearchableTicket): string {
   return searchText;
 }
 
+function isReferenceTo(term: string, ticket: SearchableTicket): boolean {
+  return /^#\d+$/.test(term) && Number(term.slice(1)) === ticket.number;
+}
+
 /** Returns whether every term occurs in `ticket`. A term such as `#142` also matches its number. */
 export function matchesSearchTerms(ticket: SearchableTicket, terms: string[]): boolean {
-  const reference = ticket.number === undefined ? undefined : `#${ticket.number}`;
-  return terms.every((term) => term === reference || getSearchText(ticket).includes(term));
+  return terms.every((term) => isReferenceTo(term, ticket) || getSearchText(ticket).includes(term));
 }

@@ -128,7 +128,7 @@ export function addAttachment({ tickets }: FakeTicketState, request: UploadReque
     return [200, storedAttachment];
   }
   const kind = request.mimeType === 'image/jpeg' ? 'photo' : 'video';
-  const attachment = buildAttachment({ id, ticketId, kind });
+  const attachment = buildAttachment({ id, ticketId, kind, storageKey: request.path });
   tickets.set(ticketId, { ...ticket, attachments: [...ticket.attachments, attachment] });
   return [201, attachment];
 }
