@@ -7,8 +7,8 @@ import { useCachedQuery } from './useCachedQuery';
 
 export const ORGANISATION_QUERY_KEY = ['organisation'];
 
-/** Several screens read the organisation, and opening one should not cost a request. */
-const ORGANISATION_STALE_TIME_MS = 60 * 60_000;
+/** Several screens read the organisation, and moving between them should not cost requests. */
+const ORGANISATION_STALE_TIME_MS = 60_000;
 
 export function useOrganisation(): UseQueryResult<Organisation> {
   return useCachedQuery({

@@ -6,7 +6,7 @@ import { useUserSession } from '@/contexts/SessionContext';
 import { applyPendingChanges } from '@/domain/pendingChanges';
 import { applyPendingChangesToRow } from '@/domain/pendingFields';
 import { mergeNewerSummary, type TicketListItem, type TicketView } from '@/domain/ticketViews';
-import { TICKETS_QUERY_KEY } from '@/services/tickets/TicketLoader';
+import { TICKET_DETAILS_QUERY_KEY } from '@/services/tickets/TicketLoader';
 
 import { useCurrentUser } from './useCurrentUser';
 import { useIsForeground } from './useIsForeground';
@@ -47,7 +47,7 @@ export function useTicket(ticketId: string): TicketResult {
     error,
     refetch,
   } = useQuery({
-    queryKey: [...TICKETS_QUERY_KEY, 'detail', ticketId],
+    queryKey: [...TICKET_DETAILS_QUERY_KEY, ticketId],
     queryFn: async () => !isOnServer || (await loader.loadTicket(ticketId)) !== undefined,
     enabled: isOnServer && isFocused,
     refetchInterval: isForeground && isOnline ? POLL_INTERVAL_MS : false,

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 /**
  * Requests always run, because the phone's network state can be wrong, and fail at once.
- * `UserSession` refetches on reconnect and on return to the foreground.
+ * `UserSession` refetches stale queries on reconnect and on return to the foreground.
  */
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import type { TicketValues } from '@/domain/outbox';
-import type { Attachment, Organisation, Person, Ticket, TicketEvent, User } from '@/types/models';
+import { summariseTicket } from '@/domain/ticketViews';
+import type {
+  Attachment,
+  Organisation,
+  Person,
+  Ticket,
+  TicketEvent,
+  TicketSummary,
+  User,
+} from '@/types/models';
 
 export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
 export const TEST_PASSWORD = 'correct-password';
@@ -99,4 +108,8 @@ export function buildTicketValues(overrides: Partial<TicketValues> = {}): Ticket
     source: 'form',
     ...overrides,
   };
+}
+
+export function buildTicketSummary(overrides: Partial<TicketSummary> = {}): TicketSummary {
+  return { ...summariseTicket(buildTicket(), TEST_USER_ID), ...overrides };
 }

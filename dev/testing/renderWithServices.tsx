@@ -42,6 +42,7 @@ function createWrapper(
               <OverlayHost>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
+                  <Stack.Screen name="Blank">{() => null}</Stack.Screen>
                 </Stack.Navigator>
               </OverlayHost>
             </NavigationContainer>
@@ -52,7 +53,7 @@ function createWrapper(
   };
 }
 
-/** Renders `element` as the content of a focused screen. */
+/** Renders `element` as the content of a focused screen. Pushing the `Blank` route covers it. */
 export async function renderWithServices(
   element: ReactElement,
   options: TestDeviceOptions = {},

@@ -22,13 +22,26 @@ function toNetworkState({ isConnected, isInternetReachable, type }: NetInfoState
 export function createExpoConnectivity(apiUrl: string): Connectivity {
   return {
     subscribe(listener) {
+      let lastState: NetworkState | undefined;
+      const emitState = (state: NetworkState): void => {
+        lastState = state;
+        listener(state);
+      };
+
       // The default probe is a Google URL, which a site's firewall may block.
       NetInfo.configure({
         reachabilityUrl: `${apiUrl}/healthz`,
-        reachabilityTest: async (response) => response.status === 204,
         useNativeReachability: false,
+        async reachabilityTest({ status }) {
+          // Android events carry the system's verdict regardless, and NetInfo corrects it only if
+          // the probe's result differs from the previous probe's.
+          if (status === 204 && lastState?.isOnline === false) {
+            emitState({ ...lastState, isOnline: true });
+          }
+          return status === 204;
+        },
       });
-      return NetInfo.addEventListener((state) => listener(toNetworkState(state)));
+      return NetInfo.addEventListener((state) => emitState(toNetworkState(state)));
     },
   };
 }

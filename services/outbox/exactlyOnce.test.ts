@@ -43,7 +43,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
   fc.record({ type: fc.constant('expireSession') }),
 );
 
-/** Ends all faults. From then on the user does nothing but sign in. */
+/** Ends all faults, and waits for the automatic retries. */
 async function recover(app: HeadlessApp, simulation: OutboxSimulation) {
   app.faults.textFaults.length = 0;
   app.faults.uploadFaults.length = 0;
@@ -52,31 +52,36 @@ async function recover(app: HeadlessApp, simulation: OutboxSimulation) {
   await simulation.signInIfPossible();
 }
 
-async function retryRejectedItems(app: HeadlessApp, simulation: OutboxSimulation) {
-  const rejectedTicketIds = app.entries
-    .filter(({ sync }) => sync.state === 'rejected')
-    .map(({ ticketId }) => ticketId);
-  const stalledEntries = app.entries.filter(
-    ({ status, ticketId }) => status === 'queued' && !rejectedTicketIds.includes(ticketId),
-  );
-  expect(stalledEntries).toEqual([]);
-
-  await app.session.outboxActions.retryAll();
-  await recover(app, simulation);
+function getServerTexts(app: HeadlessApp, { ticketId }: TicketHistory) {
+  return app.api.tickets.get(ticketId)?.events.flatMap(({ text }) => text ?? []) ?? [];
 }
 
-function expectDelivered(app: HeadlessApp, history: TicketHistory) {
-  const { attachments, events } = app.getServerTicket(history.ticketId);
-  const revertedChanges = app.entries
-    .filter(({ sync, ticketId }) => ticketId === history.ticketId && sync.state === 'reverted')
-    .map(({ payload }) => JSON.stringify(payload));
-  const isRevertible = ({ type }: { type: string }) =>
-    history.isClosedByOtherUser && type === 'status_changed';
-  const expectedTexts = history.changes
-    .filter((change) => !(isRevertible(change) && revertedChanges.includes(JSON.stringify(change))))
-    .map(({ text }) => text);
+function expectOrderedUnlessRejected(app: HeadlessApp, history: TicketHistory) {
+  const serverTexts = getServerTexts(app, history);
+  const texts = history.changes.map(({ text }) => text);
+  expect(serverTexts).toEqual(texts.filter((text) => serverTexts.includes(text)));
 
-  expect(events.flatMap(({ text }) => text ?? [])).toEqual(expectedTexts);
+  const statuses = app.session.stores.outbox
+    .getTicketItems(history.ticketId)
+    .map(({ status }) => status);
+  const isStalled = statuses.includes('queued') && !statuses.includes('rejected');
+  expect(isStalled).toBe(false);
+}
+
+function expectDeliveredOnceUnlessReverted(app: HeadlessApp, history: TicketHistory) {
+  const revertedTexts = app.entries.flatMap((entry) =>
+    entry.sync.state === 'reverted' &&
+    entry.op === 'addEvent' &&
+    entry.payload.type === 'status_changed'
+      ? entry.payload.text
+      : [],
+  );
+  const expectedTexts = history.changes
+    .map(({ text }) => text)
+    .filter((text) => !(history.isClosedByOtherUser && revertedTexts.includes(text)));
+  expect(getServerTexts(app, history).sort()).toEqual(expectedTexts.sort());
+
+  const { attachments } = app.getServerTicket(history.ticketId);
   expect(attachments.map(({ storageKey }) => storageKey).sort()).toEqual(history.mediaPaths.sort());
 }
 
@@ -93,11 +98,13 @@ it('delivers every action exactly once and in order, or shows it as rejected or 
       await simulation.runStep(nextStep);
     }
     await recover(app, simulation);
-    await retryRejectedItems(app, simulation);
+    simulation.histories.forEach((history) => expectOrderedUnlessRejected(app, history));
 
+    await app.session.outboxActions.retryAll();
+    await recover(app, simulation);
     const serverTitles = [...app.api.tickets.values()].map(({ title }) => title);
     expect(serverTitles.sort()).toEqual(simulation.histories.map(({ title }) => title).sort());
-    simulation.histories.forEach((history) => expectDelivered(app, history));
+    simulation.histories.forEach((history) => expectDeliveredOnceUnlessReverted(app, history));
     expect(app.services.fileStore.files.size).toBe(0);
   });
 

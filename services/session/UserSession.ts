@@ -67,10 +67,10 @@ export class UserSession {
   /** Sends the outbox and refreshes cached data. Never rejects. */
   async sync(): Promise<void> {
     const { monitor, queryClient, reportError } = this.stores;
-    const refetchType = monitor.isForeground.getValue() ? 'active' : 'none';
+    const isForeground = monitor.isForeground.getValue();
     await Promise.all([
       this.sender.flush(),
-      queryClient.invalidateQueries({ refetchType }),
+      isForeground && queryClient.refetchQueries({ type: 'active', stale: true }),
       this.refreshUser().catch(reportError),
       this.prefetcher.refreshAssignments().catch(reportError),
     ]);

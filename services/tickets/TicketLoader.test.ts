@@ -1,8 +1,7 @@
 import { TICKET_PATH } from '@/dev/testing/FakeApi';
-import { buildTicket, TEST_USER_ID } from '@/dev/testing/fixtures';
+import { buildTicket, buildTicketSummary } from '@/dev/testing/fixtures';
 import { HeadlessApp, runPendingWork } from '@/dev/testing/HeadlessApp';
 import { MAX_CACHED_TICKET_COUNT } from '@/domain/ticketEviction';
-import { summariseTicket } from '@/domain/ticketViews';
 
 jest.useFakeTimers();
 
@@ -130,9 +129,7 @@ describe('eviction', () => {
 
   it('holds the cache at its limit', async () => {
     const app = await HeadlessApp.start({ tickets: [TICKET] });
-    const rows = Array.from({ length: MAX_CACHED_TICKET_COUNT }, () =>
-      summariseTicket(buildTicket(), TEST_USER_ID),
-    );
+    const rows = Array.from({ length: MAX_CACHED_TICKET_COUNT }, () => buildTicketSummary());
     await app.runtime.database.commit(app.session.stores.ticketCache.putSummaries(rows));
 
     await app.session.loader.loadTicket(TICKET.id);

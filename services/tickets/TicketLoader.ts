@@ -8,6 +8,7 @@ import type { Ticket, TicketSummary } from '@/types/models';
 
 export const TICKETS_QUERY_KEY = ['tickets'] as const;
 export const TICKET_LISTS_QUERY_KEY = [...TICKETS_QUERY_KEY, 'list'] as const;
+export const TICKET_DETAILS_QUERY_KEY = [...TICKETS_QUERY_KEY, 'detail'] as const;
 
 export interface PagePosition {
   cursor?: string;
@@ -32,13 +33,13 @@ export class TicketLoader {
     const page = await fetchTickets(api, filters, position.cursor);
 
     const writtenIds = writeLog.getTicketIdsSince(writeOffset);
-    const unsentIds = this.getUnsentTicketIds();
+    const pinnedIds = this.getPinnedIds();
     const outdatedIds = findOutdatedTickets(
       cachedBeforeRequest,
       { filters, page, previousUpdatedAt: position.previousUpdatedAt },
       { userId, nowMs: Date.now() },
     )
-      .filter((ticket) => ticketCache.getSummary(ticket.id) === ticket && !unsentIds.has(ticket.id))
+      .filter((ticket) => ticketCache.getSummary(ticket.id) === ticket && !pinnedIds.has(ticket.id))
       .map(({ id }) => id);
 
     await this.commitWithinLimit(page.items, [
@@ -90,14 +91,22 @@ export class TicketLoader {
     await database.commit(ticketCache.removeTickets(ticketIds));
   }
 
-  private getUnsentTicketIds(): Set<string> {
-    return new Set(this.stores.outbox.items.getValue().map(({ ticketId }) => ticketId));
+  /** Returns the tickets with unsent changes or a mounted screen. Only a 404 evicts them. */
+  private getPinnedIds(): Set<string> {
+    const { outbox, queryClient } = this.stores;
+    const detailQueries = queryClient
+      .getQueryCache()
+      .findAll({ queryKey: TICKET_DETAILS_QUERY_KEY });
+    return new Set([
+      ...outbox.items.getValue().map(({ ticketId }) => ticketId),
+      ...detailQueries.map(({ queryKey }) => String(queryKey.at(-1))),
+    ]);
   }
 
-  /** Commits `statements`, and evicts other tickets than `received` if the cache is over its limit. */
+  /** Commits `statements` with any evictions that the size limit requires, sparing `received`. */
   private commitWithinLimit(received: { id: string }[], statements: Statement[]): Promise<void> {
     const { database, ticketCache, userId } = this.stores;
-    const exemptIds = new Set([...received.map(({ id }) => id), ...this.getUnsentTicketIds()]);
+    const exemptIds = new Set([...received.map(({ id }) => id), ...this.getPinnedIds()]);
     const excessTickets = findExcessTickets(ticketCache.listSummaries(), exemptIds, userId);
     const evictions = ticketCache.removeTickets(excessTickets.map(({ id }) => id));
     return database.commit([...statements, ...evictions]);
