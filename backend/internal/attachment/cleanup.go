@@ -6,17 +6,16 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
-	"snagline/internal/jobs"
 	"snagline/internal/media"
-	"snagline/internal/ticket"
 )
 
-const orphanDeletionDelay = time.Hour
+const (
+	orphanDeletionDelay = time.Hour
+	lowestJobPriority   = 4
+)
 
 // FileDeletion is the job that deletes a file and its thumbnail unless an attachment refers to them.
 type FileDeletion struct {
@@ -26,6 +25,11 @@ type FileDeletion struct {
 // Kind implements river.JobArgs.
 func (FileDeletion) Kind() string {
 	return "delete_unreferenced_file"
+}
+
+// InsertOpts implements river.JobArgsWithInsertOpts. A backlog must not delay urgent reminders.
+func (FileDeletion) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Priority: lowestJobPriority}
 }
 
 // FileDeletionWorker executes FileDeletion jobs.
@@ -52,24 +56,6 @@ func (w *FileDeletionWorker) Work(ctx context.Context, job *river.Job[FileDeleti
 		return nil
 	}
 	return deleteFiles(ctx, w.store, storageKey)
-}
-
-// DeleteByUploader deletes the user's attachments in tx, and enqueues the deletion of their files.
-func DeleteByUploader(tx *gorm.DB, queue *jobs.Queue, userID uuid.UUID) error {
-	var deleted []Attachment
-	if err := tx.Clauses(clause.Returning{}).Where("uploader_id = ?", userID).Delete(&deleted).Error; err != nil {
-		return fmt.Errorf("delete attachments uploaderID=%s: %w", userID, err)
-	}
-	ticketIDs := make([]uuid.UUID, len(deleted))
-	deletions := make([]river.InsertManyParams, len(deleted))
-	for index, row := range deleted {
-		ticketIDs[index] = row.TicketID
-		deletions[index].Args = FileDeletion{StorageKey: row.StorageKey}
-	}
-	if err := ticket.IncrementVersions(tx, ticketIDs); err != nil {
-		return err
-	}
-	return queue.Enqueue(tx.Statement.Context, tx, deletions...)
 }
 
 // scheduleOrphanDeletion runs before the files are stored, so that a crash leaves none behind.

@@ -70,19 +70,23 @@ func (w *Worker) deleteToken(ctx context.Context, token string) error {
 }
 
 // retryOrCancel snoozes the job instead of failing it, because only a snooze can apply the
-// provider's delay. Waiting for the notification's age doubles the delay with each retry.
+// provider's delay.
 func (w *Worker) retryOrCancel(ctx context.Context, details deliveryDetails, sendErr error) error {
-	age := w.now().Sub(details.CreatedAt)
-	delay := max(minRetryDelay, age)
-	if retryAfter, ok := errors.AsType[*RetryAfterError](sendErr); ok {
-		delay = max(delay, retryAfter.Delay)
-	}
-
 	logger := w.logger.With("notificationId", details.NotificationID, "platform", details.Platform, "error", sendErr)
-	if errors.Is(sendErr, ErrRejected) || delay > retryPeriod-age {
+	delay, shouldRetry := getRetryDelay(sendErr, w.now().Sub(details.CreatedAt))
+	if !shouldRetry {
 		logger.ErrorContext(ctx, "push failed permanently")
 		return river.JobCancel(sendErr)
 	}
-	logger.WarnContext(ctx, "push failed and will be retried", "retryDelay", delay)
+	logger.WarnContext(ctx, "push failed and will be retried", "retryDelayMs", delay.Milliseconds())
 	return river.JobSnooze(delay)
+}
+
+// getRetryDelay waits for as long as the notification is old, which doubles the delay each time.
+func getRetryDelay(sendErr error, age time.Duration) (delay time.Duration, shouldRetry bool) {
+	delay = max(minRetryDelay, age)
+	if retryAfter, ok := errors.AsType[*RetryAfterError](sendErr); ok {
+		delay = max(delay, retryAfter.Delay)
+	}
+	return delay, !errors.Is(sendErr, ErrRejected) && delay <= retryPeriod-age
 }
