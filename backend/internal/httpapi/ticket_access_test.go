@@ -59,7 +59,7 @@ func TestAnotherOrganisationListsNoTickets(t *testing.T) {
 	f.prepareAssignedTicket("open")
 	outsider := f.SignUpSupervisor("Olga")
 
-	for _, query := range []string{"", "q=tap", "q=%231", "q=%23001", "assigneeId=" + f.technician.User.ID.String()} {
+	for _, query := range []string{"", "q=tap", "q=%231", "assigneeId=" + f.technician.User.ID.String()} {
 		assert.Empty(t, listTicketNumbers(outsider, "scope=all&"+query), query)
 	}
 }

@@ -95,12 +95,13 @@ func TestSearchOfOldTicketsAppliesEveryCondition(t *testing.T) {
 	f := startTicketFixture(t)
 	reportTicket(f.reporter, jsonObject{"title": "Boiler at 50%", "location": "Wing X"})
 	reportTicket(f.reporter, jsonObject{"title": "Boiler at 50", "priority": "high"})
+	f.insertFillerTickets(t, 8)
 	reportTicket(f.technician, jsonObject{"title": "Boiler"})
 	f.insertFillerTickets(t, 2100)
 
 	for query, expected := range map[string][]int{
 		"q=boiler": {2, 1}, "q=boiler+x": {1}, "q=x": {1}, "q=50%25": {1}, "q=boiler&priority=high": {2},
-		"q=%23002": {2}, "q=%23003": nil,
+		"q=%2310": {10}, "q=%2311": nil,
 	} {
 		assert.Equal(t, expected, listTicketNumbers(f.reporter, query), query)
 	}

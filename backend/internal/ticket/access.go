@@ -9,10 +9,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"snagline/internal/account"
+	"snagline/internal/database"
 )
-
-// rowLock serialises the writers of a ticket. Unlike FOR UPDATE, it lets foreign key checks pass.
-var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // VisibleTo is the GORM scope that limits the tickets table to what actor may read. Every read of
 // tickets on a user's behalf starts from it.
@@ -35,7 +33,7 @@ func AuthoriseContribution(db *gorm.DB, actor account.Actor, ticketID uuid.UUID)
 
 // LockForContribution is AuthoriseContribution, and locks the ticket until tx ends.
 func LockForContribution(tx *gorm.DB, actor account.Actor, ticketID uuid.UUID) error {
-	_, _, err := findForContribution(tx, actor, ticketID, rowLock)
+	_, _, err := findForContribution(tx, actor, ticketID, database.ForNoKeyUpdate)
 	return err
 }
 

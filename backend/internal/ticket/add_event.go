@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"snagline/internal/account"
+	"snagline/internal/database"
 )
 
 // AddEvent applies a comment or a change to a ticket. A replay changes nothing.
@@ -18,10 +19,8 @@ func (s *Service) AddEvent(
 	if err := input.cleanFields(); err != nil {
 		return WriteResult{}, err
 	}
-	var result WriteResult
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result, err = s.addEventOnce(tx, actor, ticketID, input)
-		return err
+	result, err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (WriteResult, error) {
+		return s.addEventOnce(tx, actor, ticketID, input)
 	})
 	if err != nil {
 		return WriteResult{}, fmt.Errorf("add event id=%s ticketID=%s: %w", input.ClientID, ticketID, err)
@@ -37,7 +36,7 @@ func (s *Service) addEventOnce(
 			return WriteResult{}, err
 		}
 	}
-	ticket, isVisible, err := findForContribution(tx, actor, ticketID, rowLock)
+	ticket, isVisible, err := findForContribution(tx, actor, ticketID, database.ForNoKeyUpdate)
 	if err != nil {
 		return WriteResult{}, err
 	}

@@ -10,6 +10,7 @@ import (
 
 	"snagline/internal/account"
 	"snagline/internal/apperror"
+	"snagline/internal/database"
 )
 
 // successorOrder prefers a supervisor who has not requested deletion, then the actor, then the
@@ -21,7 +22,7 @@ const successorOrder = `
 // by actorID. tx must have locked the organisation, and marked the member as removed or deleted.
 func (s *Service) ReassignActive(tx *gorm.DB, orgID, memberID, actorID uuid.UUID) error {
 	var tickets []*Ticket
-	err := tx.Clauses(rowLock).Scopes(Active).Order("updated_at, id").
+	err := tx.Clauses(database.ForNoKeyUpdate).Scopes(Active).Order("updated_at, id").
 		Find(&tickets, "org_id = ? AND assignee_id = ?", orgID, memberID).Error
 	if err != nil {
 		return fmt.Errorf("lock active tickets assigneeID=%s: %w", memberID, err)

@@ -9,6 +9,7 @@ import (
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
 
+	"snagline/internal/database"
 	"snagline/internal/notification"
 )
 
@@ -58,7 +59,7 @@ func (w *ReminderWorker) Work(ctx context.Context, job *river.Job[ReminderArgs])
 func (s *Service) sendReminder(ctx context.Context, ticketID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var ticket Ticket
-		if err := tx.Clauses(rowLock).Take(&ticket, "id = ?", ticketID).Error; err != nil {
+		if err := tx.Clauses(database.ForNoKeyUpdate).Take(&ticket, "id = ?", ticketID).Error; err != nil {
 			return wrapLoadError(err, ticketID)
 		}
 		if !ticket.needsReminder() {

@@ -31,21 +31,19 @@ func buildSearchSuffix(ticket *Ticket) string {
 }
 
 func parseSearchTerms(query string) []searchTerm {
-	words := strings.Fields(textinput.TrimSpace(query))
+	words := strings.Fields(textinput.FoldText(textinput.TrimSpace(query)))
 	slices.Sort(words)
 	var terms []searchTerm
 	for _, word := range slices.Compact(words) {
-		text := textinput.FoldText(word)
-		terms = append(terms, searchTerm{text: text, ticketNumber: parseTicketNumber(text)})
+		terms = append(terms, searchTerm{text: word, ticketNumber: parseTicketNumber(word)})
 	}
 	return terms
 }
 
 func parseTicketNumber(word string) int {
-	digits, hasPrefix := strings.CutPrefix(word, "#")
 	// 31 bits are the positive range of the integer column.
-	number, err := strconv.ParseUint(digits, 10, 31)
-	if !hasPrefix || err != nil {
+	number, err := strconv.ParseUint(strings.TrimPrefix(word, "#"), 10, 31)
+	if err != nil || word != "#"+strconv.FormatUint(number, 10) {
 		return 0
 	}
 	return int(number)
