@@ -54,7 +54,7 @@ export function QuickChatScreen({ navigation }: RootScreenProps<'QuickChat'>): R
           <ChatMessages
             exchanges={exchanges}
             isWaiting={isWaiting}
-            errorMessage={errorMessage}
+            errorMessage={isOnline ? errorMessage : undefined}
             onRetry={retryMessage}
             onAcceptDraft={acceptDraft}
             onFillForm={openForm}

@@ -1,0 +1,61 @@
+package rulebased
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"snagline/internal/ticket"
+)
+
+func TestDangerToPeopleIsUrgent(t *testing.T) {
+	for _, text := range []string{
+		"I can smell gas in the kitchen",
+		"GAS LEAK",
+		"there's a fire in the bin store",
+		"bin on fire outside",
+		"fire second floor kitchen",
+		"lots of smoke filling the corridor",
+		"light not working sparks coming out",
+		"the basement is flooding",
+		"someone is trapped in the lift",
+		"lift stuck with two people inside",
+		"water dripping onto the sockets",
+		"not urgent but there are exposed wires",
+		"ceiling leak in room 4\nyes",
+	} {
+		assert.Equal(t, ticket.PriorityUrgent, generateDraft(t, text).Priority, "text=%q", text)
+	}
+}
+
+func TestHarmlessUseOfHazardWordIsNotUrgent(t *testing.T) {
+	for _, text := range []string{
+		"fire door squeaks",
+		"fire extinguisher is missing",
+		"smoke detector needs a battery",
+		"replace the smoke and carbon monoxide detectors",
+		"install a carbon monoxide/smoke detector",
+		"emergency light is out",
+		"flood light is out",
+		"gas boiler needs a service",
+		"gas boiler is leaking water",
+		"socket is loose, no sign of sparks",
+		"no smoke or fire just a rattle",
+		"tap drips and the light is out",
+		"ceiling leak in room 4\nno, not near any sockets",
+	} {
+		assert.NotEqual(t, ticket.PriorityUrgent, generateDraft(t, text).Priority, "text=%q", text)
+	}
+}
+
+func TestStatedPriorityOverridesKindOfFault(t *testing.T) {
+	for text, expected := range map[string]ticket.Priority{
+		"pipe leaking, not urgent":               ticket.PriorityLow,
+		"it isn't urgent but the tap is leaking": ticket.PriorityLow,
+		"URGENT: door squeaks":                   ticket.PriorityUrgent,
+		"fix the blind asap":                     ticket.PriorityHigh,
+		"sink leaking. Priority: normal":         ticket.PriorityMedium,
+	} {
+		assert.Equal(t, expected, generateDraft(t, text).Priority, "text=%q", text)
+	}
+}

@@ -1,0 +1,8 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getTextbox } from './tickets';
+
+export async function sendChatMessage(page: Page, message: string): Promise<void> {
+  await getTextbox(page, 'Message').fill(message);
+  await getButton(page, 'Send').click();
+}
