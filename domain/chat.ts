@@ -17,7 +17,9 @@ export interface ChatExchange {
 }
 
 export function getDraft(reply: DraftReply | undefined): ChatDraft | undefined {
-  if (!reply?.title || !reply.category || !reply.priority) return undefined;
+  if (!reply?.title || !reply.category || !reply.priority) {
+    return undefined;
+  }
   const { title, category, priority, location = '' } = reply;
   return { title, category, priority, location };
 }

@@ -38,7 +38,9 @@ export function useDictation(
   const getStartState = useEffectEvent(() => ({ text, isOnline }));
 
   useEffect(() => {
-    if (!isListening) return;
+    if (!isListening) {
+      return;
+    }
     const startState = getStartState();
     let finalText = startState.text;
     let hasSpeech = false;
@@ -46,12 +48,16 @@ export function useDictation(
     let silenceTimer = setTimeout(handleEnd, SILENCE_TIMEOUT_MS, null);
 
     function handleTranscript(transcript: string, isFinal: boolean): void {
-      if (transcript.trim() === '') return;
+      if (transcript.trim() === '') {
+        return;
+      }
       hasSpeech = true;
       clearTimeout(silenceTimer);
       silenceTimer = setTimeout(handleEnd, SILENCE_TIMEOUT_MS, null);
       const newText = appendTranscript(finalText, transcript);
-      if (isFinal) finalText = newText;
+      if (isFinal) {
+        finalText = newText;
+      }
       changeText(newText);
     }
 
@@ -69,8 +75,11 @@ export function useDictation(
         onEnd: handleEnd,
       })
       .then((session) => {
-        if (isCancelled) session.cancel();
-        else sessionRef.current = session;
+        if (isCancelled) {
+          session.cancel();
+        } else {
+          sessionRef.current = session;
+        }
       })
       .catch(() => handleEnd('failed'));
 
@@ -85,7 +94,9 @@ export function useDictation(
   useEffect(() => {
     const removeBlurListener = navigation?.addListener('blur', () => setIsListening(false));
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') setIsListening(false);
+      if (appState === 'background') {
+        setIsListening(false);
+      }
     });
     return () => {
       removeBlurListener?.();
@@ -105,8 +116,11 @@ export function useDictation(
   }
 
   function stopListening(): void {
-    if (sessionRef.current) sessionRef.current.stop();
-    else resetDictation();
+    if (sessionRef.current) {
+      sessionRef.current.stop();
+    } else {
+      resetDictation();
+    }
   }
 
   return { isListening, error, startListening, stopListening, resetDictation };

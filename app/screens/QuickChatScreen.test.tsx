@@ -70,7 +70,9 @@ describe('QuickChatScreen', () => {
     await sendMessage('yes,\nvery near');
 
     await waitFor(() =>
-      expect(JSON.parse(api.mock.history.post.at(-1)?.data).text).toBe(`${MESSAGE}\nyes, very near`),
+      expect(JSON.parse(api.mock.history.post.at(-1)?.data).text).toBe(
+        `${MESSAGE}\nyes, very near`,
+      ),
     );
   });
 
@@ -94,7 +96,12 @@ describe('QuickChatScreen', () => {
   });
 
   it.each([
-    ['a plain-text reply', 200, { text: 'I can’t help.', remainingMessageCount: 29 }, 'Fill form manually'],
+    [
+      'a plain-text reply',
+      200,
+      { text: 'I can’t help.', remainingMessageCount: 29 },
+      'Fill form manually',
+    ],
     ['a server error', 503, { code: 'unavailable', message: 'Try again.' }, 'Fill form manually'],
     ['a quota error', 429, { code: 'rate_limited', message: 'No more.' }, 'Open the form'],
   ])('carries the message into the form after %s', async (_, status, body, buttonName) => {

@@ -9,8 +9,11 @@ export function LeaveChatSheet({ hasText }: { hasText: boolean }): ReactElement 
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(hasText, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') navigation.dispatch(action);
-    else setPendingAction(action);
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+    } else {
+      setPendingAction(action);
+    }
   });
 
   return (

@@ -20,8 +20,11 @@ export function DictationButton({
 
   function toggleListening(): void {
     haptics.playEffect('selection');
-    if (isListening) stopListening();
-    else void startListening();
+    if (isListening) {
+      stopListening();
+    } else {
+      void startListening();
+    }
   }
 
   function openSettings(): void {

@@ -40,7 +40,9 @@ describe('DictationField', () => {
     act(() => dictation.emitTranscript(' floor', false));
     act(() => dictation.emitTranscript(' floor is wet', true));
 
-    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Pump 2. seal is leaking floor is wet');
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(
+      'Pump 2. seal is leaking floor is wet',
+    );
   });
 
   it('shows the latest partial text while listening', async () => {

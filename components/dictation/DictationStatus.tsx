@@ -20,7 +20,9 @@ export function DictationStatus({
 }: {
   dictation: DictationControls;
 }): ReactElement | null {
-  if (error === 'denied' || (!isListening && !error)) return null;
+  if (error === 'denied' || (!isListening && !error)) {
+    return null;
+  }
 
   const color = error ? 'warning' : 'accent';
   return (

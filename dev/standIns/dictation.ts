@@ -10,7 +10,9 @@ async function startSession({ onTranscript, onEnd }: DictationOptions): Promise<
   const timer = setInterval(() => {
     wordCount += 1;
     const isFinal = wordCount === SAMPLE_WORDS.length;
-    if (isFinal) clearInterval(timer);
+    if (isFinal) {
+      clearInterval(timer);
+    }
     onTranscript(SAMPLE_WORDS.slice(0, wordCount).join(' '), isFinal);
   }, WORD_INTERVAL_MS);
 

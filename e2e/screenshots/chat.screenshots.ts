@@ -59,7 +59,10 @@ test('waiting', async ({ page }) => {
 
 test('error and quota', async ({ page }) => {
   const account = await openChat(page);
-  const json = { code: 'unavailable', message: 'Snagline is unavailable right now. Try again shortly.' };
+  const json = {
+    code: 'unavailable',
+    message: 'Snagline is unavailable right now. Try again shortly.',
+  };
   await page.route('**/ai/draft', (route) => route.fulfill({ status: 503, json }), { times: 1 });
   await sendChatMessage(page, MESSAGE);
   await captureWithText(page, 'The assistant didn’t answer', 'chat-error');

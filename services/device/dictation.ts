@@ -54,7 +54,9 @@ function mapErrorCode(code: ExpoSpeechRecognitionErrorCode): DictationError | nu
 /** iOS rejects a language and region pair that it has no model for, such as en-DE. */
 async function resolveLanguageTag(): Promise<string> {
   const [{ languageTag, languageCode, regionCode }] = getLocales();
-  if (Platform.OS !== 'ios') return languageTag;
+  if (Platform.OS !== 'ios') {
+    return languageTag;
+  }
 
   const { locales } = await recognizer.getSupportedLocales({});
   return (
@@ -69,7 +71,9 @@ async function startSession(options: DictationOptions): Promise<DictationSession
 
   const subscriptions = [
     recognizer.addListener('result', ({ results, isFinal }) => {
-      if (results[0]) options.onTranscript(results[0].transcript, isFinal);
+      if (results[0]) {
+        options.onTranscript(results[0].transcript, isFinal);
+      }
     }),
     // An error ends the session: iOS sends no end event when it cannot create the recogniser.
     recognizer.addListener('error', ({ error }) => endSession(mapErrorCode(error))),
@@ -100,7 +104,9 @@ async function startSession(options: DictationOptions): Promise<DictationSession
     stop: () => recognizer.stop(),
     cancel: () => {
       // An abort after the end would emit events into the next session.
-      if (subscriptions.length === 0) return;
+      if (subscriptions.length === 0) {
+        return;
+      }
       removeSubscriptions();
       recognizer.abort();
     },

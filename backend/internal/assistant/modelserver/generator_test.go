@@ -123,9 +123,9 @@ func TestGenerateDraftRejectsBadResponseWithoutQuotingText(t *testing.T) {
 		"filtered":          {serveCompletion(t, "", "content_filter"), `finish_reason="content_filter"`},
 		"empty content":     {serveCompletion(t, " ", "stop"), "validate prose"},
 		"malformed JSON":    {serveCompletion(t, `{"title":"`+reportText, "stop"), "decode draft"},
-		"short title":       {serveChanged("Tap dripping", "T"), "title"},
-		"NUL in title":      {serveChanged("Tap dripping", `Tap\u0000`), "title"},
-		"long location":     {serveChanged("Kitchen", strings.Repeat("k", 121)), "location"},
+		"short title":       {serveChanged("Tap dripping", "T"), "Title"},
+		"NUL in title":      {serveChanged("Tap dripping", `Tap\u0000`), "Title"},
+		"long location":     {serveChanged("Kitchen", strings.Repeat("k", 121)), "Location"},
 		"unlisted category": {serveChanged("plumbing", "hvac"), "category"},
 		"unknown priority":  {serveChanged(`"low"`, `"soon"`), "priority"},
 	} {

@@ -15,7 +15,7 @@ const (
 	maxCodeWordLength = 3
 )
 
-var spacePattern = regexp.MustCompile(`\s+`)
+var spacePattern = regexp.MustCompile(`[\s\pZ]+`)
 
 func (r *report) formatTitle(indexes []int) string {
 	if len(indexes) == 0 {

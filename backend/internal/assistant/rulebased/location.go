@@ -1,15 +1,16 @@
 package rulebased
 
+import "cmp"
+
 // Scores of the evidence that a phrase is the report's location. Linked phrases add up.
 const (
-	fixtureScore    = 1
-	nameScore       = 2
-	roomScore       = 3
-	qualifierScore  = 1
-	locativeScore   = 1
-	codeScore       = 5
-	headingScore    = 10
-	correctionScore = 50
+	fixtureScore   = 1
+	nameScore      = 2
+	roomScore      = 3
+	qualifierScore = 1
+	locativeScore  = 1
+	codeScore      = 5
+	headingScore   = 10
 
 	maxLinkLength     = 5
 	maxLocationLength = 16
@@ -21,6 +22,8 @@ type place struct {
 	// head is the noun that says what kind of place it is. It is empty for a bare name or code.
 	head  span
 	score int
+	// superseded is the earlier location that this one corrects, or nil.
+	superseded *place
 }
 
 // findLocation returns the best-scoring run of linked places, or an empty place. It is always one
@@ -30,7 +33,7 @@ func (r *report) findLocation(allowsNames bool) place {
 	var best, chain place
 	for _, current := range r.findPlaces(allowsNames) {
 		if !chain.isEmpty() && r.areLinked(chain, current) {
-			if chain.end == current.start && r.tokens[current.start].continuesPhrase() && !current.head.isEmpty() {
+			if chain.end == current.start && !current.head.isEmpty() {
 				chain.head = current.head
 			}
 			chain.end = current.end
@@ -39,6 +42,9 @@ func (r *report) findLocation(allowsNames bool) place {
 			chain = current
 			chain.start = r.findPartStart(current.start)
 			chain.score += r.scoreContext(chain)
+			if !best.isEmpty() && r.followsCorrection(chain.start) {
+				chain.superseded, best = cmp.Or(best.superseded, new(best)), place{}
+			}
 		}
 		if chain.score > best.score {
 			best = chain
@@ -111,12 +117,17 @@ func (r *report) scoreContext(current place) int {
 	} else if current.score > roomScore && r.startsMessage(current.start) {
 		score += locativeScore
 	}
-	for index := current.start - 1; r.getToken(index).lineIndex > 0 && r.tokens[index].is(functionWord|filler|correction); index-- {
+	return score
+}
+
+// followsCorrection reports whether start is in a later message such as "sorry, it's room 205".
+func (r *report) followsCorrection(start int) bool {
+	for index := start - 1; r.getToken(index).lineIndex > 0 && r.tokens[index].is(functionWord|filler|correction); index-- {
 		if r.tokens[index].is(correction) {
-			return score + correctionScore*r.tokens[index].lineIndex
+			return true
 		}
 	}
-	return score
+	return false
 }
 
 // matchLocationAnswer takes a short second message that describes no problem as the answer to

@@ -5,6 +5,9 @@ import (
 	"strings"
 )
 
+// maxListLength keeps matching linear in a text that is one long list of numbers.
+const maxListLength = 12
+
 var (
 	// measurePattern matches times, dates, sizes, telephone numbers and ratings such as 240v.
 	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:%|°|am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
@@ -78,7 +81,7 @@ func (r *report) isCodePart(index int) bool {
 
 // findCodeListEnd extends the code at index over a list such as "12, 14 and 16".
 func (r *report) findCodeListEnd(index int) int {
-	for {
+	for range maxListLength {
 		end := r.findCodeEnd(index)
 		next := end
 		if r.getToken(end).key == "and" {
@@ -92,6 +95,7 @@ func (r *report) findCodeListEnd(index int) int {
 		}
 		index = next
 	}
+	return r.findCodeEnd(index)
 }
 
 // getCode returns the lower-case text of the joined tokens around index.

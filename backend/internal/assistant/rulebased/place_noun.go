@@ -25,6 +25,9 @@ func (r *report) matchNounPlace(index, minStart int) place {
 		result.score = roomScore
 	case noun.is(fixtureNoun) && (isQualified || followsFloor || r.followsLocative(r.findNounPhraseStart(index))):
 		result.score = fixtureScore
+	case noun.is(areaNoun) && minStart > 0 && r.findPreposition(index) == span{minStart, minStart + 1}:
+		// The noun completes the previous place: "north side of the building".
+		result.score = fixtureScore
 	case noun.is(streetNoun):
 		return r.matchStreet(head, minStart)
 	default:

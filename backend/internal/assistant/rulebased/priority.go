@@ -19,7 +19,8 @@ func (r *report) choosePriority(location place) ticket.Priority {
 		}
 	}
 
-	if implied[ticket.PriorityUrgent] || r.hasGasEscape() || r.hasWaterOnEquipment() || r.confirmsWaterHazard(location) {
+	if implied[ticket.PriorityUrgent] || r.hasNearbyPair(gasWord, gasSign) || r.hasNearbyPair(stoppedWord, occupantPhrase) ||
+		r.hasWaterOnEquipment() || r.confirmsWaterHazard(location) {
 		return ticket.PriorityUrgent
 	}
 	for _, priority := range []ticket.Priority{ticket.PriorityLow, ticket.PriorityUrgent, ticket.PriorityHigh, ticket.PriorityMedium} {
@@ -43,24 +44,34 @@ func (r *report) isNegated(index int) bool {
 	return r.getPrevious(index).is(negator)
 }
 
-// isHazardModifier reports whether match only qualifies the next noun, as in "fire door".
+// isHazardModifier reports whether match only qualifies a later noun, as in "fire door" and
+// "smoke and carbon monoxide detectors".
 func (r *report) isHazardModifier(match span) bool {
-	first, last := r.tokens[match.start], r.tokens[match.end-1]
-	if !first.is(hazardNoun) || !last.is(hazardNoun) {
+	if !r.tokens[match.start].is(hazardNoun) || !r.tokens[match.end-1].is(hazardNoun) {
 		return false
 	}
-	return last.is(tradeCompound) || r.getContinuation(match.end).is(emergencyEquipment) || !r.endsNounPhrase(match.end)
+	end := match.end
+	for r.getContinuation(end).is(hazardNoun) || r.getContinuation(end).is(conjunction) && r.getContinuation(end+1).is(hazardNoun) {
+		end++
+	}
+	next := r.getContinuation(end)
+	if r.tokens[end-1].is(tradeCompound|placeNoun) || next.is(emergencyEquipment) {
+		return true
+	}
+	return !r.endsNounPhrase(end) && !next.is(roomNoun|ordinal|compassPoint) && !hasAnySuffix(next.key, "ing")
 }
 
-// hasGasEscape reports whether a sign of an escape, such as a smell, is within a few words of gas.
-func (r *report) hasGasEscape() bool {
-	const maxDistance = 4
-	for gasIndex, current := range r.tokens {
-		if !current.is(gasWord) {
+// hasNearbyPair reports whether words of the two classes occur close together, neither negated.
+// "Leaking water" is not a sign of gas.
+func (r *report) hasNearbyPair(firstClass, secondClass wordClass) bool {
+	const maxDistance = 5
+	for firstIndex, first := range r.tokens {
+		if !first.is(firstClass) || r.isNegated(firstIndex) {
 			continue
 		}
-		for index := gasIndex - maxDistance; index <= gasIndex+maxDistance; index++ {
-			if r.getToken(index).is(gasSign) && !r.isNegated(index) && !r.isNegated(gasIndex) {
+		for index := firstIndex - maxDistance; index <= firstIndex+maxDistance; index++ {
+			isPhraseStart := r.getToken(index).is(secondClass) && !r.getPrevious(index).is(secondClass)
+			if isPhraseStart && !r.isNegated(index) && r.getContinuation(index+1).key != "water" {
 				return true
 			}
 		}

@@ -1,9 +1,6 @@
 package rulebased
 
-import (
-	"slices"
-	"strings"
-)
+import "strings"
 
 // report is the user's text as classified tokens.
 type report struct {
@@ -17,7 +14,12 @@ type report struct {
 
 func parseReport(text string, vocabulary *vocabulary) *report {
 	r := &report{tokens: splitTokens(text), vocabulary: vocabulary, prepositionStarts: map[int]int{}}
-	r.classifyPhrases()
+	r.classifyPhrases(abbreviation | fieldLabel)
+	for index := range r.tokens {
+		r.tokens[index].boundary = r.refineBoundary(index)
+	}
+	r.classifyPhrases(^(abbreviation | fieldLabel))
+	r.markTradeWords()
 	r.markSalutations()
 
 	upperCaseCount := 0
@@ -25,14 +27,8 @@ func parseReport(text string, vocabulary *vocabulary) *report {
 		if current.hasDigit() && ordinalPattern.MatchString(current.key) {
 			r.tokens[index].classes |= ordinal
 		}
-		if r.getToken(index-1).is(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, ".") {
-			r.tokens[index].boundary = classifySeparator(current.separator[1:])
-		}
-		if current.separator == ":" && current.hasDigit() && r.getToken(index-1).hasDigit() {
-			r.tokens[index].boundary = joinedBoundary
-		}
 		// "Emergency" is a filler only when it states a priority, not in "emergency exit".
-		if current.is(filler) && current.is(hazardNoun) && r.getContinuation(index+1).is(emergencyEquipment) {
+		if current.is(hazardNoun) && r.getContinuation(index+1).is(emergencyEquipment) {
 			r.tokens[index].classes &^= filler
 		}
 		if current.text == strings.ToUpper(current.text) {
@@ -43,8 +39,25 @@ func parseReport(text string, vocabulary *vocabulary) *report {
 	return r
 }
 
-func (r *report) classifyPhrases() {
+// refineBoundary discounts the punctuation of "Rm. 4", "Priority: low" and "10:30".
+func (r *report) refineBoundary(index int) boundary {
+	previous, current := r.getToken(index-1), r.tokens[index]
+	switch {
+	case previous.is(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, "."),
+		previous.is(fieldLabel) && strings.HasPrefix(current.separator, ":"):
+		return classifySeparator(current.separator[1:])
+	case current.separator == ":" && current.hasDigit() && previous.hasDigit():
+		return joinedBoundary
+	default:
+		return current.boundary
+	}
+}
+
+func (r *report) classifyPhrases(classes wordClass) {
 	for _, section := range r.vocabulary.classes {
+		if section.class&classes == 0 {
+			continue
+		}
 		for match := range section.phrases.findAll(r.tokens) {
 			r.addClass(match, section.class)
 			if section.class&(locative|preposition) == 0 {
@@ -55,6 +68,9 @@ func (r *report) classifyPhrases() {
 			}
 		}
 	}
+}
+
+func (r *report) markTradeWords() {
 	for match := range r.vocabulary.categories.findAll(r.tokens) {
 		r.addClass(match, tradeWord)
 		if match.end-match.start > 1 {
@@ -67,92 +83,4 @@ func (r *report) addClass(match span, class wordClass) {
 	for index := match.start; index < match.end; index++ {
 		r.tokens[index].classes |= class
 	}
-}
-
-// getToken returns an empty token after a line break for an index outside the text, so that the
-// grammar needs no bounds checks.
-func (r *report) getToken(index int) token {
-	if index < 0 || index >= len(r.tokens) {
-		return token{boundary: lineBoundary}
-	}
-	return r.tokens[index]
-}
-
-// getPrevious returns the token before index, or an empty token if punctuation separates them.
-func (r *report) getPrevious(index int) token {
-	if !r.getToken(index).continuesPhrase() {
-		return token{}
-	}
-	return r.getToken(index - 1)
-}
-
-// getContinuation returns the token at index, or an empty token if punctuation precedes it.
-func (r *report) getContinuation(index int) token {
-	if !r.getToken(index).continuesPhrase() {
-		return token{boundary: lineBoundary}
-	}
-	return r.getToken(index)
-}
-
-func (r *report) getFullSpan() span {
-	return span{0, len(r.tokens)}
-}
-
-// findSegmentEnd returns the index of the first token after start whose boundary is at least limit.
-func (r *report) findSegmentEnd(start int, limit boundary) int {
-	end := start + 1
-	for r.getToken(end).boundary < limit {
-		end++
-	}
-	return end
-}
-
-// findClass returns the index of the first token in one of classes, or -1.
-func (r *report) findClass(classes wordClass) int {
-	return slices.IndexFunc(r.tokens, func(t token) bool { return t.is(classes) })
-}
-
-func (r *report) hasClass(within span, classes wordClass) bool {
-	return slices.ContainsFunc(r.tokens[within.start:within.end], func(t token) bool { return t.is(classes) })
-}
-
-func (r *report) hasContent(within span) bool {
-	return slices.ContainsFunc(r.tokens[within.start:within.end], func(t token) bool {
-		return !t.is(functionWord | filler | leadIn | smallTalk)
-	})
-}
-
-// findPreposition returns the preposition that directly introduces the phrase at start, allowing
-// for determiners. The span is empty if there is none.
-func (r *report) findPreposition(start int) span {
-	end := start
-	for r.getPrevious(end).is(determiner) {
-		end--
-	}
-	prepositionStart, exists := r.prepositionStarts[end]
-	if !exists || !r.getToken(end).continuesPhrase() {
-		return span{start, start}
-	}
-	return span{prepositionStart, end}
-}
-
-// followsLocative reports whether a preposition of place directly introduces the phrase at start.
-func (r *report) followsLocative(start int) bool {
-	match := r.findPreposition(start)
-	return !match.isEmpty() && r.tokens[match.end-1].is(locative)
-}
-
-// findNounPhraseStart returns the start of the run of up to four content words that ends at index.
-func (r *report) findNounPhraseStart(index int) int {
-	start := index
-	for index-start < 3 && r.getToken(start).continuesPhrase() && !r.getPrevious(start).is(functionWord|problemWord) {
-		start--
-	}
-	return start
-}
-
-// endsNounPhrase reports whether the token at index cannot continue the noun phrase before it.
-func (r *report) endsNounPhrase(index int) bool {
-	next := r.getToken(index)
-	return !next.continuesPhrase() || next.is(functionWord|filler|problemWord)
 }

@@ -5,6 +5,9 @@ import "slices"
 // findTitle returns the token indexes of the first statement that describes a problem, without
 // the location and fillers. It is empty if the text holds nothing else.
 func (r *report) findTitle(location place) []int {
+	if location.superseded != nil {
+		location = *location.superseded
+	}
 	omitted, keptHead := r.findOmittedSpan(location)
 	var statement, fallback []int
 	strongestBoundary := joinedBoundary

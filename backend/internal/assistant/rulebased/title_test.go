@@ -51,6 +51,7 @@ func TestTitleKeepsAcronymsInCapitals(t *testing.T) {
 		"A/C NOT WORKING":     "A/C not working",
 		"REPLACE TWO VFDS":    "Replace two VFDs",
 		"vpn keeps dropping":  "VPN keeps dropping",
+		"2ND SINK CLOGGED":    "2nd sink clogged",
 		"iPad will not start": "iPad will not start",
 	})
 }

@@ -2,6 +2,7 @@ package rulebased
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -23,6 +24,9 @@ var (
 	wordPattern       = regexp.MustCompile(`[\pL\pN][\pL\pN\pM]*(?:['’]\pL+|[%°])?`)
 	ordinalPattern    = regexp.MustCompile(`^\d+(?:st|nd|rd|th)$`)
 	apostropheRemover = strings.NewReplacer("'", "", "’", "")
+
+	// distinctPlurals differ in meaning from their singulars.
+	distinctPlurals = []string{"goods", "grounds", "ladies", "leaves", "sharps", "teams"}
 )
 
 type token struct {
@@ -75,7 +79,7 @@ func classifySeparator(separator string) boundary {
 func buildKey(word string) string {
 	key := apostropheRemover.Replace(strings.ToLower(word))
 	switch {
-	case len(key) < 4 || hasAnySuffix(key, "ss", "us", "is"):
+	case len(key) < 4 || hasAnySuffix(key, "ss", "us", "is") || slices.Contains(distinctPlurals, key):
 		return key
 	case len(key) > 4 && strings.HasSuffix(key, "ies"):
 		return strings.TrimSuffix(key, "ies") + "y"
@@ -126,5 +130,5 @@ func (t token) isName() bool {
 
 // isInitialism reports whether the token is a single letter other than the article, or has no vowel.
 func (t token) isInitialism() bool {
-	return (len(t.key) == 1 && t.key != "a") || !strings.ContainsAny(t.key, "aeiouy")
+	return (len(t.key) == 1 && t.key != "a") || (!t.hasDigit() && !strings.ContainsAny(t.key, "aeiouy"))
 }

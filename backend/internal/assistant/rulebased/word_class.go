@@ -25,6 +25,7 @@ const (
 	motionVerb
 	acronym
 	abbreviation
+	fieldLabel
 	measure
 	referenceLabel
 	numberWord
@@ -44,6 +45,8 @@ const (
 
 	hazardNoun
 	emergencyEquipment
+	stoppedWord
+	occupantPhrase
 	gasWord
 	gasSign
 	waterWord
@@ -66,7 +69,7 @@ var classesBySection = map[string]wordClass{
 	"negator": negator, "negation bridge": negationBridge, "filler": filler, "lead-in": leadIn,
 	"clause opener": clauseOpener, "small talk": smallTalk, "affirmative": affirmative,
 	"correction": correction, "symptom": symptom, "action": action, "motion verb": motionVerb,
-	"acronym": acronym, "abbreviation": abbreviation, "measure": measure,
+	"acronym": acronym, "abbreviation": abbreviation, "field label": fieldLabel, "measure": measure,
 	"reference label": referenceLabel, "number word": numberWord, "number label": numberLabel,
 	"ordinal": ordinal, "non-place": nonPlace, "greeting": greeting, "self-introduction": selfIntroduction,
 
@@ -76,5 +79,5 @@ var classesBySection = map[string]wordClass{
 
 	"hazard noun": hazardNoun, "gas word": gasWord, "gas sign": gasSign, "water word": waterWord,
 	"overhead word": overheadWord, "live equipment": liveEquipment,
-	"emergency equipment": emergencyEquipment,
+	"emergency equipment": emergencyEquipment, "stopped word": stoppedWord, "occupant phrase": occupantPhrase,
 }
