@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildTicket } from '@/dev/testing/fixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { DraftReply } from '@/types/models';
 
@@ -14,14 +16,9 @@ const DRAFT_REPLY: DraftReply = {
   remainingMessageCount: 29,
 };
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 /** Opens Quick chat, where the server gives each of `responses` once, in order. */
 async function openChat(...responses: [status: number, body: object][]) {
-  const app = await renderApp();
+  const app = await renderApp({ tickets: [buildTicket()] });
   responses.forEach(([status, body]) => app.api.mock.onPost('/ai/draft').replyOnce(status, body));
   await pressButton('Quick chat');
   return app;

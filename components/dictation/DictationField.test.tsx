@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
 import { setAppState } from '@/dev/testing/testDevice';
 import { SILENCE_TIMEOUT_MS } from '@/hooks/useDictation';
@@ -17,10 +18,6 @@ async function renderField(description = '', isOnline = true) {
     isOnline,
   });
   return services;
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function startDictation(description?: string, isOnline?: boolean) {

@@ -146,6 +146,9 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 			return result
 		}
 	case !allowsNames:
+	case r.followsLocative(start) && start == index && isRoomCode && r.tokens[index].hasLetter():
+		result.score = nameScore
+		return result
 	case r.startsMessage(start), start == minStart && r.tokens[start].boundary <= dashBoundary:
 		if isRoomCode || (start < codeStart && r.isHeading(start)) {
 			return result

@@ -11,7 +11,7 @@ func (r *report) matchName(index, previousEnd int) place {
 		return place{}
 	}
 	start, end := index, index+1
-	for start > previousEnd && r.getPrevious(start).is(placeModifier) {
+	for start > previousEnd && (r.getPrevious(start).is(placeModifier) || r.getPrevious(start).is(tradeWord) && r.isProperNoun(start-1)) {
 		start--
 	}
 	for end-index < maxNameLength && (r.getContinuation(end).isName() || r.getContinuation(end).is(placeModifier)) {

@@ -44,6 +44,7 @@ func (r *report) refineBoundary(index int) boundary {
 	previous, current := r.getToken(index-1), r.tokens[index]
 	switch {
 	case previous.is(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, "."),
+		previous.is(numberLabel) && current.hasDigit() && strings.HasPrefix(current.separator, "."),
 		previous.is(fieldLabel) && strings.HasPrefix(current.separator, ":"):
 		return classifySeparator(current.separator[1:])
 	case current.separator == ":" && current.hasDigit() && previous.hasDigit():

@@ -94,6 +94,9 @@ func (r *report) isOnlyContent(location place) bool {
 // opener such as "because", and a subject after the location.
 func (r *report) getClauseBoundary(index int, omitted span) boundary {
 	current := r.tokens[index]
+	if current.is(clauseOpener) && current.is(filler) {
+		return max(current.boundary, sentenceBoundary)
+	}
 	opensClause := current.is(clauseOpener) && !r.getPrevious(index).is(clauseOpener|conjunction)
 	followsLocation := index == omitted.end && r.hasClass(omitted, locative) && !current.is(auxiliary|problemWord|locative|preposition)
 	if opensClause || followsLocation {

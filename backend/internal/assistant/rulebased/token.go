@@ -124,8 +124,9 @@ func (t token) continuesPhrase() bool {
 // isName reports whether the token could be part of a proper name: it is in no list of the
 // vocabulary, and does not look like a participle or an adverb.
 func (t token) isName() bool {
-	return t.classes&^acronym == 0 && t.hasLetter() && !t.hasDigit() &&
-		(len(t.key) < 5 || !hasAnySuffix(t.key, "ed", "ly"))
+	hasInitialCapital := t.continuesPhrase() && t.isCapitalised() && t.text != strings.ToUpper(t.text)
+	return t.classes&^(acronym|abbreviation) == 0 && t.hasLetter() && !t.hasDigit() &&
+		(hasInitialCapital || len(t.key) < 5 || !hasAnySuffix(t.key, "ed", "ly"))
 }
 
 // isInitialism reports whether the token is a single letter other than the article, or has no vowel.
