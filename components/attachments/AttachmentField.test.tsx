@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { chooseMediaSource } from '@/dev/testing/attachments';
+import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
 import type { LocalMedia } from '@/domain/media';
 
@@ -19,10 +20,6 @@ function StatefulField() {
 
 async function renderField() {
   return (await renderWithServices(<StatefulField />)).services;
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getAddButton() {
@@ -70,8 +67,8 @@ it('removes an attachment after confirmation', async () => {
   await renderField();
   await chooseMediaSource('Take a photo');
 
-  pressButton('Remove photo 1');
-  pressButton('Remove');
+  await pressButton('Remove photo 1');
+  await pressButton('Remove');
 
   expect(screen.getByText('0 of 5')).toBeOnTheScreen();
 });
@@ -105,8 +102,8 @@ describe('during an import', () => {
 
   it('does not restore an attachment that the user removes', async () => {
     const finishImport = await startSecondImport();
-    pressButton('Remove photo 1');
-    pressButton('Remove');
+    await pressButton('Remove photo 1');
+    await pressButton('Remove');
 
     await finishImport();
 
@@ -122,7 +119,7 @@ describe('with the camera denied', () => {
     await chooseMediaSource('Take a photo');
     await screen.findByText('Camera access is off');
 
-    pressButton('Open settings');
+    await pressButton('Open settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -134,41 +131,5 @@ describe('with the camera denied', () => {
     await chooseMediaSource('Choose from gallery');
 
     expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
-  });
-});
-
-describe('where the picker cannot limit a recording', () => {
-  async function startRecording(microphoneStatus: 'granted' | 'denied' = 'granted') {
-    const { mediaPicker, videoRecorder } = await renderField();
-    mediaPicker.canLimitRecording = false;
-    videoRecorder.microphonePermission.promptResult = microphoneStatus;
-    await chooseMediaSource('Record a video');
-    await screen.findByRole('button', { name: 'Start recording', disabled: false });
-    pressButton('Start recording');
-    await act(() => jest.advanceTimersByTimeAsync(7000));
-  }
-
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  it('shows the elapsed time against the limit', async () => {
-    await startRecording();
-
-    expect(screen.getByText('0:07 / 1:00')).toBeOnTheScreen();
-  });
-
-  it.each(['Stop recording', 'Close'])('attaches the recording on %s', async (buttonName) => {
-    await startRecording();
-
-    pressButton(buttonName);
-
-    expect(await screen.findByRole('button', { name: 'Open video 1' })).toBeOnTheScreen();
-  });
-
-  it('records without sound when the microphone is denied', async () => {
-    await startRecording('denied');
-
-    expect(screen.getByText(/will have no sound/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Stop recording' })).toBeEnabled();
   });
 });

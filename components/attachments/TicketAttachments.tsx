@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { useToast } from '@/contexts/ToastContext';
 import { KIND_LABELS, type LocalMedia } from '@/domain/media';
 import type { AttachmentView } from '@/domain/ticketViews';
 import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { useServices } from '@/hooks/useServices';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useTicketActions } from '@/hooks/useTicketActions';
 
 import { AttachmentGallery } from './AttachmentGallery';
@@ -22,20 +21,14 @@ export function TicketAttachments({
   attachments,
   canAdd,
 }: TicketAttachmentsProps): ReactElement | null {
-  const { crashReporter } = useServices();
   const { addAttachment } = useTicketActions();
   const { discardItem, retryItem } = useOutboxActions();
-  const { showToast } = useToast();
+  const handleSaveError = useSaveErrorHandler();
 
   async function enqueueUploads(newMedia: LocalMedia[]): Promise<void> {
     for (const media of newMedia) {
       await addAttachment(ticketId, media);
     }
-  }
-
-  function handleStorageError(error: unknown): void {
-    crashReporter.reportError(error);
-    showToast('That change couldn’t be saved on this phone. Please try again.', 'error');
   }
 
   if (attachments.length === 0 && !canAdd) {
@@ -48,7 +41,7 @@ export function TicketAttachments({
         target={{ screen: 'detail', ticketId }}
         canAdd={canAdd}
         onAdd={enqueueUploads}
-        onRemove={(attachmentId) => void discardItem(attachmentId).catch(handleStorageError)}
+        onRemove={(attachmentId) => void discardItem(attachmentId).catch(handleSaveError)}
       />
       {attachments.some(({ sync }) => sync?.state === 'waitingForWifi') && (
         <Banner
@@ -68,7 +61,7 @@ export function TicketAttachments({
               message={sync.error ?? 'It is still saved on this phone.'}
               action={{
                 label: 'Retry',
-                onPress: () => void retryItem(id).catch(handleStorageError),
+                onPress: () => void retryItem(id).catch(handleSaveError),
               }}
             />
           ),
