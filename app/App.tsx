@@ -7,6 +7,7 @@ import { ServicesProvider } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Services } from '@/services/Services';
 
@@ -14,25 +15,28 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { StartupErrorScreen } from './screens/StartupErrorScreen';
 import { SplashGate } from './SplashGate';
 
-function renderStartupError(retryStartup: () => void): ReactElement {
-  return (
-    <SplashGate>
-      <StartupErrorScreen onRetry={retryStartup} />
-    </SplashGate>
-  );
-}
-
 function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { preferences } = usePreferences();
   return <ThemeProvider appearance={preferences.appearance}>{children}</ThemeProvider>;
 }
 
 export function App({ services }: { services: Services }): ReactElement {
+  // Called above ServicesProvider, so that the fonts load while the database opens.
+  const areFontsReady = useAppFonts();
+
+  function renderStartupError(retryStartup: () => void): ReactElement {
+    return (
+      <SplashGate isReady={areFontsReady}>
+        <StartupErrorScreen onRetry={retryStartup} />
+      </SplashGate>
+    );
+  }
+
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ServicesProvider services={services} renderStartupError={renderStartupError}>
-          <SplashGate>
+          <SplashGate isReady={areFontsReady}>
             <PreferredThemeProvider>
               <ErrorBoundary crashReporter={services.crashReporter}>
                 <ToastProvider>

@@ -102,5 +102,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.bar,
     boxShadow: '0 6px 16px #02061733',
   },
-  half: { flex: 1, flexDirection: 'row', paddingHorizontal: 2 },
+  half: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
 }));

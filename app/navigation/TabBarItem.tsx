@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { applyAlpha, radius, sizes, spacing } from '@/constants/theme';
+import { applyAlpha, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { TabBarLabel } from './TabBarLabel';
@@ -53,7 +53,7 @@ export function TabBarItem({
 const useStyles = createThemedStyles(({ colors }) => ({
   item: { flexGrow: 1, alignItems: 'center', paddingVertical: 9 },
   indicator: {
-    width: sizes.touchTarget,
+    width: 44,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',

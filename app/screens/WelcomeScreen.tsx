@@ -24,8 +24,8 @@ const MODE_OPTIONS = [
 ] as const;
 
 const BACKDROP_COLORS = [
-  applyAlpha(gradients.header[0], 0.3),
-  applyAlpha(gradients.header[0], 0),
+  applyAlpha(gradients.primary[1], 0.2),
+  applyAlpha(gradients.primary[1], 0),
 ] as const;
 
 export function WelcomeScreen({ navigation, route }: RootScreenProps<'Welcome'>): ReactElement {

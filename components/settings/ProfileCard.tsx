@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { spacing } from '@/constants/theme';
 import { ROLE_LABELS } from '@/domain/labels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -26,12 +27,14 @@ export function ProfileCard(): ReactElement {
         title={user.displayName}
         subtitle={organisation ? `${roleLabel} · ${organisation.name}` : roleLabel}
         trailing={
-          <IconButton
-            icon="pencil"
-            label="Edit your name"
-            disabled={!isOnline}
-            onPress={() => setIsEditing(true)}
-          />
+          <View style={styles.editButton}>
+            <IconButton
+              icon="pencil"
+              label="Edit your name"
+              disabled={!isOnline}
+              onPress={() => setIsEditing(true)}
+            />
+          </View>
         }
       />
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
@@ -39,4 +42,7 @@ export function ProfileCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0 } });
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  editButton: { marginHorizontal: -spacing.md },
+});

@@ -38,7 +38,7 @@ export function RequestDeletionRow(): ReactElement {
       {isConfirming && (
         <ConfirmRequestSheet
           title="Delete your data?"
-          message="In 7 days your account, name, e-mail address, photos and videos will be erased for good. Your tickets and comments stay, shown as “Deleted user”. You can cancel until then."
+          message="In 7 days your account, personal details, photos and videos will be erased for good. Your tickets and comments stay, shown as “Deleted user”. You can cancel until then."
           confirmLabel="Request deletion"
           destructive
           sendRequest={sendDeletionRequest}

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { applyAlpha, radius, spacing } from '@/constants/theme';
+import { applyAlpha, radius, spacing, themes } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -37,9 +37,18 @@ export function Banner({
   action,
   onPress,
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   const color = tone === 'info' ? 'accent' : tone;
-  const bannerStyle = [styles.banner, { backgroundColor: applyAlpha(colors[color]) }];
+  // The light theme's colors are too dark to tint an area of this size without turning grey.
+  const backgroundColor = applyAlpha(themes.dark.colors[color], scheme === 'dark' ? 0.14 : 0.2);
+  const bannerStyle = [styles.banner, { backgroundColor }];
+
+  useEffect(() => {
+    if (tone === 'error') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
+
   const content = (
     <View style={styles.content}>
       <Icon name={icon} color={color} size={22} />
@@ -63,7 +72,7 @@ export function Banner({
     );
   }
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={bannerStyle}>
+    <View role={tone === 'error' ? 'alert' : undefined} style={bannerStyle}>
       {content}
       {action && <Button variant="outline" size="small" {...action} />}
     </View>

@@ -1,12 +1,16 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
-import { normaliseCode } from '@/domain/accountValidation';
+import { INVITE_CODE_LENGTH, normaliseCode } from '@/domain/accountValidation';
 
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
+
+// Android keyboards repeat the word being composed when its case is changed in `onChangeText`.
+// `visible-password` disables composition.
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface CodeFieldProps
   extends FieldProps, Pick<TextInputProps, 'enterKeyHint' | 'onSubmitEditing'> {
@@ -34,7 +38,7 @@ export function CodeField({
   return (
     <Field label={label} hint={hint} error={error}>
       <View>
-        <View aria-hidden style={[styles.cells, length > 6 && styles.denseCells]}>
+        <View aria-hidden style={[styles.cells, length > INVITE_CODE_LENGTH && styles.denseCells]}>
           {Array.from({ length }, (_, index) => (
             <View
               key={index}
@@ -61,6 +65,7 @@ export function CodeField({
           autoComplete="off"
           autoCorrect={false}
           caretHidden
+          keyboardType={KEYBOARD_TYPE}
           keyboardAppearance={scheme}
           style={[StyleSheet.absoluteFill, styles.input]}
           {...inputProps}

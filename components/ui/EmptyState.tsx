@@ -18,8 +18,10 @@ export function EmptyState({ action, secondaryAction, ...content }: EmptyStatePr
       <IconMessage {...content} />
       {(action ?? secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+          {action && <Button style={styles.button} {...action} />}
+          {secondaryAction && (
+            <Button variant="outline" style={styles.button} {...secondaryAction} />
+          )}
         </View>
       )}
     </View>
@@ -28,5 +30,6 @@ export function EmptyState({ action, secondaryAction, ...content }: EmptyStatePr
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: spacing.lg },
+  button: { minWidth: 120 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -59,6 +59,6 @@ test('deletion', async ({ page }) => {
   await page.getByRole('button', { name: 'Request data deletion' }).click();
   await pressSheetButton(page, 'Request deletion');
   await expect(page.getByRole('button', { name: 'Cancel deletion' })).toBeVisible();
-  await page.getByText(/^Snagline \d/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Snagline \d/).evaluate((element) => element.scrollIntoView());
   await captureState(page, 'settings-deletion-pending');
 });
