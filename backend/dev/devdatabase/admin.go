@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (
@@ -17,14 +18,9 @@ const (
 	connectTimeout      = 10 * time.Second
 )
 
-// GenerateTemporaryURL returns the URL of a database with a random name on the same server. Its
-// commits do not wait for the disk.
+// GenerateTemporaryURL returns the URL of a database with a random name on the same server.
 func GenerateTemporaryURL(serverURL *url.URL) *url.URL {
-	databaseURL := ReplaceName(serverURL, "snagline_temporary_"+strings.ToLower(rand.Text()))
-	query := databaseURL.Query()
-	query.Set("synchronous_commit", "off")
-	databaseURL.RawQuery = query.Encode()
-	return databaseURL
+	return ReplaceName(serverURL, "snagline_temporary_"+strings.ToLower(rand.Text()))
 }
 
 // CreateIfAbsent creates the database that databaseURL names, unless it exists.
@@ -68,9 +64,14 @@ func RunExclusively(ctx context.Context, databaseURL *url.URL, run func() error)
 }
 
 func runMaintenance(ctx context.Context, databaseURL *url.URL, run func(*pgx.Conn) error) error {
+	// Unlike pgx.ParseConfig, this accepts pool_max_conns in the URL.
+	config, err := pgxpool.ParseConfig(ReplaceName(databaseURL, maintenanceDatabase).String())
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
 	connectContext, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
-	connection, err := pgx.Connect(connectContext, ReplaceName(databaseURL, maintenanceDatabase).String())
+	connection, err := pgx.ConnectConfig(connectContext, config.ConnConfig)
 	if err != nil {
 		// pgx reports one line per resolved address; the last one suffices.
 		reason := err.Error()[strings.LastIndex(err.Error(), ": ")+2:]

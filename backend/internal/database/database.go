@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -16,7 +17,9 @@ import (
 )
 
 const (
-	poolSize              = 20
+	defaultPoolSize = 20
+	// A migration holds its lock on one connection while River migrates on another.
+	minPoolSize           = 2
 	connectionIdleTimeout = 5 * time.Minute
 	defaultConnectTimeout = 5 * time.Second
 )
@@ -31,6 +34,10 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
 	config.RuntimeParams["timezone"] = "UTC"
+	poolSize, err := extractPoolSize(config.RuntimeParams)
+	if err != nil {
+		return nil, err
+	}
 
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCCodec))
 	pool.SetMaxOpenConns(poolSize)
@@ -64,6 +71,21 @@ func Close(db *gorm.DB) error {
 // Ping checks that the database executes a query.
 func Ping(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Exec("SELECT 1").Error
+}
+
+// extractPoolSize removes the URL parameter pool_max_conns, which PostgreSQL would reject.
+func extractPoolSize(parameters map[string]string) (int, error) {
+	const name = "pool_max_conns"
+	value, isSet := parameters[name]
+	if !isSet {
+		return defaultPoolSize, nil
+	}
+	delete(parameters, name)
+	poolSize, err := strconv.Atoi(value)
+	if err != nil || poolSize < minPoolSize {
+		return 0, fmt.Errorf("%s=%q in the database URL must be an integer of at least %d", name, value, minPoolSize)
+	}
+	return poolSize, nil
 }
 
 // registerUTCCodec overrides pgx's default of scanning timestamptz in the local time zone.

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
+	"net/url"
 	"regexp"
 	"strings"
 	"time"
@@ -24,6 +25,17 @@ var errMalformedBody = apperror.NewInvalid("body", "The request couldn't be read
 
 // parameterNamePattern matches the generated router's binding errors, which have no type.
 var parameterNamePattern = regexp.MustCompile(`^(?:Invalid format for parameter|Expected one value for) ([\w-]+)`)
+
+// checkQuerySyntax rejects a malformed pair, which URL.Query would drop, leaving a list unfiltered.
+func checkQuerySyntax(c *gin.Context) {
+	for pair := range strings.SplitSeq(c.Request.URL.RawQuery, "&") {
+		if _, err := url.ParseQuery(pair); err != nil {
+			name, _, _ := strings.Cut(pair, "=")
+			writeError(c, newFormatError(name))
+			return
+		}
+	}
+}
 
 // readJSONBody enforces the size limit and keeps the body for writeBodyError. It also rejects
 // trailing data and invalid UTF-8, which json.Decoder would ignore and replace.

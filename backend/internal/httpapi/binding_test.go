@@ -57,6 +57,15 @@ func TestEveryMalformedParameterIsNamed(t *testing.T) {
 	}
 }
 
+func TestMalformedQueryPairIsRejectedRatherThanIgnored(t *testing.T) {
+	t.Parallel()
+	client := servertest.Start(t).SignUpSupervisor("Sam")
+
+	for _, value := range []string{"100%", "a;b"} {
+		client.Get("/tickets?scope=all&q=" + value).RequireFieldError("q")
+	}
+}
+
 func TestEveryJSONRouteRejectsUnreadableBody(t *testing.T) {
 	t.Parallel()
 	client := servertest.Start(t).SignUpSupervisor("Sam")

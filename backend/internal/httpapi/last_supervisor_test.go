@@ -60,6 +60,8 @@ func TestConcurrentExitsLeaveExactlyOneSupervisor(t *testing.T) {
 		for secondName, sendSecondExit := range supervisorExits {
 			sam := server.SignUpSupervisor("Sam")
 			priya := sam.AddMember("Priya", account.RoleSupervisor)
+			// A third member keeps the sole-member exemption from applying.
+			sam.AddMember("Lee", account.RoleReporter)
 
 			counts := countParallelStatuses(2, func(index int) *servertest.Response {
 				if index == 0 {

@@ -22,10 +22,7 @@ func (h memberHandlers) ListMembers(ctx context.Context, request api.ListMembers
 	if err != nil {
 		return nil, err
 	}
-	items := make([]api.Member, len(page.Items))
-	for index, member := range page.Items {
-		items[index] = buildMemberResponse(member)
-	}
+	items := mapSlice(page.Items, buildMemberResponse)
 	return api.ListMembers200JSONResponse{Items: items, NextCursor: page.NextCursor, TotalCount: page.TotalCount}, nil
 }
 

@@ -71,15 +71,15 @@ func TestResetCodeExpiresAfterOneHour(t *testing.T) {
 func TestResetCodeExpiresAfterFiveWrongAttempts(t *testing.T) {
 	t.Parallel()
 	fixture := startTicketFixture(t)
-	cases := []struct{ failureCount, expectedStatus int }{{5, http.StatusUnauthorized}, {4, http.StatusNoContent}}
-	for _, testCase := range cases {
-		code := issueResetCode(fixture.supervisor, fixture.reporter)
+	for failureCount, expectedStatus := range map[int]int{4: http.StatusNoContent, 5: http.StatusUnauthorized} {
+		member := fixture.supervisor.AddMember("Lee", account.RoleReporter)
+		code := issueResetCode(fixture.supervisor, member)
 
-		for range testCase.failureCount {
-			fixture.sendPasswordReset(fixture.reporter, wrongResetCode).RequireError(http.StatusUnauthorized)
+		for range failureCount {
+			fixture.sendPasswordReset(member, wrongResetCode).RequireError(http.StatusUnauthorized)
 		}
 
-		fixture.sendPasswordReset(fixture.reporter, code).RequireStatus(testCase.expectedStatus)
+		fixture.sendPasswordReset(member, code).RequireStatus(expectedStatus)
 	}
 }
 

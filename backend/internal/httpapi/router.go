@@ -38,7 +38,8 @@ func NewHandler(services Services, trustedProxies []string, logger *slog.Logger)
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
 	})
-	routes := router.Group("", limitDuration, guardUploadBody(transferIdleTimeout), authenticate(services.Accounts), readJSONBody)
+	routes := router.Group("",
+		limitDuration, guardUploadBody(transferIdleTimeout), authenticate(services.Accounts), checkQuerySyntax, readJSONBody)
 	api.RegisterHandlersWithOptions(routes, strictHandler, api.GinServerOptions{ErrorHandler: writeParameterError})
 
 	compress, err := gzhttp.NewWrapper(

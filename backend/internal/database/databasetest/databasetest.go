@@ -53,6 +53,11 @@ func reserveURL(t testing.TB) *url.URL {
 	serverURL, err := devdatabase.ReadURL()
 	require.NoError(t, err)
 	databaseURL := devdatabase.GenerateTemporaryURL(serverURL)
+	query := databaseURL.Query()
+	query.Set("synchronous_commit", "off")
+	// Parallel tests must fit into PostgreSQL's default of 100 connections.
+	query.Set("pool_max_conns", "6")
+	databaseURL.RawQuery = query.Encode()
 	t.Cleanup(func() { assert.NoError(t, devdatabase.Drop(context.Background(), databaseURL)) })
 	return databaseURL
 }
