@@ -32,6 +32,10 @@
         min-width: 0;
         outline: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       @media (min-width: 600px) {
         body {
           width: 390px;
