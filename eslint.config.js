@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 // Each layer imports only from the layers after it.
 const LAYERS = ['app', 'components', 'hooks', 'contexts', 'services', 'domain'];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**/*.{spec,screenshots}.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**/*.{spec,screenshots,benchmark}.ts'];
 
 const layerZones = LAYERS.map((layer, index) => ({
   target: `./${layer}`,

@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 1_800_000 },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
