@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"image"
 	"io"
+	"runtime"
 	"time"
 
 	"github.com/kovidgoyal/imaging"
@@ -58,7 +59,7 @@ func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes 
 	if err := p.pixelBudget.Acquire(ctx, pixelCount); err != nil {
 		return Result{}, fmt.Errorf("acquire budget for pixelCount=%d: %w", pixelCount, err)
 	}
-	defer p.pixelBudget.Release(pixelCount)
+	defer p.releaseBudget(pixelCount)
 
 	original, err := decodeImage(ctx, io.NewSectionReader(content, 0, sizeBytes))
 	if err != nil {
@@ -70,6 +71,15 @@ func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes 
 	encodedImage, imageErr := encodeImage(upright)
 	encodedThumbnail, thumbnailErr := encodeImage(limitEdge(upright, thumbnailEdgePixels))
 	return Result{Image: encodedImage, Thumbnail: encodedThumbnail}, errors.Join(imageErr, thumbnailErr)
+}
+
+func (p *Processor) releaseBudget(pixelCount int64) {
+	// Otherwise the next decode allocates before a large image is collected, which doubles the
+	// peak. The app downscales its photos, so they never cause a collection.
+	if pixelCount > maxEdgePixels*maxEdgePixels {
+		runtime.GC()
+	}
+	p.pixelBudget.Release(pixelCount)
 }
 
 func limitEdge(source image.Image, edgePixels int) image.Image {
