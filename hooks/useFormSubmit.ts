@@ -17,11 +17,19 @@ export interface FormSubmit {
   errorMessage: string | undefined;
 }
 
+function getFieldMessages(error: unknown): Record<string, string> {
+  if (!(error instanceof ApiError)) {
+    return {};
+  }
+  // A 409 response has a code and no `fields`.
+  return error.code === 'email_taken' ? { email: getErrorMessage(error) } : error.fields;
+}
+
 function showRequestError<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
 ): void {
-  const fieldMessages = error instanceof ApiError ? error.fields : {};
+  const fieldMessages = getFieldMessages(error);
   const invalidNames = Object.keys(form.getValues()).filter((name) => name in fieldMessages);
   if (invalidNames.length === 0) {
     form.setError('root', { message: getErrorMessage(error) });

@@ -103,15 +103,15 @@ describe('sign up', () => {
     });
   });
 
-  it('shows a server error on the field that it names', async () => {
+  it('reports a registered e-mail address on its field', async () => {
     const api = await fillAccountFields();
-    const fields = { email: 'This address already has an account' };
-    api.mock.onPost('/auth/signup').reply(409, { code: 'email_taken', message: 'Taken', fields });
+    const message = 'An account with this e-mail already exists';
+    api.mock.onPost('/auth/signup').reply(409, { code: 'email_taken', message });
     await fillFields({ 'Invite code': 'K7M4QD' });
 
     await pressButton('Create account');
 
-    expect(screen.getByLabelText('E-mail')).toHaveProp('accessibilityHint', fields.email);
+    expect(screen.getByLabelText('E-mail')).toHaveProp('accessibilityHint', message);
   });
 
   it('keeps typed text across a switch to sign in and back', async () => {
