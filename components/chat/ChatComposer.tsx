@@ -60,26 +60,29 @@ export function ChatComposer({
           onBlur={() => setIsFocused(false)}
           style={[styles.input, (isFocused || dictation.isListening) && styles.activeInput]}
         />
-        <DictationButton dictation={dictation} variant={hasText ? 'tinted' : 'primary'} />
-        {hasText && (
-          <IconButton
-            variant="primary"
-            icon="arrow-up"
-            label="Send"
-            disabled={isWaiting || excessLength > 0}
-            onPress={() => {
-              dictation.resetDictation();
-              onSend();
-            }}
-          />
-        )}
+        <View style={styles.buttons}>
+          <DictationButton dictation={dictation} variant={hasText ? 'tinted' : 'primary'} />
+          {hasText && (
+            <IconButton
+              variant="primary"
+              icon="arrow-up"
+              label="Send"
+              disabled={isWaiting || excessLength > 0}
+              onPress={() => {
+                dictation.resetDictation();
+                onSend();
+              }}
+            />
+          )}
+        </View>
       </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, height: sizes.control },
   input: {
     flex: 1,
     minWidth: 0,

@@ -4,10 +4,16 @@ import { createBrowserPermission } from './permission';
 
 const SAMPLE_WORDS = 'the tap in the second floor kitchen keeps dripping'.split(' ');
 const WORD_INTERVAL_MS = 250;
+const ERRORS = ['unavailable', 'network', 'no-speech', 'failed'] as const;
 
 async function startSession({ onTranscript, onEnd }: DictationOptions): Promise<DictationSession> {
+  const error = ERRORS.find((name) => name === localStorage.getItem('snagline.dictation.error'));
   let wordCount = 0;
   const timer = setInterval(() => {
+    if (error) {
+      onEnd(error);
+      return;
+    }
     wordCount += 1;
     const isFinal = wordCount === SAMPLE_WORDS.length;
     if (isFinal) {
@@ -25,7 +31,10 @@ async function startSession({ onTranscript, onEnd }: DictationOptions): Promise<
   };
 }
 
-/** Delivers a sample sentence word by word, without using the microphone. */
+/**
+ * Delivers a sample sentence word by word, without using the microphone. It fails instead if
+ * `localStorage['snagline.dictation.error']` names an error.
+ */
 export function createBrowserDictation(): Dictation {
   return { permission: createBrowserPermission('microphone'), startSession };
 }

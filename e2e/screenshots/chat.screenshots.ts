@@ -6,7 +6,7 @@ import { captureState } from '../support/captureState';
 import { sendChatMessage } from '../support/chat';
 import { openTab } from '../support/navigation';
 import { signIn } from '../support/session';
-import { getButton, getTextbox } from '../support/tickets';
+import { getButton, getTextbox, openTicketForm } from '../support/tickets';
 
 const MESSAGE = 'water leaking from ceiling in room 204';
 const DAILY_MESSAGE_LIMIT = 30;
@@ -82,9 +82,6 @@ test('offline', async ({ page, context }) => {
 
 test('dictation', async ({ page }) => {
   await openChat(page);
-  await getButton(page, 'Dictate').dblclick({ delay: 20 });
-  await captureWithText(page, 'Didn’t hear anything', 'dictation-nothing-heard');
-
   await getButton(page, 'Dictate').click();
   await expect(getTextbox(page, 'Message')).toHaveValue(/kitchen/);
   await captureState(page, 'dictation-listening');
@@ -95,4 +92,25 @@ test('dictation denied', async ({ page }) => {
   await page.evaluate(() => localStorage.setItem('snagline.permission.microphone', 'denied'));
   await getButton(page, 'Dictate').click();
   await captureWithText(page, 'Microphone access is off', 'dictation-denied');
+});
+
+for (const [error, message] of [
+  ['no-speech', 'Didn’t hear anything'],
+  ['unavailable', 'Dictation isn’t available'],
+] as const) {
+  test(`dictation ${error}`, async ({ page }) => {
+    await openChat(page);
+    await page.evaluate((name) => localStorage.setItem('snagline.dictation.error', name), error);
+    await getButton(page, 'Dictate').click();
+    await captureWithText(page, message, `dictation-${error}`);
+  });
+}
+
+test('dictation in the form', async ({ page }) => {
+  await signIn(page, await createSupervisor());
+  await selectSystemAppearance(page);
+  await openTicketForm(page);
+  await getButton(page, 'Dictate').click();
+  await expect(getTextbox(page, 'Description')).toHaveValue(/kitchen/);
+  await captureState(page, 'dictation-form');
 });

@@ -12,7 +12,7 @@ var (
 	// measurePattern matches times, dates, sizes, telephone numbers and ratings such as 240v.
 	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:%|°|am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
 	// roomCodePattern matches codes that name a room even without a noun: B204, 2.14, 305e, 12-4.
-	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL{1,3}[-.]?\d$`)
+	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL{1,3}[-.]?\d$|^\d[a-f]$`)
 )
 
 // findIdentifierEnd returns the end of the number, letter or code that begins at start and

@@ -83,7 +83,7 @@ func (r *report) isLetterPrefix(index int) bool {
 }
 
 // matchStreet matches a name that ends in a noun with other meanings, such as "Close" or "Drive".
-// It needs a house number, capitals, or a preposition with no determiner.
+// It needs a house number, a preposition of place, or capitals where a person's name is unlikely.
 func (r *report) matchStreet(head span, minStart int) place {
 	start := head.start
 	for start > minStart && head.start-start < maxNameLength && (r.getPrevious(start).isName() || r.getPrevious(start).is(placeModifier|placeNoun)) {
@@ -96,7 +96,8 @@ func (r *report) matchStreet(head span, minStart int) place {
 	case start > minStart && r.getPrevious(start).hasDigit():
 		result.start = max(r.findHouseNumberStart(start-1), minStart)
 		return result
-	case r.isProperNoun(head.start), r.getPrevious(start).is(locative), r.isHeading(start):
+	case r.isProperNoun(head.start) && (r.followsLocative(start) || !r.getPrevious(start).is(preposition|action|tradeWord)),
+		r.getPrevious(start).is(locative), r.isHeading(start):
 		return result
 	default:
 		return place{}
