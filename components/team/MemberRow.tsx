@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { ROLE_LABELS } from '@/domain/labels';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import type { Member } from '@/types/models';
 
 import { ROLE_OPTIONS } from './roleOptions';
@@ -30,7 +30,7 @@ export const MemberRow = memo(function MemberRow({
   onPress,
 }: MemberRowProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useSafeAreaFrame().width / useWindowDimensions().fontScale < sizes.narrowScreen;
+  const isNarrow = useScaledWidth() < sizes.narrowScreen;
   const name = isCurrentUser ? `${member.displayName} (you)` : member.displayName;
   const roleLabel = ROLE_LABELS[member.role];
 

@@ -2,11 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+/** Below this scaled width the icon is omitted, so that a title does not break inside a word. */
+const MIN_WIDTH_WITH_ICON = 220;
 
 export interface ListRowContent {
   title: string;
@@ -40,9 +44,10 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const showsIcon = useScaledWidth() >= MIN_WIDTH_WITH_ICON;
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={destructive ? 'error' : iconColor} />}
+      {icon && showsIcon && <IconTile icon={icon} color={destructive ? 'error' : iconColor} />}
       {leading}
       <View style={styles.body}>
         <View style={styles.titles}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,6 +46,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useSheetDrag(onClose);
   useAndroidBack(onClose);
+  // On a small phone the input needs the space of the subtitle and the backdrop while typing.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const minTopGap = insets.top + (isTyping ? 0 : sizes.touchTarget);
 
   return (
     <KeyboardAvoidingView
@@ -62,7 +65,7 @@ export function SheetPanel({
         role="button"
         aria-label="Dismiss"
         onPress={() => onClose()}
-        style={[styles.dismissArea, { height: insets.top + sizes.touchTarget }]}
+        style={[styles.dismissArea, { height: minTopGap }]}
       />
       <Animated.View {...PANEL_ANIMATIONS} style={styles.shrinkable}>
         <Animated.View
@@ -76,7 +79,7 @@ export function SheetPanel({
                   {title}
                 </AppText>
               )}
-              {!!subtitle && (
+              {!!subtitle && !isTyping && (
                 <AppText variant="caption" color="textSecondary" numberOfLines={3}>
                   {subtitle}
                 </AppText>
