@@ -29,16 +29,14 @@ export class SessionManager {
 
   /** Resumes the stored session without a request. */
   async restore(): Promise<void> {
+    const { database } = this.environment;
     const storedSession = await this.tokens.loadSession();
-    if (!storedSession) {
-      return;
-    }
-    const user = await readCachedUser(this.environment.database, storedSession.userId);
-    if (user) {
+    const user = storedSession && (await readCachedUser(database, storedSession.userId));
+    if (storedSession && user) {
       await this.openSession({ token: storedSession.token, user });
     } else {
-      // The token outlived the database: iOS keeps it through a reinstall, or a sign-out crashed.
-      await this.tokens.endSession();
+      // An iOS reinstall leaves the token behind, and an interrupted sign-out can leave either.
+      await Promise.all([this.tokens.endSession(), deleteCachedData(database)]);
     }
   }
 
