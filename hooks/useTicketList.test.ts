@@ -36,6 +36,16 @@ it('lists cached tickets after a restart without a connection', async () => {
   expect(getTitles()).toEqual(['Leaking tap', 'Broken lamp']);
 });
 
+it('lists cached tickets on a cold start before any response', async () => {
+  const { api, services, unmount } = await renderList();
+  unmount();
+  services.httpClient.interceptors.request.use(() => new Promise(() => undefined));
+
+  const { getTitles } = await renderList({ api, services });
+
+  expect(getTitles()).toEqual(['Leaking tap', 'Broken lamp']);
+});
+
 it('filters cached tickets offline', async () => {
   const { api, getTitles, rerender } = await renderList();
   act(() => api.setOnline(false));
