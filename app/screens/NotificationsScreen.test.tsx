@@ -4,6 +4,7 @@ import { fonts } from '@/constants/theme';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeApi } from '@/dev/testing/FakeApi';
 import { buildTicket } from '@/dev/testing/fixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { buildNotification, serveNotifications } from '@/dev/testing/notificationFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { Notification } from '@/types/models';
@@ -17,7 +18,7 @@ function createDevice(notifications: Notification[]) {
 
 async function openNotifications(device: ReturnType<typeof createDevice>) {
   await renderApp(device);
-  fireEvent.press(await screen.findByRole('button', { name: /^Notifications/ }));
+  await pressButton(/^Notifications/);
 }
 
 it('shows the empty state', async () => {
@@ -59,7 +60,7 @@ it('marks all as read', async () => {
   const notifications = [buildNotification(), buildNotification()];
   await openNotifications(createDevice(notifications));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await pressButton('Mark all as read');
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   expect(notifications).toMatchObject([{ read: true }, { read: true }]);
@@ -70,21 +71,22 @@ it('keeps the unread count when marking all fails', async () => {
   device.api.mock.onPost('/notifications/read').networkError();
   await openNotifications(device);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await pressButton('Mark all as read');
 
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
   expect(screen.getByText('1 unread')).toBeOnTheScreen();
 });
 
-it('loads the next page at the end of the list', async () => {
+it('loads the next page on Show older', async () => {
   const device = createDevice([]);
   const firstPage = { items: [buildNotification()], nextCursor: 'older', unreadCount: 2 };
   const secondPage = { items: [buildNotification({ kind: 'assignment' })], unreadCount: 2 };
   device.api.mock
     .onGet('/notifications')
     .reply(({ params }) => [200, params.cursor === 'older' ? secondPage : firstPage]);
-
   await openNotifications(device);
+
+  await pressButton('Show older');
 
   expect(await screen.findByText('Lee Tran assigned you')).toBeOnTheScreen();
 });
@@ -96,7 +98,7 @@ it('recovers from a failed first load with Retry', async () => {
   await screen.findByText('Couldn’t load notifications');
   serveNotifications(device.api, [buildNotification()]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Lee Tran commented')).toBeOnTheScreen();
 });
