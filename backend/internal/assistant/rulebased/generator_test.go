@@ -51,7 +51,7 @@ func TestGenerateDraftIgnoresCaseAndSpacing(t *testing.T) {
 }
 
 func TestGenerateDraftAsksWhatIsWrongAfterSmallTalk(t *testing.T) {
-	for _, text := range []string{"hi", "Hello there!", "Good morning, I need help", "thanks", "I have a problem", "?", "👋"} {
+	for _, text := range []string{"hi", "Hello there!", "Good morning, I need help", "thanks", "hello this is John", "I have a problem", "?", "👋"} {
 		assert.Equal(t, assistant.Reply{Text: promptText}, generateReply(t, text, ticket.Categories), "text=%q", text)
 	}
 }
@@ -102,6 +102,7 @@ func foldCase(text string) string {
 
 func BenchmarkGenerateDraft(b *testing.B) {
 	const sentence = "Hi, the tap in the second floor kitchen of Parker Hall keeps dripping. "
+	generateDraft(b, sentence) // Loads the vocabulary before any timing.
 	for name, text := range map[string]string{
 		"sentence":             sentence,
 		"2000 character prose": strings.Repeat(sentence, 28),

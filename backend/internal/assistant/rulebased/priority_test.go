@@ -12,6 +12,8 @@ func TestDangerToPeopleIsUrgent(t *testing.T) {
 	for _, text := range []string{
 		"I can smell gas in the kitchen",
 		"GAS LEAK",
+		"carbon monoxide alarm beeping",
+		"wires hanging out of the wall",
 		"there's a fire in the bin store",
 		"bin on fire outside",
 		"fire second floor kitchen",
@@ -37,6 +39,7 @@ func TestHarmlessUseOfHazardWordIsNotUrgent(t *testing.T) {
 		"install a carbon monoxide/smoke detector",
 		"emergency light is out",
 		"flood light is out",
+		"a bird is trapped in the atrium",
 		"gas boiler needs a service",
 		"gas boiler is leaking water",
 		"socket is loose, no sign of sparks",

@@ -35,7 +35,8 @@ func (r *report) findSelfIntroductionEnd(start int) int {
 	for end-nameStart < 2 && r.getContinuation(end).isName() {
 		end++
 	}
-	if end == nameStart || end == len(r.tokens) {
+	isWholeMessage := end == len(r.tokens) && !r.getToken(start-1).is(greeting)
+	if end == nameStart || isWholeMessage {
 		return start
 	}
 	if r.getContinuation(end).key == "from" && r.getContinuation(end+1).is(department) {
