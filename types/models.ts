@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type Attachment = Schemas['Attachment'];
 export type AttachmentKind = Schemas['AttachmentKind'];
 export type Category = Schemas['Category'];
+export type DayStatistics = Schemas['DayStatistics'];
 export type DeletionRequest = Schemas['DeletionRequest'];
 export type DraftReply = Schemas['DraftReply'];
 export type ErrorBody = Schemas['ErrorBody'];

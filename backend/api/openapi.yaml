@@ -574,18 +574,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/LocationImport' }
         default: { $ref: '#/components/responses/Failure' }
-  /locations/{id}:
-    delete:
-      operationId: deleteLocation
+  /locations/delete:
+    post:
+      operationId: deleteLocations
       tags: [locations]
-      summary: Delete a location (supervisor)
+      summary: Delete locations (supervisor)
       description: >-
-        Tickets keep their location text, and printed labels keep working.
-      parameters:
-        - $ref: '#/components/parameters/ID'
+        Unknown IDs are ignored. Tickets keep their location text, and printed labels keep working.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LocationDeletionInput' }
       responses:
         '204':
-          description: The location is deleted.
+          description: The locations are deleted.
         default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
@@ -1188,11 +1191,16 @@ components:
         text:
           description: One location per line. Tab-separated cells of a line form one name.
           type: string
+    LocationDeletionInput:
+      type: object
+      required: [locationIds]
+      properties:
+        locationIds: { type: array, minItems: 1, items: { type: string, format: uuid } }
     LocationImport:
       type: object
       required: [addedCount, duplicateCount]
       properties:
         addedCount: { type: integer }
         duplicateCount:
-          description: Lines that repeat another line or a stored location, ignoring case.
+          description: Lines that repeat a line or a stored location, ignoring case and spacing.
           type: integer
