@@ -13,3 +13,8 @@ export function parseReportLink(url: string): ReportLink | undefined {
   const location = new URLSearchParams(match[1]).get('location')?.trim();
   return location ? { location } : {};
 }
+
+/** The inverse of `parseReportLink`. The result is ASCII, as the QR encoder requires. */
+export function buildReportLink(locationName: string): string {
+  return `snagline://report?location=${encodeURIComponent(locationName)}`;
+}

@@ -7,6 +7,7 @@ import type { CrashReporter } from './device/crashReporter';
 import type { Database } from './device/database';
 import type { Dialer } from './device/dialer';
 import type { Dictation } from './device/dictation';
+import type { Documents } from './device/documents';
 import type { FileStore } from './device/fileStore';
 import type { Haptics } from './device/haptics';
 import type { ImageCache } from './device/imageCache';
@@ -15,6 +16,7 @@ import type { JpegEncoder } from './device/jpegEncoder';
 import type { VideoPlayerProps } from './device/videoPlayer';
 import type { VideoRecorder } from './device/videoRecorder';
 import type { Push } from './device/push';
+import type { QrScanner } from './device/qrScanner';
 import type { SystemSettings } from './device/systemSettings';
 import type { TextSharing } from './device/textSharing';
 import type { TokenStore } from './device/tokenStore';
@@ -44,4 +46,6 @@ export interface Services {
   haptics: Haptics;
   systemSettings: SystemSettings;
   textSharing: TextSharing;
+  documents: Documents;
+  qrScanner: QrScanner;
 }

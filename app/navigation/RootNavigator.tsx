@@ -5,6 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ChangePasswordScreen } from '@/app/screens/ChangePasswordScreen';
 import { FilteredTicketsScreen } from '@/app/screens/FilteredTicketsScreen';
 import { ForgotPasswordScreen } from '@/app/screens/ForgotPasswordScreen';
+import { LocationsScreen } from '@/app/screens/LocationsScreen';
+import { OrganisationSettingsScreen } from '@/app/screens/OrganisationSettingsScreen';
+import { OverviewScreen } from '@/app/screens/OverviewScreen';
 import { PendingChangesScreen } from '@/app/screens/PendingChangesScreen';
 import { QuickChatScreen } from '@/app/screens/QuickChatScreen';
 import { TeamScreen } from '@/app/screens/TeamScreen';
@@ -56,6 +59,9 @@ export function RootNavigator(): ReactElement {
         {user?.role === 'supervisor' && (
           <Stack.Group>
             <Stack.Screen name="Team" component={TeamScreen} />
+            <Stack.Screen name="Locations" component={LocationsScreen} />
+            <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
+            <Stack.Screen name="Overview" component={OverviewScreen} />
             <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
           </Stack.Group>
         )}

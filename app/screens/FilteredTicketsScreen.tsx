@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { ExportButton } from '@/components/tickets/list/ExportButton';
 import { TicketList } from '@/components/tickets/list/TicketList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -24,7 +25,11 @@ export function FilteredTicketsScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={title}
+        onBack={navigation.goBack}
+        actions={<ExportButton filters={filters} />}
+      />
       <TicketList filters={filters} emptyState={emptyState} />
     </Screen>
   );

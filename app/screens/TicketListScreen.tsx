@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ActiveFilters } from '@/components/tickets/list/ActiveFilters';
+import { ExportButton } from '@/components/tickets/list/ExportButton';
 import { FilterButton } from '@/components/tickets/list/FilterButton';
 import { FilterSheet } from '@/components/tickets/list/FilterSheet';
 import { NoTickets } from '@/components/tickets/list/NoTickets';
@@ -22,6 +23,7 @@ import { listActiveFilters, toTicketFilters, type TriageFilters } from '@/domain
 import { usePrefetchAssignableMembers } from '@/hooks/useAssignableMembers';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useListScope } from '@/hooks/useListScope';
+import { usePrefetchLocations } from '@/hooks/useLocations';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import type { TicketStatus } from '@/types/models';
 
@@ -37,6 +39,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const isWide = useSafeAreaFrame().width >= MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   usePrefetchAssignableMembers();
+  usePrefetchLocations();
 
   const filters: TicketFilters = {
     ...toTicketFilters(triageFilters),
@@ -54,13 +57,21 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
   }
 
   const supervisorActions = (
-    <IconButton
-      showsLabel
-      variant="header"
-      icon="people"
-      label="Team"
-      onPress={() => navigation.navigate('Team')}
-    />
+    <>
+      <IconButton
+        variant="header"
+        icon="stats-chart"
+        label="Overview"
+        onPress={() => navigation.navigate('Overview')}
+      />
+      <IconButton
+        showsLabel
+        variant="header"
+        icon="people"
+        label="Team"
+        onPress={() => navigation.navigate('Team')}
+      />
+    </>
   );
   const controls = (
     <>
@@ -91,7 +102,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
           <View style={styles.search}>
             <SearchField
               label="Search tickets"
-              placeholder={isWide ? 'Search number, title or place' : undefined}
+              placeholder={isWide ? 'Number, title or place' : undefined}
               value={searchText}
               onChangeText={setSearchText}
             />
@@ -100,6 +111,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
             activeCount={triageFilterCount}
             onPress={() => setIsFilterSheetOpen(true)}
           />
+          {role === 'supervisor' && <ExportButton filters={filters} />}
         </View>
       </ScreenHeader>
       <TicketList

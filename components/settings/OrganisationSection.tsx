@@ -17,6 +17,21 @@ export function OrganisationSection(): ReactElement {
           showsChevron
           onPress={() => navigation.navigate('Team')}
         />
+        <ListRow
+          title="Locations and QR labels"
+          icon="qr-code"
+          iconColor="resolved"
+          showsChevron
+          onPress={() => navigation.navigate('Locations')}
+        />
+        <ListRow
+          title="Organisation settings"
+          subtitle="Name, targets, emergency number"
+          icon="business"
+          iconColor="in_progress"
+          showsChevron
+          onPress={() => navigation.navigate('OrganisationSettings')}
+        />
       </ListGroup>
     </SettingsSection>
   );

@@ -9,6 +9,7 @@ import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter
 import { createFakeDatabase } from './database';
 import { createFakeDialer, type FakeDialer } from './dialer';
 import { createFakeDictation, type FakeDictation } from './dictation';
+import { createFakeDocuments } from './documents';
 import { createFakeFileStore, type FakeFileStore } from './fileStore';
 import { createFakeHaptics } from './haptics';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
@@ -16,6 +17,7 @@ import { createFakeJpegEncoder } from './jpegEncoder';
 import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { FakeVideoPlayer } from './videoPlayer';
 import { createFakePush, type FakePush } from './push';
+import { createFakeQrScanner, type FakeQrScanner } from './qrScanner';
 import { createFakeSystemSettings } from './systemSettings';
 import { createFakeTextSharing } from './textSharing';
 import { createFakeTokenStore } from './tokenStore';
@@ -38,6 +40,8 @@ export interface FakeServices extends Services {
   haptics: ReturnType<typeof createFakeHaptics>;
   systemSettings: ReturnType<typeof createFakeSystemSettings>;
   textSharing: ReturnType<typeof createFakeTextSharing>;
+  documents: ReturnType<typeof createFakeDocuments>;
+  qrScanner: FakeQrScanner;
 }
 
 export function createFakeServices(): FakeServices {
@@ -62,5 +66,7 @@ export function createFakeServices(): FakeServices {
     haptics: createFakeHaptics(),
     systemSettings: createFakeSystemSettings(),
     textSharing: createFakeTextSharing(),
+    documents: createFakeDocuments(),
+    qrScanner: createFakeQrScanner(),
   };
 }

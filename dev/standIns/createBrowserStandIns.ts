@@ -3,11 +3,13 @@ import type { Services } from '@/services/Services';
 import { createBrowserBackgroundSync } from './backgroundSync';
 import { createBrowserDialer } from './dialer';
 import { createBrowserDictation } from './dictation';
+import { createBrowserDocuments } from './documents';
 import { openBrowserFileStore } from './fileStore';
 import { createBrowserImageCache } from './imageCache';
 import { createBrowserJpegEncoder } from './jpegEncoder';
 import { createBrowserMediaPicker } from './mediaPicker';
 import { createBrowserPush } from './push';
+import { createBrowserQrScanner } from './qrScanner';
 import { createBrowserSystemSettings } from './systemSettings';
 import { createBrowserTextSharing } from './textSharing';
 import { createBrowserTokenStore } from './tokenStore';
@@ -32,5 +34,7 @@ export async function createBrowserStandIns({ httpClient }: Services): Promise<P
     VideoPlayer: BrowserVideoPlayer,
     systemSettings: createBrowserSystemSettings(),
     textSharing: createBrowserTextSharing(),
+    documents: createBrowserDocuments(),
+    qrScanner: createBrowserQrScanner(),
   };
 }

@@ -9,6 +9,7 @@ import { startCrashReporter } from './crashReporter';
 import { createExpoDatabase } from './database';
 import { createExpoDialer } from './dialer';
 import { createExpoDictation } from './dictation';
+import { createExpoDocuments } from './documents';
 import { createExpoFileStore } from './fileStore';
 import { createExpoHaptics } from './haptics';
 import { createExpoImageCache } from './imageCache';
@@ -16,6 +17,7 @@ import { createExpoJpegEncoder } from './jpegEncoder';
 import { createExpoMediaPicker } from './mediaPicker';
 import { ExpoVideoPlayer } from './videoPlayer';
 import { createExpoPush } from './push';
+import { createExpoQrScanner } from './qrScanner';
 import { createExpoSystemSettings } from './systemSettings';
 import { createExpoTextSharing } from './textSharing';
 import { createExpoTokenStore } from './tokenStore';
@@ -45,5 +47,7 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: createExpoHaptics(),
     systemSettings: createExpoSystemSettings(),
     textSharing: createExpoTextSharing(),
+    documents: createExpoDocuments(),
+    qrScanner: createExpoQrScanner(),
   };
 }

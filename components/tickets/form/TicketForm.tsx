@@ -46,9 +46,13 @@ export function TicketForm({
     setIsRestored(false);
   }
 
+  function scrollToOffset(offsetY: number): void {
+    scrollRef.current?.scrollTo({ y: offsetY - spacing.lg });
+  }
+
   function scrollToField(offsetY: number): void {
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: offsetY - spacing.lg });
+    scrollToOffset(offsetY);
   }
 
   return (
@@ -85,7 +89,7 @@ export function TicketForm({
           multiline
         />
         <CategoryField control={control} onScrollRequest={scrollToField} />
-        <LocationField control={control} />
+        <LocationField form={form} onScrollRequest={scrollToOffset} />
         <PriorityField control={control} />
         <Controller
           control={control}
