@@ -64,6 +64,7 @@ func SeedIfEmpty(ctx context.Context, options server.Options, organisation Organ
 func (s *seeder) planSteps(endTime time.Time) []step {
 	steps := []step{
 		{time: endTime.Add(-organisationAge), name: "organisation", run: s.createOrganisation},
+		{time: endTime.Add(-organisationAge), name: "locations", run: s.addLocations},
 		{time: endTime.Add(-unreadPeriod), name: "read notifications", run: s.markNotificationsRead},
 	}
 	for _, sample := range s.organisation.tickets {

@@ -3,13 +3,15 @@ package httpapi
 import (
 	"context"
 
-	"snagline/api"
 	"snagline/internal/account"
 	"snagline/internal/assistant"
 	"snagline/internal/attachment"
 	"snagline/internal/deletion"
+	"snagline/internal/export"
+	"snagline/internal/location"
 	"snagline/internal/notification"
 	"snagline/internal/push"
+	"snagline/internal/statistics"
 	"snagline/internal/team"
 	"snagline/internal/ticket"
 )
@@ -21,8 +23,11 @@ type Services struct {
 	Assistant     *assistant.Service
 	Attachments   *attachment.Service
 	Deletions     *deletion.Service
+	Exports       *export.Service
+	Locations     *location.Service
 	Notifications *notification.Service
 	Push          *push.Service
+	Statistics    *statistics.Service
 	Team          *team.Service
 	Tickets       *ticket.Service
 }
@@ -33,20 +38,16 @@ type handlers struct {
 	attachmentHandlers
 	authHandlers
 	deletionHandlers
+	exportHandlers
 	healthHandlers
+	locationHandlers
 	memberHandlers
 	notificationHandlers
 	organisationHandlers
 	profileHandlers
 	pushTokenHandlers
+	statisticsHandlers
 	ticketHandlers
-
-	unimplementedHandlers
-}
-
-// unimplementedHandlers is one level deeper than the other structs, so their methods win.
-type unimplementedHandlers struct {
-	api.StrictServerInterface
 }
 
 func newHandlers(services Services) *handlers {
@@ -55,12 +56,15 @@ func newHandlers(services Services) *handlers {
 		attachmentHandlers:   attachmentHandlers{attachments: services.Attachments},
 		authHandlers:         authHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		deletionHandlers:     deletionHandlers{deletions: services.Deletions},
+		exportHandlers:       exportHandlers{exports: services.Exports},
 		healthHandlers:       healthHandlers{pingDatabase: services.PingDatabase},
+		locationHandlers:     locationHandlers{locations: services.Locations},
 		memberHandlers:       memberHandlers{team: services.Team},
 		notificationHandlers: notificationHandlers{notifications: services.Notifications},
 		organisationHandlers: organisationHandlers{team: services.Team},
 		profileHandlers:      profileHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		pushTokenHandlers:    pushTokenHandlers{push: services.Push},
+		statisticsHandlers:   statisticsHandlers{statistics: services.Statistics},
 		ticketHandlers:       ticketHandlers{tickets: services.Tickets},
 	}
 }

@@ -11,10 +11,13 @@ import (
 	"snagline/internal/attachment"
 	"snagline/internal/database"
 	"snagline/internal/deletion"
+	"snagline/internal/export"
 	"snagline/internal/httpapi"
 	"snagline/internal/jobs"
+	"snagline/internal/location"
 	"snagline/internal/notification"
 	"snagline/internal/push"
+	"snagline/internal/statistics"
 	"snagline/internal/team"
 	"snagline/internal/ticket"
 )
@@ -30,8 +33,11 @@ func newServices(db *gorm.DB, queue *jobs.Queue, options Options) httpapi.Servic
 		Assistant:     assistant.NewService(db, options.DraftGenerator, now),
 		Attachments:   attachment.NewService(db, queue, options.MediaStore, now, options.Logger),
 		Deletions:     deletion.NewService(db, queue, teamService, now),
+		Exports:       export.NewService(db, now),
+		Locations:     location.NewService(db),
 		Notifications: notifications,
 		Push:          push.NewService(db),
+		Statistics:    statistics.NewService(db, now),
 		Team:          teamService,
 		Tickets:       tickets,
 	}
