@@ -15,6 +15,8 @@ type Config struct {
 type FCMConfig struct {
 	// CredentialsFile is the path of a service account's JSON key, which also names the project.
 	CredentialsFile string `env:"CREDENTIALS_FILE"`
+	// URL replaces the address of Google's API, such as with that of an egress gateway.
+	URL string `env:"URL"`
 }
 
 // APNsConfig holds the credentials for the Apple Push Notification service.

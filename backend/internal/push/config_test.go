@@ -47,6 +47,7 @@ func TestNewSenderNamesInvalidSetting(t *testing.T) {
 		"missing FCM file":         {Config{FCM: FCMConfig{CredentialsFile: filepath.Join(t.TempDir(), "absent")}}, "FCM_CREDENTIALS_FILE"},
 		"app's FCM configuration":  {withCredentials(`{"project_info": {}}`), "service account key"},
 		"no FCM project":           {withCredentials(`{"type": "service_account"}`), "project_id"},
+		"FCM URL without a scheme": {Config{FCM: FCMConfig{URL: "gateway.example"}}, "FCM_URL"},
 		"incomplete APNs settings": {Config{APNs: APNsConfig{KeyID: "KEY1"}}, "APNS_TEAM_ID"},
 		"invalid APNs key":         {Config{APNs: invalidKeyConfig}, "APNS_KEY_FILE"},
 	}
@@ -55,6 +56,16 @@ func TestNewSenderNamesInvalidSetting(t *testing.T) {
 
 		require.ErrorContains(t, err, testCase.expected, name)
 	}
+}
+
+func TestFCMUsesGoogleUnlessURLIsSet(t *testing.T) {
+	t.Parallel()
+	credentialsFile := writeTemporaryFile(t, []byte(`{"type": "service_account", "project_id": "site-1"}`))
+
+	sender, err := newFCMSender(FCMConfig{CredentialsFile: credentialsFile})
+
+	require.NoError(t, err)
+	assert.Equal(t, "https://fcm.googleapis.com/v1/projects/site-1/messages:send", sender.sendURL)
 }
 
 func TestAPNsUsesProductionUnlessSandboxIsSet(t *testing.T) {

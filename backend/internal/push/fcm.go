@@ -2,8 +2,10 @@ package push
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -14,15 +16,14 @@ import (
 )
 
 const (
-	fcmBaseURL = "https://fcm.googleapis.com"
-	fcmScope   = "https://www.googleapis.com/auth/firebase.messaging"
+	defaultFCMURL = "https://fcm.googleapis.com"
+	fcmScope      = "https://www.googleapis.com/auth/firebase.messaging"
 )
 
 // fcmSender implements Sender with the FCM HTTP v1 API.
 type fcmSender struct {
-	client    *http.Client
-	baseURL   string
-	projectID string
+	client  *http.Client
+	sendURL string
 }
 
 type fcmRequest struct {
@@ -54,6 +55,10 @@ type fcmAndroidNotification struct {
 }
 
 func newFCMSender(config FCMConfig) (*fcmSender, error) {
+	baseURL, err := url.Parse(cmp.Or(config.URL, defaultFCMURL))
+	if err != nil || baseURL.Host == "" || (baseURL.Scheme != "http" && baseURL.Scheme != "https") {
+		return nil, errors.New("FCM_URL must be an absolute http or https URL")
+	}
 	keyJSON, err := os.ReadFile(config.CredentialsFile)
 	if err != nil {
 		return nil, fmt.Errorf("read FCM_CREDENTIALS_FILE: %w", err)
@@ -67,8 +72,10 @@ func newFCMSender(config FCMConfig) (*fcmSender, error) {
 	if credentials.ProjectID == "" {
 		return nil, fmt.Errorf("FCM_CREDENTIALS_FILE=%s has no project_id", config.CredentialsFile)
 	}
-	client := oauth2.NewClient(ctx, credentials.TokenSource)
-	return &fcmSender{client: client, baseURL: fcmBaseURL, projectID: credentials.ProjectID}, nil
+	return &fcmSender{
+		client:  oauth2.NewClient(ctx, credentials.TokenSource),
+		sendURL: baseURL.JoinPath("v1/projects", url.PathEscape(credentials.ProjectID), "messages:send").String(),
+	}, nil
 }
 
 func (s *fcmSender) Send(ctx context.Context, device Device, message Message) error {
@@ -76,8 +83,7 @@ func (s *fcmSender) Send(ctx context.Context, device Device, message Message) er
 	if err != nil {
 		return fmt.Errorf("encode FCM request: %w", err)
 	}
-	sendURL := s.baseURL + "/v1/projects/" + url.PathEscape(s.projectID) + "/messages:send"
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, sendURL, bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, s.sendURL, bytes.NewReader(body))
 	if err != nil {
 		return fmt.Errorf("create FCM request: %w", err)
 	}

@@ -51,9 +51,8 @@ func startFCM(t *testing.T, tokenResponse, sendResponse providerResponse) fcmFix
 		"token_uri":    server.URL + "/token",
 	})
 	require.NoError(t, err)
-	sender, err := newFCMSender(FCMConfig{CredentialsFile: writeTemporaryFile(t, credentials)})
+	sender, err := newFCMSender(FCMConfig{CredentialsFile: writeTemporaryFile(t, credentials), URL: server.URL})
 	require.NoError(t, err)
-	sender.baseURL = server.URL
 	return fcmFixture{sender: sender, publicKey: &key.PublicKey, tokenRequests: tokenRequests, sendRequests: sendRequests}
 }
 
