@@ -28,6 +28,7 @@ export function MemberActions({ step, onStepChange }: MemberActionsProps): React
   const { showToast } = useToast();
   const roleChange = useMutation({
     mutationFn: ({ id, role }: Member) => changeRole(id, role),
+    onMutate: () => showToast('Changing role…', 'info'),
     onSuccess: (_, { displayName, role }) =>
       showToast(`${displayName} is now a ${ROLE_LABELS[role].toLowerCase()}`),
     onError: (error) => showToast(`Role not changed. ${getErrorMessage(error)}`, 'error'),

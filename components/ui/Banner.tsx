@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { applyAlpha, radius, spacing, themes } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The action moves to a second row when it would leave less than this for the icon and text. */
+const MIN_CONTENT_WIDTH = 160;
 
 type BannerTone = 'info' | 'success' | 'warning' | 'error';
 
@@ -38,6 +41,7 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = tone === 'info' ? 'accent' : tone;
   // The light theme's colors are too dark to tint an area of this size without turning grey.
   const backgroundColor = applyAlpha(themes.dark.colors[color], scheme === 'dark' ? 0.14 : 0.2);
@@ -50,7 +54,7 @@ export function Banner({
   }, [tone, message]);
 
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
       <Icon name={icon} color={color} size={22} />
       <View style={styles.texts}>
         {!!title && (
@@ -94,7 +98,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 9,
     borderRadius: radius.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.muted,
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
