@@ -7,6 +7,8 @@ import { TEST_PASSWORD } from '@/dev/testing/fixtures';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 
+jest.useFakeTimers();
+
 const REPORT_URL = 'snagline://report?location=Plant%20room';
 
 async function emitUrl(url: string) {

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 
+jest.useFakeTimers();
+
 async function fillPasswordForm(newPassword = 'new password') {
   const { api } = await renderApp();
   await pressButton('Settings');

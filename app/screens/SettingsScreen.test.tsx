@@ -8,6 +8,8 @@ import { renderHookWithServices } from '@/dev/testing/renderWithServices';
 import type { TestDeviceOptions } from '@/dev/testing/testDevice';
 import { useTicketActions } from '@/hooks/useTicketActions';
 
+jest.useFakeTimers();
+
 async function openSettings(options?: TestDeviceOptions) {
   const device = await renderApp(options);
   await pressButton('Settings');

@@ -8,6 +8,8 @@ import { renderApp } from '@/dev/testing/renderApp';
 import { normaliseCode } from '@/domain/accountValidation';
 import type { Member } from '@/types/models';
 
+jest.useFakeTimers();
+
 const supervisor: Member = { ...buildUser({ role: 'supervisor' }), activeTicketCount: 0 };
 const reporter: Member = {
   id: 'lee',
