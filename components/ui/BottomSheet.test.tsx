@@ -91,6 +91,7 @@ it('keeps typed text across a visit to another screen', async () => {
 });
 
 describe('Android back action', () => {
+  const backEvent = { type: 'hardwareBackPress', timeStamp: 0 };
   let backListener: Parameters<typeof BackHandler.addEventListener>[1];
 
   beforeEach(() => {
@@ -106,7 +107,7 @@ describe('Android back action', () => {
   it('closes the sheet', async () => {
     await openSheet();
 
-    const isHandled = await act(async () => backListener());
+    const isHandled = await act(async () => backListener(backEvent));
 
     expect(isHandled).toBe(true);
     expect(screen.queryByText('Sheet')).toBeNull();
@@ -116,6 +117,6 @@ describe('Android back action', () => {
     await openSheet();
     await act(async () => navigationRef.navigate('Other'));
 
-    expect(backListener()).toBe(false);
+    expect(backListener(backEvent)).toBe(false);
   });
 });
