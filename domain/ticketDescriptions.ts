@@ -2,7 +2,17 @@ import { formatTicketNumber, PRIORITY_LABELS, STATUS_LABELS } from './labels';
 import { SYNC_STATE_LABELS } from './outboxDescriptions';
 import { isOverdue } from './ticketFilters';
 import type { TicketListItem } from './ticketViews';
-import { formatDateTime } from './timeFormats';
+import { formatAge } from './timeFormats';
+
+/** The parts of a list row that depend on the current time. */
+export interface TicketTiming {
+  age: string;
+  isOverdue: boolean;
+}
+
+export function getTicketTiming(ticket: TicketListItem, nowMs: number): TicketTiming {
+  return { age: formatAge(ticket.updatedAt, nowMs), isOverdue: isOverdue(ticket, nowMs) };
+}
 
 /** The server assigns the number, so a ticket without one has alerted nobody. */
 export function isUnsentUrgent(ticket: Pick<TicketListItem, 'priority' | 'number'>): boolean {
@@ -10,18 +20,16 @@ export function isUnsentUrgent(ticket: Pick<TicketListItem, 'priority' | 'number
 }
 
 /** Returns a list row's content as one sentence for screen readers. */
-export function describeTicket(ticket: TicketListItem, nowMs: number): string {
+export function describeTicket(ticket: TicketListItem, timing: TicketTiming): string {
   const parts = [
     ticket.title,
     ticket.number === undefined ? 'no number yet' : formatTicketNumber(ticket.number),
     ticket.location,
     STATUS_LABELS[ticket.status],
     `${PRIORITY_LABELS[ticket.priority]} priority`,
-    isOverdue(ticket, nowMs) && 'overdue',
+    timing.isOverdue && 'overdue',
     ticket.assignee && `assigned to ${ticket.assignee.displayName}`,
-    ticket.sync
-      ? SYNC_STATE_LABELS[ticket.sync.state]
-      : `updated ${formatDateTime(ticket.updatedAt, nowMs)}`,
+    ticket.sync ? SYNC_STATE_LABELS[ticket.sync.state] : `last update: ${timing.age}`,
     isUnsentUrgent(ticket) && 'nobody has been told yet',
   ];
   return parts.filter(Boolean).join(', ');

@@ -1,3 +1,4 @@
+import { CommonActions, type NavigationState } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -20,6 +21,14 @@ import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 
+/** Keeps Back from returning to a discarded ticket. */
+function removeTicketDetail(state: NavigationState, ticketId: string): CommonActions.Action {
+  const routes = state.routes.filter(
+    ({ params = {} }) => !('ticketId' in params) || params.ticketId !== ticketId,
+  );
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
+
 export function PendingChangesScreen({
   navigation,
 }: RootScreenProps<'PendingChanges'>): ReactElement {
@@ -33,10 +42,12 @@ export function PendingChangesScreen({
   // Derived, so that the confirmation closes if the entry is sent in the meantime.
   const entryToDiscard = entries.find(({ id }) => id === discardedId);
 
+  // The entry that creates a ticket has the ticket's ID.
   async function discardEntry(entryId: string): Promise<void> {
     setDiscardedId(undefined);
     await discardItem(entryId);
     await draftStorage.remove(getDraftKey(entryId));
+    navigation.dispatch((state) => removeTicketDetail(state, entryId));
   }
 
   return (
@@ -95,5 +106,5 @@ export function PendingChangesScreen({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
   emptyContent: { flexGrow: 1 },
-  banner: { paddingTop: spacing.md },
+  banner: { paddingVertical: spacing.sm },
 });

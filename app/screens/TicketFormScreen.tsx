@@ -14,6 +14,14 @@ export function TicketFormScreen({
   const { prefill, location, rejectedTicketId } = route.params ?? {};
   const initialDraft = useInitialDraft(rejectedTicketId);
 
+  function leaveForm(ticketId: string): void {
+    if (ticketId === rejectedTicketId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('TicketDetail', { ticketId });
+    }
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -27,7 +35,7 @@ export function TicketFormScreen({
           onIncomingValuesHandled={() =>
             navigation.setParams({ prefill: undefined, location: undefined })
           }
-          onSubmitted={(ticketId) => navigation.replace('TicketDetail', { ticketId })}
+          onSubmitted={leaveForm}
         />
       )}
     </Screen>

@@ -85,7 +85,7 @@ export function PendingChangeCard({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.md, marginTop: spacing.md },
+  card: { gap: spacing.md, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   typedText: {

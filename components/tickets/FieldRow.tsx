@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   pressableRow: { marginVertical: -TARGET_OVERLAP, paddingVertical: TARGET_OVERLAP, zIndex: 1 },
   content: { flex: 1, paddingVertical: spacing.xs },
   label: { minWidth: 80, flexShrink: 0, alignSelf: 'flex-start', lineHeight: 22 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
+import { spacing } from '@/constants/theme';
 import { getPrimaryAction, type TicketAction } from '@/domain/ticketActions';
 
 import { ACTION_APPEARANCE } from './actionAppearance';
@@ -33,7 +34,7 @@ export function ActionBar({ permittedActions, onAction }: ActionBarProps): React
         icon={canReopen ? undefined : icon}
         variant={action === primaryAction ? 'primary' : 'outline'}
         onPress={() => onAction(action)}
-        style={styles.button}
+        style={[styles.button, action === primaryAction && styles.primaryButton]}
       />
     );
   }
@@ -57,5 +58,6 @@ export function ActionBar({ permittedActions, onAction }: ActionBarProps): React
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  button: { flexGrow: 1, paddingHorizontal: 12 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  primaryButton: { flexGrow: 3 },
 });

@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { spacing } from '@/constants/theme';
 
 interface TextEntrySheetProps {
   title: string;
@@ -23,6 +25,7 @@ export function TextEntrySheet({
   isSubmitting,
   onSubmit,
   onClose,
+  children,
   ...sheetProps
 }: TextEntrySheetProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -36,7 +39,9 @@ export function TextEntrySheet({
 
   return (
     <>
-      <BottomSheet visible onClose={requestClose} footer={buttons} {...sheetProps} />
+      <BottomSheet visible onClose={requestClose} footer={buttons} {...sheetProps}>
+        <View style={styles.fields}>{children}</View>
+      </BottomSheet>
       <ConfirmSheet
         visible={isConfirming}
         destructive
@@ -50,3 +55,5 @@ export function TextEntrySheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md, paddingTop: spacing.xs } });

@@ -8,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
-import { needsAttention } from '@/domain/outboxDescriptions';
 import type { TicketAction } from '@/domain/ticketActions';
 import { isActiveStatus, isOverdue } from '@/domain/ticketFilters';
 import type { TicketListItem, TicketView } from '@/domain/ticketViews';
@@ -40,8 +39,8 @@ export function TicketSummaryCard({
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
-        {ticket.sync && !needsAttention(ticket.sync.state) && (
-          <SyncLabel state={ticket.sync.state} />
+        {ticket.number === undefined && ticket.sync?.state === 'pending' && (
+          <SyncLabel state="pending" />
         )}
         <AppText role="heading" variant="heading" selectable>
           {ticket.title}

@@ -55,7 +55,7 @@ export const TimelineEvent = memo(function TimelineEvent({
       </View>
       <View style={styles.content}>
         <View style={styles.heading}>
-          <AppText variant="caption">
+          <AppText variant="caption" style={styles.description}>
             <AppText variant="caption" weight="semibold">
               {event.actor.displayName}
             </AppText>{' '}
@@ -90,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  description: { flexGrow: 1, flexBasis: 140, minWidth: 0 },
   bubble: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AttachmentField } from '@/components/attachments/AttachmentField';
@@ -59,6 +59,7 @@ export function TicketForm({
     <>
       <FormScroll
         ref={scrollRef}
+        contentStyle={styles.content}
         footer={
           <Button
             label="Submit"
@@ -87,6 +88,7 @@ export function TicketForm({
           label="Description"
           placeholder="Add details (optional)"
           multiline
+          style={styles.description}
         />
         <CategoryField control={control} onScrollRequest={scrollToField} />
         <LocationField form={form} onScrollRequest={scrollToOffset} />
@@ -116,3 +118,9 @@ export function TicketForm({
     </>
   );
 }
+
+// Denser than other forms, so that the attachments fit on a 390 × 844 screen.
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  description: { minHeight: 70 },
+});

@@ -17,7 +17,7 @@ import { CATEGORY_ICONS, PRIORITY_ICONS } from '../ticketIcons';
 function FilterGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View role="group" aria-label={label}>
-      <SectionLabel>{label}</SectionLabel>
+      <SectionLabel style={styles.label}>{label}</SectionLabel>
       <View style={styles.chips}>{children}</View>
     </View>
   );
@@ -72,7 +72,7 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps): Rea
           {role === 'supervisor' && (
             <FilterChip
               role="button"
-              label={person?.displayName ?? 'Choose a person'}
+              label={person?.displayName ?? 'By name'}
               trailingIcon="chevron-down"
               selected={person !== undefined}
               onPress={() => setIsChoosingPerson(true)}
@@ -119,5 +119,6 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
+  label: { paddingHorizontal: 0 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
 });

@@ -13,18 +13,16 @@ interface NoTicketsProps {
 
 export function NoTickets({ scope, isFiltered, onClearFilters }: NoTicketsProps): ReactElement {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const offlineMessage = useIsOnline()
+    ? undefined
+    : 'While you’re offline, you see only tickets saved on this phone.';
 
   if (isFiltered) {
     return (
       <EmptyState
         icon="search-outline"
         title="No tickets match"
-        message={
-          isOnline
-            ? 'Try other words or fewer filters.'
-            : 'While you’re offline, only tickets saved on this phone are searched.'
-        }
+        message={offlineMessage ?? 'Try other words or fewer filters.'}
         action={{ label: 'Clear filters', onPress: onClearFilters }}
       />
     );
@@ -34,7 +32,7 @@ export function NoTickets({ scope, isFiltered, onClearFilters }: NoTicketsProps)
       <EmptyState
         icon="checkmark-done-outline"
         title="Nothing is assigned to you"
-        message="Tickets appear here when a supervisor assigns them to you."
+        message={offlineMessage ?? 'Tickets appear here when a supervisor assigns them to you.'}
       />
     );
   }
@@ -42,7 +40,7 @@ export function NoTickets({ scope, isFiltered, onClearFilters }: NoTicketsProps)
     <EmptyState
       icon="clipboard-outline"
       title="No tickets yet – report your first issue"
-      message="Fill in the form, or just say what’s wrong."
+      message={offlineMessage ?? 'Fill in the form, or just say what’s wrong.'}
       action={{ label: 'New ticket', onPress: () => navigation.navigate('TicketForm') }}
       secondaryAction={{ label: 'Quick chat', onPress: () => navigation.navigate('QuickChat') }}
     />

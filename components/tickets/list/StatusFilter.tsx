@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip } from '@/components/ui/FilterChip';
+import { spacing } from '@/constants/theme';
 import { STATUS_LABELS, STATUSES } from '@/domain/labels';
 import type { TicketStatus } from '@/types/models';
-
-import { ChipScroll } from './ChipScroll';
 
 interface StatusFilterProps {
   value: TicketStatus | undefined;
@@ -13,7 +13,15 @@ interface StatusFilterProps {
 
 export function StatusFilter({ value, onChange }: StatusFilterProps): ReactElement {
   return (
-    <ChipScroll role="radiogroup" aria-label="Status">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+      role="radiogroup"
+      aria-label="Status"
+    >
       <FilterChip label="All" selected={value === undefined} onPress={() => onChange(undefined)} />
       {STATUSES.map((status) => (
         <FilterChip
@@ -23,6 +31,16 @@ export function StatusFilter({ value, onChange }: StatusFilterProps): ReactEleme
           onPress={() => onChange(status)}
         />
       ))}
-    </ChipScroll>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroll: { marginHorizontal: -spacing.gutter },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 3,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { spacing } from '@/constants/theme';
+import { getTicketTiming } from '@/domain/ticketDescriptions';
 import type { TicketFilters } from '@/domain/ticketFilters';
 import type { TicketListItem } from '@/domain/ticketViews';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -48,7 +49,7 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
   );
   const renderRow = useCallback(
     ({ item }: { item: TicketListItem }) => (
-      <TicketRow ticket={item} nowMs={nowMs} onOpen={openTicket} />
+      <TicketRow ticket={item} {...getTicketTiming(item, nowMs)} onOpen={openTicket} />
     ),
     [nowMs, openTicket],
   );

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SyncFailure } from '@/components/sync/SyncFailure';
-import { SyncLabel } from '@/components/sync/SyncLabel';
 import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
@@ -13,31 +12,40 @@ import { Touchable } from '@/components/ui/Touchable';
 import { priorityStripeColors, spacing } from '@/constants/theme';
 import { formatTicketNumber } from '@/domain/labels';
 import { needsAttention } from '@/domain/outboxDescriptions';
-import { describeTicket, isUnsentUrgent } from '@/domain/ticketDescriptions';
-import { isOverdue } from '@/domain/ticketFilters';
+import { describeTicket, isUnsentUrgent, type TicketTiming } from '@/domain/ticketDescriptions';
 import type { TicketListItem } from '@/domain/ticketViews';
-import { formatAge } from '@/domain/timeFormats';
 
 import { PriorityLabel } from '../PriorityLabel';
 import { StatusChip } from '../StatusChip';
+import { TicketActivity } from './TicketActivity';
 
-interface TicketRowProps {
+/** Below this width the activity does not fit beside the status and the priority. */
+const MIN_WIDTH_FOR_INLINE_ACTIVITY = 360;
+
+/** Takes derived times instead of the clock, so that a tick re-renders only rows that change. */
+interface TicketRowProps extends TicketTiming {
   ticket: TicketListItem;
-  nowMs: number;
   onOpen: (ticketId: string) => void;
 }
 
 export const TicketRow = memo(function TicketRow({
   ticket,
-  nowMs,
+  age,
+  isOverdue,
   onOpen,
 }: TicketRowProps): ReactElement {
+  const isNarrow = useSafeAreaFrame().width < MIN_WIDTH_FOR_INLINE_ACTIVITY;
   const syncState = ticket.sync?.state;
+  const activity = <TicketActivity ticket={ticket} age={age} />;
+  const overdueMark = isOverdue && (
+    <Chip variant="plain" label="Overdue" icon="alarm" color="error" />
+  );
+
   return (
     <Card style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: priorityStripeColors[ticket.priority] }]} />
       <Touchable
-        aria-label={describeTicket(ticket, nowMs)}
+        aria-label={describeTicket(ticket, { age, isOverdue })}
         onPress={() => onOpen(ticket.id)}
         style={styles.content}
       >
@@ -51,26 +59,20 @@ export const TicketRow = memo(function TicketRow({
         </View>
         <View style={styles.locationRow}>
           <Icon name="location-outline" color="textSecondary" size={14} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.location}
+          >
             {ticket.location}
           </AppText>
-          {isOverdue(ticket, nowMs) && (
-            <Chip variant="plain" label="Overdue" icon="alarm" color="error" />
-          )}
+          {isNarrow ? activity : overdueMark}
         </View>
         <View style={styles.statusRow}>
           <StatusChip status={ticket.status} />
           <PriorityLabel priority={ticket.priority} />
-          <View style={styles.activity}>
-            {syncState && !needsAttention(syncState) ? (
-              <SyncLabel state={syncState} />
-            ) : (
-              <AppText variant="caption" color="textSecondary">
-                {formatAge(ticket.updatedAt, nowMs)}
-              </AppText>
-            )}
-            {ticket.assignee && <Avatar name={ticket.assignee.displayName} size={24} />}
-          </View>
+          {isNarrow ? overdueMark : activity}
         </View>
         {isUnsentUrgent(ticket) && (
           <AppText variant="caption" weight="medium" color="error" style={styles.warning}>
@@ -93,9 +95,10 @@ const styles = StyleSheet.create({
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   content: { gap: 2, paddingVertical: spacing.md, paddingLeft: 18, paddingRight: 14 },
   titleRow: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   number: { flexShrink: 0, lineHeight: 22 },
-  locationRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  location: { flexGrow: 1, flexBasis: 100 },
+  locationRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -103,15 +106,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
     marginTop: 6,
-  },
-  activity: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 6,
   },
   warning: { marginTop: 6 },
   failure: { gap: spacing.sm, paddingLeft: 18, paddingRight: 14, paddingBottom: spacing.md },
