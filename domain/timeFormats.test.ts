@@ -1,4 +1,4 @@
-import { formatAge, formatDateTime, formatDuration } from './timeFormats';
+import { formatAge, formatDateTime, formatDuration, formatEventTime } from './timeFormats';
 
 // Times without an offset are local, so the expectations hold in every time zone.
 const NOW = '2027-03-10T12:00:00';
@@ -25,6 +25,15 @@ describe('formatDateTime', () => {
     ['2027-03-03T00:05:00', '3 Mar, 00:05'],
   ])('formats %s as "%s"', (time, expected) => {
     expect(formatDateTime(time, NOW)).toBe(expected);
+  });
+});
+
+describe('formatEventTime', () => {
+  it.each([
+    ['2027-03-10T09:02:00', '09:02'],
+    ['2027-03-09T23:59:00', '9 Mar, 23:59'],
+  ])('formats %s as "%s"', (time, expected) => {
+    expect(formatEventTime(time, NOW)).toBe(expected);
   });
 });
 
