@@ -20,7 +20,7 @@ interface MediaImportState {
   isImporting: boolean;
   /** Why the last selection, or part of it, was not added. */
   errorMessages: string[];
-  startImport: (pickMedia: PickMedia) => void;
+  openPicker: (pickMedia: PickMedia) => void;
 }
 
 /** Stores what the user picks, including a result that the previous process did not receive. */
@@ -42,7 +42,6 @@ export function useMediaImport({
   });
 
   async function runImport(pickMedia: PickMedia): Promise<string[]> {
-    await draftStorage.write(PICKER_TARGET_STORAGE_KEY, target);
     try {
       const result = await importMedia(services, await pickMedia(), { maxCount, dataSaver });
       if (result.media.length > 0) {
@@ -51,6 +50,7 @@ export function useMediaImport({
       return result.errorMessages;
     } finally {
       await draftStorage.remove(PICKER_TARGET_STORAGE_KEY);
+      services.mediaPicker.deleteResults();
     }
   }
 
@@ -66,9 +66,15 @@ export function useMediaImport({
       .finally(() => setIsImporting(false));
   }
 
+  function openPicker(pickMedia: PickMedia): void {
+    startImport(() => draftStorage.write(PICKER_TARGET_STORAGE_KEY, target).then(pickMedia));
+  }
+
   const importPendingResult = useEffectEvent(async () => {
     const storedTarget = await draftStorage.read<PickerTarget>(PICKER_TARGET_STORAGE_KEY);
     if (storedTarget?.screen === target.screen && storedTarget.ticketId === target.ticketId) {
+      // Removed first, so that a photo whose import crashes the app is tried only once.
+      await draftStorage.remove(PICKER_TARGET_STORAGE_KEY);
       startImport(() => services.mediaPicker.takePendingResult());
     }
   });
@@ -76,5 +82,5 @@ export function useMediaImport({
     importPendingResult().catch(services.crashReporter.reportError);
   }, [services]);
 
-  return { isImporting, errorMessages, startImport };
+  return { isImporting, errorMessages, openPicker };
 }

@@ -91,6 +91,26 @@ it('loads the next page on Show older', async () => {
   expect(await screen.findByText('Lee Tran assigned you')).toBeOnTheScreen();
 });
 
+it('loads a next page that is requested during a refresh', async () => {
+  const device = createDevice([]);
+  const firstPage = { items: [buildNotification()], nextCursor: 'older', unreadCount: 2 };
+  const secondPage = { items: [buildNotification({ kind: 'assignment' })], unreadCount: 2 };
+  const finishRefresh = jest.fn();
+  const handleRequest = jest.fn().mockReturnValue([200, firstPage]);
+  device.api.mock.onGet('/notifications').reply(handleRequest);
+  await openNotifications(device);
+  await screen.findByText('Lee Tran commented');
+  handleRequest
+    .mockReturnValueOnce(new Promise((resolve) => finishRefresh.mockImplementation(resolve)))
+    .mockReturnValueOnce([200, secondPage]);
+  await act(async () => device.services.push.listener?.onReceive());
+
+  await pressButton('Show older');
+  finishRefresh([200, firstPage]);
+
+  expect(await screen.findByText('Lee Tran assigned you')).toBeOnTheScreen();
+});
+
 it('recovers from a failed first load with Retry', async () => {
   const device = createDevice([]);
   device.api.mock.onGet('/notifications').reply(503);

@@ -73,6 +73,15 @@ it('removes an attachment after confirmation', async () => {
   expect(screen.getByText('0 of 5')).toBeOnTheScreen();
 });
 
+it('deletes the picker’s files after an import', async () => {
+  const { mediaPicker } = await renderField();
+  const deleteResults = jest.spyOn(mediaPicker, 'deleteResults');
+
+  await chooseMediaSource('Take a photo');
+
+  expect(deleteResults).toHaveBeenCalledTimes(1);
+});
+
 it('stays usable when the picker fails', async () => {
   const { mediaPicker } = await renderField();
   jest.spyOn(mediaPicker, 'takePhoto').mockRejectedValue(new Error('no camera app'));

@@ -34,7 +34,7 @@ export function AttachmentGallery({
   onImportingChange,
 }: AttachmentGalleryProps): ReactElement {
   const maxCount = MAX_ATTACHMENT_COUNT - attachments.length;
-  const { isImporting, errorMessages, startImport } = useMediaImport({
+  const { isImporting, errorMessages, openPicker } = useMediaImport({
     target,
     maxCount,
     onImport: onAdd,
@@ -51,6 +51,8 @@ export function AttachmentGallery({
 
   return (
     <View style={styles.gallery}>
+      {/* Above the tiles, because on the form anything under them is out of view. */}
+      {errorMessages.length > 0 && <Banner tone="error" message={errorMessages.join('\n')} />}
       <View style={styles.grid}>
         {attachments.map((attachment, index) => (
           <AttachmentTile
@@ -69,12 +71,11 @@ export function AttachmentGallery({
           />
         )}
       </View>
-      {errorMessages.length > 0 && <Banner tone="error" message={errorMessages.join('\n')} />}
 
       <MediaSourceSheet
         visible={isChoosingSource}
         maxCount={maxCount}
-        onPick={startImport}
+        onPick={openPicker}
         onClose={() => setIsChoosingSource(false)}
       />
       {openedId && (
@@ -103,7 +104,7 @@ export function AttachmentGallery({
 }
 
 const styles = StyleSheet.create({
-  // The margin offsets the gap above the first row of tiles.
-  gallery: { marginTop: 2 - TILE_GAP, gap: spacing.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The grid extends upwards by the gap above its first row, and the gallery extends to contain it.
+  gallery: { marginTop: -TILE_GAP, paddingTop: TILE_GAP, gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -TILE_GAP },
 });

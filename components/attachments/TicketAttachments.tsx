@@ -48,7 +48,7 @@ export function TicketAttachments({
           tone="info"
           icon="wifi"
           title="Waiting for Wi-Fi"
-          message="Data saver is on, so videos are sent only on Wi-Fi."
+          message="Data saver sends videos only on Wi-Fi."
         />
       )}
       {attachments.map(

@@ -29,7 +29,7 @@ interface NotificationListProps {
 }
 
 export function NotificationList({ onOpen, onShowTickets }: NotificationListProps): ReactElement {
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+  const { data, error, refetch, isRefetching, hasNextPage, fetchNextPage, isFetchingNextPage } =
     useNotifications();
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -40,7 +40,11 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
     [data, nowMs],
   );
 
-  const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
+  // A query runs one fetch at a time, so the next page waits for a refresh in progress.
+  function loadNextPage(): void {
+    const currentRefresh = isRefetching ? refetch({ cancelRefetch: false }) : Promise.resolve();
+    void currentRefresh.then(() => fetchNextPage({ cancelRefetch: false }));
+  }
 
   function renderRow({ item }: { item: NotificationListRow }): ReactElement {
     return item.type === 'day' ? (

@@ -20,6 +20,9 @@ export function createFakeMediaPicker(): FakeMediaPicker {
     recordVideo: async () => picker.result,
     pickFromGallery: async () => picker.result,
     takePendingResult: async () => picker.pendingResult.splice(0),
+    deleteResults() {
+      picker.pendingResult = [];
+    },
   };
   return picker;
 }

@@ -18,5 +18,7 @@ export function createBrowserMediaPicker(): MediaPicker {
     cameraPermission: createBrowserPermission('camera'),
     recordVideo: (options) => picker.recordVideo(options).then(convertDurations),
     pickFromGallery: (options) => picker.pickFromGallery(options).then(convertDurations),
+    takePendingResult: async () => [],
+    deleteResults: () => undefined,
   };
 }

@@ -17,16 +17,23 @@ async function startWithTicket(page: Page) {
   return { account, ticket };
 }
 
+/** Scrolls at the small size, where the tiles would otherwise be out of view. */
+async function captureTiles(page: Page, name: string) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await getAddButton(page).evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await captureState(page, name);
+}
+
 test('attachments on the form', async ({ page }) => {
   await startWithTicket(page);
   await openTab(page, 'New ticket');
   await fillTicketForm(page);
 
   await addMedia(page, ['leak.jpg', 'video-12s.mp4', 'video-61s.mp4']);
-  await captureState(page, 'attachments-refused');
+  await captureTiles(page, 'attachments-refused');
 
   await addMedia(page, ['gauge.jpg', 'leak.jpg', 'gauge.jpg']);
-  await captureState(page, 'attachments-full');
+  await captureTiles(page, 'attachments-full');
 
   await getButton(page, 'Remove photo 1').click();
   await captureState(page, 'attachments-remove');
@@ -56,11 +63,20 @@ test('upload states', async ({ page }) => {
   await page.route('**/attachments', (route) => route.fulfill({ status: 415, json }));
   await addMedia(page, ['gauge.jpg']);
   await expect(page.getByText('Photo 1 failed to send')).toBeVisible();
-  // The next upload never gets a response, and the one after it stays queued.
-  await page.route('**/attachments', () => undefined);
+  await page.unroute('**/attachments');
+
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 1500,
+    connectionType: 'cellular2g',
+  });
   await addMedia(page, ['leak.jpg', 'gauge.jpg', 'video-12s.mp4']);
-  await page.getByText('Photo 1 failed to send').scrollIntoViewIfNeeded();
-  await captureState(page, 'attachments-upload-states');
+  await expect(page.getByText(/^\d+%$/)).toBeVisible();
+  await captureTiles(page, 'attachments-upload-states');
 });
 
 test('viewer', async ({ page, context }) => {
@@ -69,7 +85,7 @@ test('viewer', async ({ page, context }) => {
   await openTicket(page, ticket.title);
   await addMedia(page, ['leak.jpg', 'video-12s.mp4']);
   await expect(getButton(page, 'Open video 3')).toBeVisible();
-  await captureState(page, 'attachments-uploaded');
+  await captureTiles(page, 'attachments-uploaded');
 
   await getButton(page, 'Open photo 2').click();
   await captureState(page, 'viewer-photo');

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -95,6 +96,39 @@ describe('results', () => {
     expoPicker.getPendingResultAsync.mockResolvedValue({ code: 'E_READ', message: 'no file' });
 
     await expect(picker.takePendingResult()).rejects.toThrow('code=E_READ');
+  });
+});
+
+describe('after the process is killed, when Expo has no pending result', () => {
+  function createCameraFile(content: string) {
+    const file = new File(Paths.cache, 'ImagePicker', 'capture.jpg');
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    return file.uri;
+  }
+
+  beforeEach(() => {
+    expoPicker.getPendingResultAsync.mockResolvedValue(null);
+  });
+
+  it('recovers the photo that the camera app wrote', async () => {
+    const uri = createCameraFile('jpeg');
+
+    expect(await picker.takePendingResult()).toEqual([{ kind: 'photo', uri }]);
+  });
+
+  it('ignores the empty file of a cancelled capture', async () => {
+    createCameraFile('');
+
+    expect(await picker.takePendingResult()).toEqual([]);
+  });
+
+  it('recovers nothing after deleteResults', async () => {
+    createCameraFile('jpeg');
+
+    picker.deleteResults();
+
+    expect(await picker.takePendingResult()).toEqual([]);
   });
 });
 

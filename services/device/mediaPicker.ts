@@ -1,3 +1,4 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -14,8 +15,10 @@ export interface MediaPicker {
   recordVideo(options: { dataSaver: boolean }): Promise<PickedMedia[]>;
   /** Needs no permission. Some Android galleries ignore `maxCount`. */
   pickFromGallery(options: { maxCount: number; dataSaver: boolean }): Promise<PickedMedia[]>;
-  /** Returns, once, the result of a call during which Android destroyed the app's activity. */
+  /** Returns the result of a call during which Android destroyed the app's activity or process. */
   takePendingResult(): Promise<PickedMedia[]>;
+  /** Deletes the picker's copies of past results, so that none is mistaken for a pending one. */
+  deleteResults(): void;
 }
 
 function mapAsset({ type, uri, duration, mimeType }: ImagePicker.ImagePickerAsset): PickedMedia {
@@ -26,6 +29,22 @@ function mapAsset({ type, uri, duration, mimeType }: ImagePicker.ImagePickerAsse
 
 function mapResult(result: ImagePicker.ImagePickerResult): PickedMedia[] {
   return result.canceled ? [] : result.assets.map(mapAsset);
+}
+
+function listResultFiles(): File[] {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
+/**
+ * Expo saves a pending request in the activity's `onDestroy`, which Android skips when it kills the
+ * process for memory. The camera app still writes the photo to the empty file that it was given.
+ */
+function findUndeliveredPhoto(): PickedMedia[] {
+  const [newestFile] = listResultFiles()
+    .filter((file) => file.extension === '.jpg' && file.size > 0)
+    .sort((first, second) => (second.lastModified ?? 0) - (first.lastModified ?? 0));
+  return newestFile ? [{ kind: 'photo', uri: newestFile.uri }] : [];
 }
 
 /** Below Android 10 (API level 29), the picker's camera also needs to write to external storage. */
@@ -80,7 +99,9 @@ export function createExpoMediaPicker(): MediaPicker {
       if (result && 'code' in result) {
         throw new Error(`read pending picker result: code=${result.code}: ${result.message}`);
       }
-      return result ? mapResult(result) : [];
+      return result ? mapResult(result) : findUndeliveredPhoto();
     },
+
+    deleteResults: () => listResultFiles().forEach((file) => file.delete()),
   };
 }

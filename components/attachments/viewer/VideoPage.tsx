@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +19,10 @@ export function VideoPage({ attachment, isPlaying, onPlay }: VideoPageProps): Re
   const { VideoPlayer } = useServices();
   const { original } = useAttachmentSources(attachment);
   const [status, setStatus] = useState<LoadStatus>('loading');
+  // A tapped push opens another screen, which hides the viewer without unmounting it.
+  const isFocused = useIsFocused();
 
-  if (!isPlaying) {
+  if (!isPlaying || !isFocused) {
     return (
       <View style={styles.centre}>
         <Button icon="play" label="Play video" onPress={onPlay} />
