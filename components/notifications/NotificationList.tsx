@@ -29,7 +29,7 @@ interface NotificationListProps {
 }
 
 export function NotificationList({ onOpen, onShowTickets }: NotificationListProps): ReactElement {
-  const { data, error, refetch, isRefetching, hasNextPage, fetchNextPage, isFetchingNextPage } =
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
     useNotifications();
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -40,10 +40,13 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
     [data, nowMs],
   );
 
-  // A query runs one fetch at a time, so the next page waits for a refresh in progress.
+  // During a refresh, `fetchNextPage` only awaits that refresh, so it needs a second call.
   function loadNextPage(): void {
-    const currentRefresh = isRefetching ? refetch({ cancelRefetch: false }) : Promise.resolve();
-    void currentRefresh.then(() => fetchNextPage({ cancelRefetch: false }));
+    void fetchNextPage({ cancelRefetch: false }).then((result) => {
+      if (result.isSuccess && result.data.pages.length === data?.pages.length) {
+        void fetchNextPage({ cancelRefetch: false });
+      }
+    });
   }
 
   function renderRow({ item }: { item: NotificationListRow }): ReactElement {

@@ -71,7 +71,7 @@ test('upload states', async ({ page }) => {
     offline: false,
     latency: 0,
     downloadThroughput: -1,
-    uploadThroughput: 1500,
+    uploadThroughput: 400,
     connectionType: 'cellular2g',
   });
   await addMedia(page, ['leak.jpg', 'gauge.jpg', 'video-12s.mp4']);
