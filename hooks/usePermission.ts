@@ -18,7 +18,9 @@ export function usePermission(permission: Permission): PermissionState {
     const checkStatus = (): void => void permission.getStatus().then(setStatus);
     checkStatus();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkStatus();
+      if (appState === 'active') {
+        checkStatus();
+      }
     });
     return () => subscription.remove();
   }, [permission]);

@@ -22,7 +22,9 @@ export function createFakeFileStore(): FakeFileStore {
     listPaths: async () => [...files.keys()],
     async readBase64(path) {
       const content = files.get(path);
-      if (content === undefined) throw new Error(`read file path=${path}: not found`);
+      if (content === undefined) {
+        throw new Error(`read file path=${path}: not found`);
+      }
       return btoa(content);
     },
     async deleteFile(path) {

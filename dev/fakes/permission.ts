@@ -12,7 +12,9 @@ export function createFakePermission(status: PermissionStatus = 'undetermined'):
     promptResult: 'granted',
     getStatus: async () => permission.status,
     async request() {
-      if (permission.status === 'undetermined') permission.status = permission.promptResult;
+      if (permission.status === 'undetermined') {
+        permission.status = permission.promptResult;
+      }
       return permission.status;
     },
   };

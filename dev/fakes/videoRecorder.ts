@@ -1,7 +1,6 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
-
 import type { PickedMedia } from '@/domain/media';
 import type { VideoRecorder, ViewfinderProps } from '@/services/device/videoRecorder';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 import { createFakePermission, type FakePermission } from './permission';
 

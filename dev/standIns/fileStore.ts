@@ -21,7 +21,9 @@ export async function openBrowserFileStore(): Promise<FileStore> {
 
   for (const request of await cache.keys()) {
     const response = await cache.match(request);
-    if (response) indexFile(new URL(request.url).pathname.slice(1), await response.blob());
+    if (response) {
+      indexFile(new URL(request.url).pathname.slice(1), await response.blob());
+    }
   }
 
   return {
@@ -35,7 +37,9 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     listPaths: async () => [...files.keys()],
     async readBase64(path) {
       const file = files.get(path);
-      if (!file) throw new Error(`read file path=${path}: not found`);
+      if (!file) {
+        throw new Error(`read file path=${path}: not found`);
+      }
       return encodeBase64(file.blob);
     },
     async deleteFile(path) {

@@ -1,13 +1,14 @@
-import axios from 'axios';
-
 import type { FileStore } from '@/services/device/fileStore';
 import type { Uploader } from '@/services/device/uploader';
+import axios from 'axios';
 
 export function createBrowserUploader(fileStore: FileStore): Uploader {
   return {
     async uploadFile({ url, headers, path, parameters, signal, onProgress }) {
       const body = new FormData();
-      for (const [name, value] of Object.entries(parameters)) body.append(name, value);
+      for (const [name, value] of Object.entries(parameters)) {
+        body.append(name, value);
+      }
       body.append('file', await (await fetch(fileStore.getFileUri(path))).blob(), path);
 
       const response = await axios.post<string>(url, body, {

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-
 import type { VideoPlayerProps } from '@/services/device/videoPlayer';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 /** Downloads the video before playing it, because a `video` element cannot send headers. */
 export function BrowserVideoPlayer({ source, onLoad, onError }: VideoPlayerProps): ReactElement {

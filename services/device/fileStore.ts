@@ -35,7 +35,9 @@ export function createExpoFileStore(): FileStore {
     readBase64: (path) => getFile(path).base64(),
     async deleteFile(path) {
       const file = getFile(path);
-      if (file.exists) file.delete();
+      if (file.exists) {
+        file.delete();
+      }
     },
     getFileUri: (path) => getFile(path).uri,
   };
@@ -44,5 +46,7 @@ export function createExpoFileStore(): FileStore {
 /** Deletes a photo, or a video with its thumbnail. */
 export async function deleteMediaFiles(fileStore: FileStore, media: LocalMedia): Promise<void> {
   await fileStore.deleteFile(media.path);
-  if (media.thumbnailPath) await fileStore.deleteFile(media.thumbnailPath);
+  if (media.thumbnailPath) {
+    await fileStore.deleteFile(media.thumbnailPath);
+  }
 }

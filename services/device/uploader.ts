@@ -34,7 +34,9 @@ export function createExpoUploader(fileStore: FileStore): Uploader {
     async uploadFile({ url, headers, path, mimeType, parameters, signal, onProgress }) {
       const controller = new AbortController();
       const abortUpload = (): void => controller.abort();
-      if (signal?.aborted) abortUpload();
+      if (signal?.aborted) {
+        abortUpload();
+      }
       signal?.addEventListener('abort', abortUpload);
       let idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
 
@@ -49,7 +51,9 @@ export function createExpoUploader(fileStore: FileStore): Uploader {
           onProgress({ bytesSent, totalBytes }) {
             clearTimeout(idleTimer);
             idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
-            if (totalBytes > 0) onProgress?.(bytesSent / totalBytes);
+            if (totalBytes > 0) {
+              onProgress?.(bytesSent / totalBytes);
+            }
           },
         });
         return { status, body };
