@@ -70,8 +70,7 @@ export function useMediaImport({
     startImport(() => draftStorage.write(PICKER_TARGET_STORAGE_KEY, target).then(pickMedia));
   }
 
-  const importPendingResult = useEffectEvent(async () => {
-    const storedTarget = await draftStorage.read<PickerTarget>(PICKER_TARGET_STORAGE_KEY);
+  const importPendingResult = useEffectEvent(async (storedTarget: PickerTarget | undefined) => {
     if (storedTarget?.screen === target.screen && storedTarget.ticketId === target.ticketId) {
       // Removed first, so that a photo whose import crashes the app is tried only once.
       await draftStorage.remove(PICKER_TARGET_STORAGE_KEY);
@@ -79,8 +78,11 @@ export function useMediaImport({
     }
   });
   useEffect(() => {
-    importPendingResult().catch(services.crashReporter.reportError);
-  }, [services]);
+    draftStorage
+      .read<PickerTarget>(PICKER_TARGET_STORAGE_KEY)
+      .then((storedTarget) => importPendingResult(storedTarget))
+      .catch(services.crashReporter.reportError);
+  }, [draftStorage, services]);
 
   return { isImporting, errorMessages, openPicker };
 }

@@ -70,7 +70,7 @@ describe('a received push', () => {
     await screen.findByText(/No tickets yet/);
     serveNotifications(api, [buildNotification()]);
 
-    act(() => services.push.listener?.onReceive());
+    await act(async () => services.push.listener?.onReceive());
 
     expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('a received push', () => {
     await screen.findByText(/No tickets yet/);
     api.tickets.set(ticket.id, ticket);
 
-    act(() => services.push.listener?.onReceive());
+    await act(async () => services.push.listener?.onReceive());
 
     expect(await screen.findByText(ticket.title)).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('a tapped push', () => {
     const { services } = await renderApp({ tickets: [ticket] });
     await screen.findByText(ticket.title);
 
-    act(() => services.push.listener?.onOpen(ticket.id));
+    await act(async () => services.push.listener?.onOpen(ticket.id));
 
     expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
   });
@@ -112,10 +112,10 @@ describe('a tapped push', () => {
     const notifications = [buildNotification({ ticketId: ticket.id }), buildNotification()];
     const { api, services } = await renderApp({ tickets: [ticket] });
     await screen.findByText(ticket.title);
-    act(() => setAppState('background'));
+    await act(async () => setAppState('background'));
     serveNotifications(api, notifications);
 
-    act(() => {
+    await act(async () => {
       services.push.listener?.onOpen(ticket.id);
       setAppState('active');
     });

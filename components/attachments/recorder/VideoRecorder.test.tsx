@@ -59,7 +59,7 @@ it('mutes the camera and says so when the microphone is denied', async () => {
 
 it('restarts a failed camera on Retry', async () => {
   const { viewfinder } = await openRecorder();
-  act(() => viewfinder.props.onError(new Error('camera in use')));
+  await act(async () => viewfinder.props.onError(new Error('camera in use')));
 
   await pressButton('Retry');
 

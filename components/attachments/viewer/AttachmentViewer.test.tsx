@@ -61,14 +61,14 @@ it('stops a video when the user leaves its page', async () => {
 it('explains a failed load while offline', async () => {
   await renderViewer('photo-a', false);
 
-  act(() => getFullImages()[0]?.onError());
+  await act(async () => getFullImages()[0]?.onError());
 
   expect(screen.getByText('The full photo needs a connection.')).toBeOnTheScreen();
 });
 
 it('loads a failed photo again on Retry', async () => {
   await renderViewer('photo-a');
-  act(() => getFullImages()[0]?.onError());
+  await act(async () => getFullImages()[0]?.onError());
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
