@@ -1189,7 +1189,7 @@ components:
       required: [text]
       properties:
         text:
-          description: One location per line. Tab-separated cells of a line form one name.
+          description: One location per line. Cells between tabs, commas or semicolons form one name.
           type: string
     LocationDeletionInput:
       type: object

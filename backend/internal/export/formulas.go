@@ -3,9 +3,13 @@ package export
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
-const formulaPrefixes = "=+-@＝＋－＠"
+const (
+	formulaPrefixes = "=+-@＝＋－＠"
+	cellBoundaries  = ";\t\r\n"
+)
 
 // escapeFormulas inserts an apostrophe before each formula prefix that could start a cell. Besides
 // the start of text, that is after a semicolon, tab or line break: a spreadsheet whose list
@@ -13,19 +17,25 @@ const formulaPrefixes = "=+-@＝＋－＠"
 func escapeFormulas(text string) string {
 	var escaped strings.Builder
 	escaped.Grow(len(text))
-	isCellStart := true
-	for _, character := range text {
-		if isCellStart && strings.ContainsRune(formulaPrefixes, character) {
+	for text != "" {
+		cell := getFirstCell(text)
+		content := strings.TrimLeftFunc(cell, isPadding)
+		escaped.WriteString(strings.TrimSuffix(cell, content))
+		if firstCharacter, _ := utf8.DecodeRuneInString(content); strings.ContainsRune(formulaPrefixes, firstCharacter) {
 			escaped.WriteByte('\'')
 		}
-		escaped.WriteRune(character)
-		isCellStart = isCellBoundary(character) || (isCellStart && isPadding(character))
+		escaped.WriteString(content)
+		text = text[len(cell):]
 	}
 	return escaped.String()
 }
 
-func isCellBoundary(character rune) bool {
-	return character == ';' || character == '\t' || character == '\r' || character == '\n'
+// getFirstCell returns text up to and including its first cell boundary.
+func getFirstCell(text string) string {
+	if boundaryIndex := strings.IndexAny(text, cellBoundaries); boundaryIndex >= 0 {
+		return text[:boundaryIndex+1]
+	}
+	return text
 }
 
 // isPadding reports whether a spreadsheet may drop character from the start of a cell.

@@ -9,9 +9,8 @@ import (
 
 const rowColumns = `
 	number, title, status, priority, category, location, source, description,
-	created_at, due_at, resolved_at, closed_at, updated_at,
-	(SELECT display_name FROM users WHERE id = tickets.reporter_id) AS reporter_name,
-	(SELECT display_name FROM users WHERE id = tickets.assignee_id) AS assignee_name`
+	tickets.created_at, due_at, resolved_at, closed_at, updated_at,
+	reporter.display_name AS reporter_name, assignee.display_name AS assignee_name`
 
 // ticketRow holds rowColumns. A NULL is the zero value.
 type ticketRow struct {

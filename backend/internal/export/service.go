@@ -94,6 +94,8 @@ func (e Export) WriteCSV(ctx context.Context, output io.Writer) error {
 func (e Export) loadBatch(ctx context.Context, beforeNumber int) ([]ticketRow, error) {
 	rows := make([]ticketRow, 0, batchSize)
 	err := e.db.WithContext(ctx).Table("tickets").Select(rowColumns).
+		Joins("JOIN users AS reporter ON reporter.id = tickets.reporter_id").
+		Joins("LEFT JOIN users AS assignee ON assignee.id = tickets.assignee_id").
 		Scopes(ticket.Matching(e.actor, e.filter, e.now)).Where("number < ?", beforeNumber).
 		Order("number DESC").Limit(batchSize).Find(&rows).Error
 	return rows, err

@@ -12,10 +12,10 @@ import (
 
 const textField = "text"
 
-// cellPattern matches a quoted or a plain cell, with its terminator. encoding/csv does not fit:
-// spreadsheets copy `"Old" Library` unescaped, which it rejects or, with LazyQuotes, merges with
-// the following lines.
-var cellPattern = regexp.MustCompile(` *"((?:[^"]|"")*)" *(?:[\t\n,;]|$)|([^\t\n]*)(?:[\t\n]|$)`)
+// cellPattern matches a quoted or a plain cell, with its terminator. A comma between two digits
+// is part of a number. encoding/csv does not fit: it rejects a typed `"Old" Library` or, with
+// LazyQuotes, merges it with the following lines.
+var cellPattern = regexp.MustCompile(`(?:"((?:[^"]|"")*)" *|((?:\d,\d|[^\t\n,;])*))[\t\n,;]`)
 
 var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u2028", "\n", "\u2029", "\n")
 

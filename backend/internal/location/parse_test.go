@@ -27,6 +27,9 @@ func TestParseNamesReadsPastedText(t *testing.T) {
 		"leading quoted word":      {"\"Old\" Library\nGym", []string{`"Old" Library`, "Gym"}},
 		"unclosed quote":           {"\"Annex\nGym", []string{`"Annex`, "Gym"}},
 		"quoted CSV columns":       {"\"Library\",\"Level 1\"\n\"Gym\";\"East\";", []string{"Library, Level 1", "Gym, East"}},
+		"partly quoted CSV":        {"Café,\"Kitchen, east\"\nGym;Plant room", []string{"Café, Kitchen, east", "Gym, Plant room"}},
+		"comma in a number":        {"Tank 1,000 L", []string{"Tank 1,000 L"}},
+		"quotes after a comma":     {`Lab, "Süd"`, []string{`Lab, "Süd"`}},
 		"name at the length limit": {strings.Repeat("é", 120), []string{strings.Repeat("é", 120)}},
 	} {
 		t.Run(name, func(t *testing.T) {

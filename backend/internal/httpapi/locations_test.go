@@ -1,0 +1,118 @@
+package httpapi_test
+
+import (
+	"fmt"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"snagline/api"
+	"snagline/internal/server/servertest"
+)
+
+func sendLocations(client *servertest.Client, text string) *servertest.Response {
+	return client.Post("/locations", api.LocationsInput{Text: text})
+}
+
+func importLocations(client *servertest.Client, text string) api.LocationImport {
+	return servertest.Decode[api.LocationImport](sendLocations(client, text), http.StatusOK)
+}
+
+func sendLocationDeletion(client *servertest.Client, locationIDs ...uuid.UUID) *servertest.Response {
+	return client.Post("/locations/delete", jsonObject{"locationIds": locationIDs})
+}
+
+func fetchLocations(client *servertest.Client) []api.Location {
+	return servertest.Decode[api.LocationList](client.Get("/locations"), http.StatusOK).Items
+}
+
+func listLocationNames(client *servertest.Client) []string {
+	var names []string
+	for _, location := range fetchLocations(client) {
+		names = append(names, location.Name)
+	}
+	return names
+}
+
+func buildNumberedLines(prefix string, lineCount int) string {
+	var text strings.Builder
+	for index := range lineCount {
+		fmt.Fprintln(&text, prefix, index)
+	}
+	return text.String()
+}
+
+func TestMembersListLocationsInNaturalOrder(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+
+	importLocations(f.supervisor, "Room 10\nroom 2\nÉtage 1\nGym")
+
+	assert.Equal(t, []string{"Étage 1", "Gym", "room 2", "Room 10"}, listLocationNames(f.reporter))
+}
+
+func TestLocationImportSkipsRepeatsAndKeepsTheFirstSpelling(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+	importLocations(f.supervisor, "Library, Level 1")
+
+	result := importLocations(f.supervisor, "LIBRARY\tlevel 1\r\n\r\nCafé Süd\r\ncafé  süd\r\n")
+
+	assert.Equal(t, api.LocationImport{AddedCount: 1, DuplicateCount: 2}, result)
+	assert.Equal(t, []string{"Café Süd", "Library, Level 1"}, listLocationNames(f.supervisor))
+}
+
+func TestLocationImportWithAnInvalidLineAddsNothing(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+
+	sendLocations(f.supervisor, "Gym\n"+strings.Repeat("x", 121)).RequireFieldError("text")
+
+	assert.Empty(t, fetchLocations(f.supervisor))
+}
+
+func TestConcurrentLocationImportsStayWithinTheLimit(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+
+	statusCounts := countParallelStatuses(4, func(index int) *servertest.Response {
+		return sendLocations(f.supervisor, buildNumberedLines(fmt.Sprint("Block ", index), 1000))
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 2, http.StatusBadRequest: 2}, statusCounts)
+	assert.Len(t, fetchLocations(f.supervisor), 2000)
+}
+
+func TestLocationDeletionRemovesOnlyTheNamedLocations(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+	importLocations(f.supervisor, "Annex\nGym\nPool")
+	locations := fetchLocations(f.supervisor)
+
+	sendLocationDeletion(f.supervisor, locations[0].ID, locations[2].ID, uuid.New()).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"Gym"}, listLocationNames(f.supervisor))
+}
+
+func TestOnlySupervisorsChangeLocations(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+
+	sendLocations(f.technician, "Gym").RequireError(http.StatusForbidden)
+	sendLocationDeletion(f.technician, uuid.New()).RequireError(http.StatusForbidden)
+}
+
+func TestLocationsAreIsolatedBetweenOrganisations(t *testing.T) {
+	t.Parallel()
+	f := startTicketFixture(t)
+	importLocations(f.supervisor, "Gym")
+	outsider := f.SignUpSupervisor("Olga")
+
+	sendLocationDeletion(outsider, fetchLocations(f.supervisor)[0].ID).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, fetchLocations(outsider))
+	assert.Len(t, fetchLocations(f.supervisor), 1)
+}
