@@ -1,4 +1,4 @@
-import { parseReportLink } from './reportLink';
+import { buildReportLink, parseReportLink } from './reportLink';
 
 it.each(['Room 204', 'R&D <Lab> "Süd"', 'Bay #2 + 50% ramp?'])(
   'decodes the location %j',
@@ -30,3 +30,7 @@ it.each(['', 'Lobby', 'snagline://reports', 'https://example.com/report?location
     expect(parseReportLink(url)).toBeUndefined();
   },
 );
+
+it.each(['R&D <Lab> "Süd"', '100% + #2 = 厨房 🔧'])('parses the link built for %p', (location) => {
+  expect(parseReportLink(buildReportLink(location))).toEqual({ location });
+});

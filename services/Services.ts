@@ -11,16 +11,16 @@ import type { Documents } from './device/documents';
 import type { FileStore } from './device/fileStore';
 import type { Haptics } from './device/haptics';
 import type { ImageCache } from './device/imageCache';
-import type { MediaPicker } from './device/mediaPicker';
 import type { JpegEncoder } from './device/jpegEncoder';
-import type { VideoPlayerProps } from './device/videoPlayer';
-import type { VideoRecorder } from './device/videoRecorder';
+import type { MediaPicker } from './device/mediaPicker';
 import type { Push } from './device/push';
 import type { QrScanner } from './device/qrScanner';
 import type { SystemSettings } from './device/systemSettings';
 import type { TextSharing } from './device/textSharing';
 import type { TokenStore } from './device/tokenStore';
 import type { Uploader } from './device/uploader';
+import type { VideoPlayerProps } from './device/videoPlayer';
+import type { VideoRecorder } from './device/videoRecorder';
 
 /** Everything the app needs from the device. An entry point or a test passes it to `App`. */
 export interface Services {

@@ -81,7 +81,7 @@ export function LabelScanner({ onScan, onClose }: LabelScannerProps): ReactEleme
           <Banner
             tone="warning"
             title="That isn’t a Snagline label"
-            message="Try another code, or type the location."
+            message="Try another, or type the location."
           />
         )}
       </View>

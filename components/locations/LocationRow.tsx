@@ -36,7 +36,9 @@ export const LocationRow = memo(function LocationRow({
         color={isSelected ? 'accent' : 'textSecondary'}
         size={24}
       />
-      <AppText weight="medium">{location.name}</AppText>
+      <AppText weight="medium" style={styles.name}>
+        {location.name}
+      </AppText>
     </Touchable>
   );
 });
@@ -54,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  name: { flex: 1, minWidth: 0 },
   firstRow: {
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,

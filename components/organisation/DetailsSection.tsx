@@ -19,18 +19,16 @@ export function DetailsSection({ organisation }: { organisation: Organisation })
           title="Name"
           subtitle={organisation.name}
           icon="business"
-          showsChevron
-          disabled={!isOnline}
-          onPress={() => setEditedSetting('name')}
+          showsChevron={isOnline}
+          onPress={isOnline ? () => setEditedSetting('name') : undefined}
         />
         <ListRow
           title="Emergency number"
           subtitle={organisation.emergencyNumber ?? 'Not set'}
           icon="call"
           iconColor="urgent"
-          showsChevron
-          disabled={!isOnline}
-          onPress={() => setEditedSetting('emergencyNumber')}
+          showsChevron={isOnline}
+          onPress={isOnline ? () => setEditedSetting('emergencyNumber') : undefined}
         />
       </ListGroup>
       <SectionNote>

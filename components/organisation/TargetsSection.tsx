@@ -27,9 +27,8 @@ export function TargetsSection({ organisation }: { organisation: Organisation })
             detail={formatTarget(organisation.resolutionMinutes[priority])}
             icon={PRIORITY_ICONS[priority]}
             iconColor={priority}
-            showsChevron
-            disabled={!isOnline}
-            onPress={() => setEditedPriority(priority)}
+            showsChevron={isOnline}
+            onPress={isOnline ? () => setEditedPriority(priority) : undefined}
           />
         ))}
       </ListGroup>

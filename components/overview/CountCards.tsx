@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { spacing, type ColorName } from '@/constants/theme';
+import { sizes, spacing, type ColorName } from '@/constants/theme';
 import type { TicketFilters } from '@/domain/ticketFilters';
 import type { Statistics } from '@/types/models';
 
@@ -51,6 +52,7 @@ const COUNT_CARDS: CountCard[] = [
 
 export function CountCards({ statistics }: { statistics: Statistics }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useSafeAreaFrame().width < sizes.narrowScreen;
   return (
     <View style={styles.grid}>
       {COUNT_CARDS.map(({ field, title, icon, color, filters }) => (
@@ -58,9 +60,9 @@ export function CountCards({ statistics }: { statistics: Statistics }): ReactEle
           key={field}
           aria-label={`${title}: ${statistics[field]}`}
           onPress={() => navigation.navigate('FilteredTickets', { title, filters })}
-          style={styles.card}
+          style={[styles.card, isNarrow && styles.narrowCard]}
         >
-          <IconTile icon={icon} color={color} />
+          <IconTile icon={icon} color={color} size={isNarrow ? 30 : 40} />
           <View style={styles.texts}>
             <AppText variant="title">{statistics[field]}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -80,9 +82,9 @@ const styles = StyleSheet.create({
     minWidth: '47%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.md,
     padding: spacing.md,
-    paddingRight: 0,
   },
+  narrowCard: { gap: spacing.sm, paddingRight: spacing.xs },
   texts: { flexShrink: 1 },
 });

@@ -15,13 +15,13 @@ import { createFakeHaptics } from './haptics';
 import { createFakeImageCache, type FakeImageCache } from './imageCache';
 import { createFakeJpegEncoder } from './jpegEncoder';
 import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
-import { FakeVideoPlayer } from './videoPlayer';
 import { createFakePush, type FakePush } from './push';
 import { createFakeQrScanner, type FakeQrScanner } from './qrScanner';
 import { createFakeSystemSettings } from './systemSettings';
 import { createFakeTextSharing } from './textSharing';
 import { createFakeTokenStore } from './tokenStore';
 import { createFakeUploader, type FakeUploader } from './uploader';
+import { FakeVideoPlayer } from './videoPlayer';
 import { createFakeVideoRecorder, type FakeVideoRecorder } from './videoRecorder';
 
 /** Keeps each fake's own type, so that a test can drive and inspect it. */

@@ -15,13 +15,13 @@ import { createExpoHaptics } from './haptics';
 import { createExpoImageCache } from './imageCache';
 import { createExpoJpegEncoder } from './jpegEncoder';
 import { createExpoMediaPicker } from './mediaPicker';
-import { ExpoVideoPlayer } from './videoPlayer';
 import { createExpoPush } from './push';
 import { createExpoQrScanner } from './qrScanner';
 import { createExpoSystemSettings } from './systemSettings';
 import { createExpoTextSharing } from './textSharing';
 import { createExpoTokenStore } from './tokenStore';
 import { createExpoUploader } from './uploader';
+import { ExpoVideoPlayer } from './videoPlayer';
 import { createExpoVideoRecorder } from './videoRecorder';
 
 export function createDeviceServices(apiUrl: string): Services {
