@@ -14,6 +14,7 @@ module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'build', 'dev/dist', '**/.expo', 'types/api.ts']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       curly: 'error',
       'no-nested-ternary': 'error',
@@ -21,7 +22,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
