@@ -23,6 +23,17 @@ test('acceptance check 4: Validation', async ({ page }) => {
   expect(await listReportedTickets(account)).toEqual([]);
 });
 
+test('a missing category is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await signIn(page, await createSupervisor());
+  await openTicketForm(page);
+  await getTextbox(page, 'Title').fill('Boiler 2 leak');
+
+  await getButton(page, 'Submit').click();
+
+  await expect(page.getByText('Choose a category')).toBeInViewport();
+});
+
 test('a double press on Submit creates one ticket', async ({ page }) => {
   const account = await createSupervisor();
   await signIn(page, account);

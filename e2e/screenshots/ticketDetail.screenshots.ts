@@ -48,6 +48,21 @@ test('detail for a supervisor', async ({ page }) => {
   }
 });
 
+test('assign sheet of a large team, offline', async ({ page, context }) => {
+  const { supervisor } = await createTeam();
+  const firstNames = ['Amira', 'Ben', 'Chloé', 'Elif', 'Grace', 'Jo', 'Mika', 'Noor', 'Tomás'];
+  await Promise.all(
+    firstNames.map((name) => createMember(supervisor, 'technician', `${name} Bennett`)),
+  );
+  const ticket = await createTicket(supervisor);
+  await signInForScreenshots(page, supervisor);
+  await openTicket(page, ticket.title);
+  await context.setOffline(true);
+  await getButton(page, 'Assign').click();
+  await expect(page.getByText('Showing the list saved on this phone.')).toBeVisible();
+  await captureState(page, 'detail-sheet-assign-offline');
+});
+
 test('detail for a reporter', async ({ page }) => {
   const team = await createTeam();
   await createAssignedTicket(team, 'closed', { title: 'Blocked sink' });

@@ -32,6 +32,14 @@ test('list of a supervisor', async ({ page }) => {
   await captureState(page, 'list-error-cached');
 });
 
+test('list opened from the Overview', async ({ page }) => {
+  await signInForScreenshots(page, SAMPLE_LOGINS.supervisor);
+  await getButton(page, 'Overview').click();
+  await page.getByRole('button', { name: 'Overdue' }).click();
+  await expect(getTicketRows(page).first()).toBeVisible();
+  await captureState(page, 'list-from-overview');
+});
+
 test('list of a technician', async ({ page, context }) => {
   await signInForScreenshots(page, SAMPLE_LOGINS.technician);
   await page.getByRole('tab', { name: 'Assigned to me' }).click();
