@@ -63,22 +63,30 @@ CREATE INDEX tickets_org_idx ON tickets (org_id, updated_at, id);
 CREATE INDEX tickets_status_idx ON tickets (org_id, status, updated_at, id, priority, category);
 CREATE INDEX tickets_priority_idx ON tickets (org_id, priority, updated_at, id, status, category);
 CREATE INDEX tickets_category_idx ON tickets (org_id, category, updated_at, id, status, priority);
+CREATE INDEX tickets_priority_category_idx
+    ON tickets (org_id, priority, category, updated_at, id, status);
 CREATE INDEX tickets_reporter_idx
-    ON tickets (org_id, reporter_id, updated_at, id, priority, category);
+    ON tickets (org_id, reporter_id, updated_at, id, status, priority, category);
 CREATE INDEX tickets_reporter_status_idx
     ON tickets (org_id, reporter_id, status, updated_at, id, priority, category);
 CREATE INDEX tickets_assignee_idx
-    ON tickets (org_id, assignee_id, updated_at, id, priority, category)
+    ON tickets (org_id, assignee_id, updated_at, id, status, priority, category)
     WHERE assignee_id IS NOT NULL;
 CREATE INDEX tickets_assignee_status_idx
     ON tickets (org_id, assignee_id, status, updated_at, id, priority, category)
     WHERE assignee_id IS NOT NULL;
-CREATE INDEX tickets_unassigned_idx ON tickets (org_id, updated_at, id, priority, category)
+CREATE INDEX tickets_unassigned_idx
+    ON tickets (org_id, updated_at, id, due_at, priority, category, reporter_id)
     WHERE status = 'open' AND assignee_id IS NULL;
 CREATE INDEX tickets_active_idx
-    ON tickets (org_id, updated_at, id, due_at, status, priority, category)
-    WHERE status IN ('open', 'in_progress');
+    ON tickets (org_id, updated_at, id, due_at, status, priority, category, assignee_id)
+    WHERE status <= 'in_progress';
 CREATE INDEX tickets_search_idx ON tickets USING gin (org_id, search_text gin_trgm_ops);
+
+-- A member belongs to one organisation. Without these statistics, the planner expects less than one
+-- ticket per member, and chooses among the member's indexes arbitrarily.
+CREATE STATISTICS tickets_reporter_statistics (dependencies) ON reporter_id, org_id FROM tickets;
+CREATE STATISTICS tickets_assignee_statistics (dependencies) ON assignee_id, org_id FROM tickets;
 
 -- The references to tickets below are deferred so that a create can insert the ticket last, and
 -- hold its counter's lock for one statement.

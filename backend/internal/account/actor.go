@@ -22,14 +22,6 @@ func (r Role) IsValid() bool {
 	return r == RoleReporter || r == RoleTechnician || r == RoleSupervisor
 }
 
-// ResolutionMinutes holds an organisation's resolution target for each priority.
-type ResolutionMinutes struct {
-	Low    int
-	Medium int
-	High   int
-	Urgent int
-}
-
 // Actor is the authenticated caller. It is read from the database on every request, so a role
 // change or a removal applies at once on all replicas.
 type Actor struct {
@@ -39,8 +31,7 @@ type Actor struct {
 	Role        Role
 	DisplayName string
 	// NamesVersion increases when any display name in the organisation changes.
-	NamesVersion      int64
-	ResolutionMinutes ResolutionMinutes
+	NamesVersion int64
 }
 
 // IsSupervisor reports whether the actor has RoleSupervisor.

@@ -13,6 +13,14 @@ import (
 // MaxOrganisationNameLength is the limit in code points.
 const MaxOrganisationNameLength = 120
 
+// ResolutionMinutes holds an organisation's resolution target for each priority.
+type ResolutionMinutes struct {
+	Low    int
+	Medium int
+	High   int
+	Urgent int
+}
+
 // Organisation is a row of organisations.
 type Organisation struct {
 	ID                uuid.UUID

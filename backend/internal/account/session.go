@@ -21,8 +21,7 @@ const (
 	sessionRenewalInterval = time.Hour
 )
 
-const selectActorSQL = `SELECT s.id, s.last_used_at, u.id, u.org_id, u.role, u.display_name, o.names_version,
-	o.resolution_minutes_low, o.resolution_minutes_medium, o.resolution_minutes_high, o.resolution_minutes_urgent
+const selectActorSQL = `SELECT s.id, s.last_used_at, u.id, u.org_id, u.role, u.display_name, o.names_version
 	FROM sessions s JOIN users u ON u.id = s.user_id JOIN organisations o ON o.id = u.org_id
 	WHERE s.token_hash = ? AND u.state = 'active'`
 
@@ -49,10 +48,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Actor, error)
 	}
 	var actor Actor
 	var lastUsedAt time.Time
-	minutes := &actor.ResolutionMinutes
 	err := s.db.WithContext(ctx).Raw(selectActorSQL, hashSecret(token)).Row().Scan(
-		&actor.SessionID, &lastUsedAt, &actor.UserID, &actor.OrgID, &actor.Role, &actor.DisplayName,
-		&actor.NamesVersion, &minutes.Low, &minutes.Medium, &minutes.High, &minutes.Urgent)
+		&actor.SessionID, &lastUsedAt, &actor.UserID, &actor.OrgID, &actor.Role, &actor.DisplayName, &actor.NamesVersion)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Actor{}, errInvalidSession
 	}

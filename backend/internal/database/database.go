@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -39,7 +38,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 		return nil, err
 	}
 
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCCodec))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -56,6 +55,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("initialise GORM: %w", err), pool.Close())
 	}
+	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
 }
 
@@ -86,14 +86,4 @@ func extractPoolSize(parameters map[string]string) (int, error) {
 		return 0, fmt.Errorf("%s=%q in the database URL must be an integer of at least %d", name, value, minPoolSize)
 	}
 	return poolSize, nil
-}
-
-// registerUTCCodec overrides pgx's default of scanning timestamptz in the local time zone.
-func registerUTCCodec(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

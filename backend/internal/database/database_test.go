@@ -8,6 +8,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"snagline/internal/database"
 	"snagline/internal/database/databasetest"
@@ -39,4 +40,23 @@ func TestTimesAreScannedInUTC(t *testing.T) {
 	require.NoError(t, databasetest.Open(t).Raw("SELECT now()").Scan(&now).Error)
 
 	assert.Same(t, time.UTC, now.Location())
+}
+
+func TestStatementsUseGenericPlanFromFirstExecution(t *testing.T) {
+	t.Parallel()
+	const query = "SELECT custom_plans FROM pg_prepared_statements WHERE statement LIKE ?"
+	var customPlanCounts []int
+
+	require.NoError(t, databasetest.Open(t).Raw(query, "SELECT custom_plans%").Scan(&customPlanCounts).Error)
+
+	assert.Equal(t, []int{0}, customPlanCounts)
+}
+
+func TestLimitIsLiteral(t *testing.T) {
+	t.Parallel()
+	dryRun := databasetest.Open(t).Session(&gorm.Session{DryRun: true})
+
+	statement := dryRun.Table("tickets").Limit(26).Find(&[]map[string]any{}).Statement
+
+	assert.Equal(t, `SELECT * FROM "tickets" LIMIT 26`, statement.SQL.String())
 }

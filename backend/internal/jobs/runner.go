@@ -2,18 +2,19 @@ package jobs
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"log/slog"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
-	"github.com/riverqueue/river/riverdriver/riverdatabasesql"
-	"gorm.io/gorm"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 )
 
 const (
+	// poolSize excludes the connection that River takes from the pool for LISTEN.
+	poolSize           = 2
 	defaultWorkerCount = 4
 	pushWorkerCount    = 50
 	jobTimeout         = 30 * time.Second
@@ -25,7 +26,7 @@ const (
 
 // RunnerConfig holds the dependencies of a Runner.
 type RunnerConfig struct {
-	// DatabaseURL is for one more connection that runs LISTEN, which database/sql does not support.
+	// DatabaseURL is for River's own connections, which need LISTEN and plans for their parameter values.
 	DatabaseURL  string
 	Workers      *river.Workers
 	PeriodicJobs []*river.PeriodicJob
@@ -34,21 +35,22 @@ type RunnerConfig struct {
 
 // Runner executes jobs on this replica.
 type Runner struct {
-	client       *river.Client[*sql.Tx]
-	listenerPool *pgxpool.Pool
+	client *river.Client[pgx.Tx]
+	pool   *pgxpool.Pool
 }
 
-// StartRunner starts executing the jobs in db. They run until Stop, also after ctx is cancelled.
-func StartRunner(ctx context.Context, db *gorm.DB, config RunnerConfig) (*Runner, error) {
-	pool, err := db.DB()
+// StartRunner starts executing jobs. They run until Stop, also after ctx is cancelled.
+func StartRunner(ctx context.Context, config RunnerConfig) (*Runner, error) {
+	poolConfig, err := pgxpool.ParseConfig(config.DatabaseURL)
 	if err != nil {
-		return nil, fmt.Errorf("get connection pool: %w", err)
+		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
-	listenerPool, err := pgxpool.New(ctx, config.DatabaseURL)
+	poolConfig.MaxConns = poolSize
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
-		return nil, fmt.Errorf("create listener pool: %w", err)
+		return nil, fmt.Errorf("create River connection pool: %w", err)
 	}
-	client, err := river.NewClient(riverdatabasesql.NewWithPgxListener(pool, listenerPool), &river.Config{
+	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault: {MaxWorkers: defaultWorkerCount},
 			PushQueue:          {MaxWorkers: pushWorkerCount},
@@ -65,15 +67,15 @@ func StartRunner(ctx context.Context, db *gorm.DB, config RunnerConfig) (*Runner
 		err = client.Start(context.WithoutCancel(ctx))
 	}
 	if err != nil {
-		listenerPool.Close()
+		pool.Close()
 		return nil, fmt.Errorf("start River client: %w", err)
 	}
-	return &Runner{client: client, listenerPool: listenerPool}, nil
+	return &Runner{client: client, pool: pool}, nil
 }
 
 // Stop waits for the running jobs, and cancels them after stopTimeout. Cancelled jobs are retried.
 func (r *Runner) Stop(ctx context.Context) error {
-	defer r.listenerPool.Close()
+	defer r.pool.Close()
 	if err := r.client.Stop(ctx); err != nil {
 		return fmt.Errorf("stop River client: %w", err)
 	}

@@ -28,7 +28,7 @@ func TestRunnerRescuesJobOfKilledReplica(t *testing.T) {
 		return nil
 	}))
 
-	runner, err := jobs.StartRunner(t.Context(), db, jobs.RunnerConfig{DatabaseURL: databaseURL, Workers: workers})
+	runner, err := jobs.StartRunner(t.Context(), jobs.RunnerConfig{DatabaseURL: databaseURL, Workers: workers})
 	require.NoError(t, err)
 	defer func() { assert.NoError(t, runner.Stop(t.Context())) }()
 

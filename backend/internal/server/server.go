@@ -53,7 +53,7 @@ func assembleServer(ctx context.Context, db *gorm.DB, options Options) (*Server,
 
 // StartJobs starts the job workers. The caller must stop the runner before Close.
 func (s *Server) StartJobs(ctx context.Context) (*jobs.Runner, error) {
-	return jobs.StartRunner(ctx, s.DB, newRunnerConfig(s.DB, s.Services, s.options))
+	return jobs.StartRunner(ctx, newRunnerConfig(s.DB, s.Services, s.options))
 }
 
 // Close closes the database pool.

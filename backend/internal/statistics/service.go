@@ -88,7 +88,8 @@ func (q query) selectMatching(filter ticket.Filter) *gorm.DB {
 // selectUpdated contains every ticket that was reported or resolved in the period. It lets those
 // queries use the list's index, which spares each ticket write two more.
 func (q query) selectUpdated() *gorm.DB {
-	return q.selectMatching(ticket.Filter{}).Where("updated_at >= ?", q.dayStarts[0])
+	// Without the upper bound, a generic plan expects a third of all tickets and scans the table.
+	return q.selectMatching(ticket.Filter{}).Where("updated_at BETWEEN ? AND 'infinity'", q.dayStarts[0])
 }
 
 func (q query) selectReported() *gorm.DB {

@@ -20,7 +20,8 @@ func VisibleTo(actor account.Actor) func(*gorm.DB) *gorm.DB {
 		if actor.IsSupervisor() {
 			return db
 		}
-		return db.Where("tickets.reporter_id = ? OR tickets.assignee_id = ?", actor.UserID, actor.UserID)
+		// Without coalesce, the planner combines two indexes for the OR, and sorts all their tickets.
+		return db.Where("coalesce(? IN (tickets.reporter_id, tickets.assignee_id), false)", actor.UserID)
 	}
 }
 

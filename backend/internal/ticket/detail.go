@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"snagline/internal/account"
 )
@@ -66,7 +67,8 @@ func (s *Service) GetDetail(
 
 func loadDetail(db *gorm.DB, actor account.Actor, ticketID uuid.UUID) (*Detail, error) {
 	var detail Detail
-	err := db.Table("tickets").Scopes(VisibleTo(actor)).Select(detailColumns).
+	// Given a plain string, GORM would convert all of it to snake case to look for a field.
+	err := db.Table("tickets").Scopes(VisibleTo(actor)).Select("?", clause.Column{Name: detailColumns, Raw: true}).
 		Take(&detail, "id = ?", ticketID).Error
 	if err != nil {
 		return nil, wrapLoadError(err, ticketID)

@@ -33,10 +33,10 @@ type Filter struct {
 	Query        string
 }
 
-// Active is the GORM scope of open and in-progress tickets. The statuses here and in Unassigned
-// are literals, because a generic plan cannot match a parameter to a partial index.
+// Active is the GORM scope of open and in-progress tickets. Unlike IN, a range is a condition of an
+// ordered index scan. The statuses here and in Unassigned are literals, to match partial indexes.
 func Active(db *gorm.DB) *gorm.DB {
-	return db.Where("tickets.status IN ('open', 'in_progress')")
+	return db.Where("tickets.status <= 'in_progress'")
 }
 
 // Unassigned is the GORM scope of open tickets without an assignee.

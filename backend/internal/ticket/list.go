@@ -71,7 +71,12 @@ func (s *Service) List(
 }
 
 func (q listQuery) selectMatching(filter Filter) *gorm.DB {
-	tickets := q.db.Table("tickets").Scopes(Matching(q.actor, filter, q.now))
+	return q.applyFilter(q.db.Table("tickets"), filter)
+}
+
+// applyFilter limits tickets to those that are visible, match filter and follow the cursor.
+func (q listQuery) applyFilter(tickets *gorm.DB, filter Filter) *gorm.DB {
+	tickets = tickets.Scopes(Matching(q.actor, filter, q.now))
 	if q.cursor.IsZero() {
 		return tickets
 	}

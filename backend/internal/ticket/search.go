@@ -14,35 +14,32 @@ func (q listQuery) searchPage(filter Filter) ([]Summary, error) {
 	terms := parseSearchTerms(filter.Query)
 	filter.Query = ""
 
-	summaries, err := q.searchCandidates(q.selectRecent(filter), terms)
+	summaries, err := q.fetchPage(q.selectRecent(filter).Scopes(containing(terms)))
 	if err != nil || len(summaries) == pagination.FetchLimit {
 		return summaries, err
 	}
 	var recentCount int64
-	err = q.db.Table("(?) AS tickets", q.selectRecent(filter)).Count(&recentCount).Error
+	err = q.selectRecent(filter).Count(&recentCount).Error
 	if err != nil || recentCount < recentTicketLimit {
 		return summaries, err
 	}
-	return q.searchCandidates(q.selectIndexed(filter, terms), terms)
+	return q.fetchPage(q.applyFilter(q.selectIndexed(terms), filter).Scopes(containing(terms)))
 }
 
 func (q listQuery) selectRecent(filter Filter) *gorm.DB {
-	return q.selectMatching(filter).Order(ListOrder).Limit(recentTicketLimit)
+	return q.db.Table("(?) AS tickets", q.selectMatching(filter).Order(ListOrder).Limit(recentTicketLimit))
 }
 
-func (q listQuery) selectIndexed(filter Filter, terms []searchTerm) *gorm.DB {
-	tickets := q.selectMatching(filter)
+// selectIndexed returns the organisation's candidates, to which the caller must apply the filter.
+func (q listQuery) selectIndexed(terms []searchTerm) *gorm.DB {
+	tickets := q.db.Table("tickets").Where("tickets.org_id = ?", q.actor.OrgID)
 	for _, term := range terms {
 		if term.hasTrigram() {
 			tickets = tickets.Where(term.buildIndexCondition())
 		}
 	}
-	// OFFSET 0 hides the page's order from the planner, which would otherwise scan in that order.
-	return q.db.Raw("? OFFSET 0", tickets)
-}
-
-func (q listQuery) searchCandidates(candidates *gorm.DB, terms []searchTerm) ([]Summary, error) {
-	return q.fetchPage(q.db.Table("(?) AS tickets", candidates).Scopes(containing(terms)))
+	// OFFSET 0 hides the filter and the order from the planner, which would prefer their indexes.
+	return q.db.Table("(? OFFSET 0) AS tickets", tickets)
 }
 
 // containing is the GORM scope of the tickets that contain every term.
