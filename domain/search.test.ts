@@ -16,7 +16,7 @@ it.each([
   ['fault halle', true],
   ['14', true],
   ['#142', true],
-  ['#0142', true],
+  ['#0142', false],
   ['#97', true],
   ['100%', true],
   ['#14', false],

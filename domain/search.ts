@@ -49,7 +49,7 @@ function getSearchText(ticket: SearchableTicket): string {
 }
 
 function isReferenceTo(term: string, ticket: SearchableTicket): boolean {
-  return /^#\d+$/.test(term) && Number(term.slice(1)) === ticket.number;
+  return ticket.number !== undefined && term === `#${ticket.number}`;
 }
 
 /** Returns whether every term occurs in `ticket`. A term such as `#142` also matches its number. */
