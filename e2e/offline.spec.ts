@@ -165,3 +165,21 @@ test('keeps an unsent ticket for its author on a shared phone', async ({ page })
     .toMatchObject([{ title: 'Roof hatch left open' }]);
   expect(await listReportedTickets(reporter)).toMatchObject([{ title: 'Dripping tap' }]);
 });
+
+test('restores the list and an unsent ticket after a restart without a connection', async ({
+  page,
+}) => {
+  const account = await createSupervisor();
+  await createTicket(account, { title: 'Dripping tap' });
+  await signIn(page, account);
+  await expectListedTitles(page, ['Dripping tap']);
+  await expect(getVisibleText(page, 'Harbour Works')).toBeVisible();
+  // Unlike setOffline, this lets the browser load the bundle, which a phone has installed.
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await reportTicket(page, { title: 'Roof hatch left open' });
+
+  await page.goto('/');
+
+  await expectListedTitles(page, ['Dripping tap', 'Roof hatch left open']);
+  await expect(getVisibleText(page, 'Harbour Works')).toBeVisible();
+});

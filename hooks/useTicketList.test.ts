@@ -17,6 +17,8 @@ const LAMP = buildTicket({
   updatedAt: '2026-03-01T09:00:00Z',
 });
 
+const TWO_PAGES = Array.from({ length: 30 }, (_, index) => buildTicket({ number: index + 1 }));
+
 async function renderList(options: TestDeviceOptions = { tickets: [LEAK, LAMP] }) {
   const view = await renderHookWithServices(
     (filters: TicketFilters) => ({ ...useTicketList(filters), ...useTicketActions() }),
@@ -122,11 +124,24 @@ it('keeps the identity of the list when a refresh changes nothing', async () => 
 });
 
 it('appends the next page', async () => {
-  const tickets = Array.from({ length: 30 }, (_, index) => buildTicket({ number: index + 1 }));
-  const { result } = await renderList({ tickets });
+  const { result } = await renderList({ tickets: TWO_PAGES });
   await waitFor(() => expect(result.current.hasMore).toBe(true));
 
-  act(() => result.current.loadMore());
+  await act(() => result.current.loadMore());
+
+  await waitFor(() => expect(result.current.tickets).toHaveLength(30));
+});
+
+it('loads the next page when the cached rows end before the first response', async () => {
+  const { api, services, unmount } = await renderList({ tickets: TWO_PAGES });
+  unmount();
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  services.httpClient.interceptors.request.use((config) => release.then(() => config));
+  const { result } = await renderList({ api, services });
+
+  void result.current.loadMore();
+  releaseRequests();
 
   await waitFor(() => expect(result.current.tickets).toHaveLength(30));
 });

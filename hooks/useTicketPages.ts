@@ -13,12 +13,14 @@ import { useIsOnline } from './useIsOnline';
 import { type ManualRefresh, useManualRefresh } from './useManualRefresh';
 
 const FIRST_PAGE: PagePosition = {};
+const JOIN_ACTIVE_FETCH = { cancelRefetch: false };
 
 export interface TicketPaging extends ManualRefresh {
   error: Error | null;
   hasMore: boolean;
   isLoadingMore: boolean;
-  loadMore: () => void;
+  /** Never rejects. */
+  loadMore: () => Promise<void>;
 }
 
 /** Loads the server's pages for `filters`, which must be memoised. */
@@ -30,8 +32,8 @@ export function useTicketPages(
   const isOnline = useIsOnline();
   const queryKey = useMemo(() => [...TICKET_LISTS_QUERY_KEY, filters], [filters]);
 
-  const { data, error, fetchNextPage, hasNextPage, isFetchingNextPage, refetch } = useInfiniteQuery(
-    {
+  const { data, error, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage, refetch } =
+    useInfiniteQuery({
       queryKey,
       async queryFn({ pageParam }) {
         const page = await loader.loadPage(filters, pageParam);
@@ -42,15 +44,17 @@ export function useTicketPages(
       getNextPageParam: (page) => page.nextPosition,
       // The ticket cache supplies the first render, and retained pages would all be refetched.
       gcTime: 0,
-    },
-  );
+    });
 
   const hasMore = hasNextPage && isOnline;
-  const loadMore = useCallback(() => {
-    if (hasMore) {
-      void fetchNextPage({ cancelRefetch: false });
+  const isReloading = isFetching && !isFetchingNextPage;
+  const loadMore = useCallback(async () => {
+    // A list reports its end only once, and its cached rows can end before the server has answered.
+    const canLoadMore = isReloading ? (await refetch(JOIN_ACTIVE_FETCH)).hasNextPage : hasMore;
+    if (canLoadMore) {
+      await fetchNextPage(JOIN_ACTIVE_FETCH);
     }
-  }, [fetchNextPage, hasMore]);
+  }, [fetchNextPage, hasMore, isReloading, refetch]);
 
   const reloadFirstPage = useCallback(() => {
     void sender.flush();
