@@ -18,7 +18,7 @@ const (
 
 // chooseCategory sums the weights of each category's terms. With no term for any of categories, it
 // returns "other" if that is allowed.
-func (r *report) chooseCategory(location place, categories []ticket.Category) ticket.Category {
+func (r *report) chooseCategory(location location, categories []ticket.Category) ticket.Category {
 	scores := r.scoreCategories(location)
 	best := categories[0]
 	if slices.Contains(categories, ticket.CategoryOther) {
@@ -32,7 +32,7 @@ func (r *report) chooseCategory(location place, categories []ticket.Category) ti
 	return best
 }
 
-func (r *report) scoreCategories(location place) map[ticket.Category]float64 {
+func (r *report) scoreCategories(location location) map[ticket.Category]float64 {
 	type termKey struct {
 		categoryTerm
 		lastWord string
@@ -61,17 +61,18 @@ func (r *report) scoreCategories(location place) map[ticket.Category]float64 {
 	return scores
 }
 
-func (r *report) getRoleFactor(match span, location place) float64 {
+func (r *report) getRoleFactor(match span, location location) float64 {
 	lastIndex := match.end - 1
+	enclosingPlace := location.findPlace(lastIndex)
 	switch {
 	case r.followsLocative(r.findNounPhraseStart(match.start)) && !r.hasClass(match, problemWord):
-		if location.contains(lastIndex) {
+		if !enclosingPlace.isEmpty() {
 			return locationFactor
 		}
 		return landmarkFactor
-	case location.contains(lastIndex) && !location.head.contains(lastIndex):
+	case !enclosingPlace.isEmpty() && !enclosingPlace.head.contains(lastIndex):
 		return locationFactor
-	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && !location.contains(match.end) && !r.hasClass(match, problemWord):
+	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && location.findPlace(match.end).isEmpty() && !r.hasClass(match, problemWord):
 		return modifierFactor
 	default:
 		return 1

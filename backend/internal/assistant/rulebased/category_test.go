@@ -31,6 +31,14 @@ func TestCategoryIgnoresLocationsAndLandmarks(t *testing.T) {
 	}
 }
 
+func TestCategoryOfLeakFollowsItsSource(t *testing.T) {
+	assert.Equal(t, ticket.CategoryStructural, generateDraft(t, "water is dripping into the gym from the skylight").Category)
+}
+
+func TestCategoryOfDirtyPlantIsItsTrade(t *testing.T) {
+	assert.Equal(t, ticket.CategoryHVAC, generateDraft(t, "furnace filter is dirty").Category)
+}
+
 func TestCategoryIsOneOfRequestedCategories(t *testing.T) {
 	reply := generateReply(t, "tap drips", []ticket.Category{ticket.CategoryIT, ticket.CategoryOther})
 

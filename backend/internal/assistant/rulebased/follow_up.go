@@ -12,7 +12,7 @@ const (
 	waterHazardQuestion = "Is the water near any lights or sockets?"
 )
 
-func (r *report) chooseFollowUp(title []int, location place, priority ticket.Priority) string {
+func (r *report) chooseFollowUp(title []int, location location, priority ticket.Priority) string {
 	switch {
 	case len(title) == 0:
 		return problemQuestion
@@ -28,15 +28,15 @@ func (r *report) chooseFollowUp(title []int, location place, priority ticket.Pri
 
 // findWaterQuestionLine returns the index of the line after which waterHazardQuestion is asked, or
 // -1. The server keeps no conversation, so this is also how the answer is located.
-func (r *report) findWaterQuestionLine(location place) int {
+func (r *report) findWaterQuestionLine(location location) int {
 	waterIndex, overheadIndex := r.findClass(waterWord), r.findClass(overheadWord)
 	if waterIndex < 0 || overheadIndex < 0 || location.isEmpty() {
 		return -1
 	}
-	return r.tokens[max(waterIndex, overheadIndex, location.start)].lineIndex
+	return r.tokens[max(waterIndex, overheadIndex, location.places[0].start)].lineIndex
 }
 
-func (r *report) confirmsWaterHazard(location place) bool {
+func (r *report) confirmsWaterHazard(location location) bool {
 	questionLine := r.findWaterQuestionLine(location)
 	answerIndex := slices.IndexFunc(r.tokens, func(t token) bool { return t.lineIndex == questionLine+1 })
 	return questionLine >= 0 && r.getToken(answerIndex).is(affirmative) && !r.getContinuation(answerIndex+1).is(negator)

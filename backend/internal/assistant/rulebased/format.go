@@ -28,29 +28,6 @@ func (r *report) formatTitle(indexes []int) string {
 	return capitalise(truncateText(title, ticket.TitleRule.MaxLength))
 }
 
-// shortenTitle cuts an overlong title before its last conjunction or preposition that fits.
-func (r *report) shortenTitle(indexes []int) []int {
-	const minWordCount = 4
-	count := min(len(indexes), ticket.TitleRule.MaxLength)
-	for count > 1 && utf8.RuneCountInString(r.joinTitle(indexes[:count])) > ticket.TitleRule.MaxLength {
-		count--
-	}
-	if count == len(indexes) {
-		return indexes
-	}
-	for _, classes := range []wordClass{conjunction, locative | preposition} {
-		for end := count; end >= minWordCount; end-- {
-			if r.tokens[indexes[end]].is(classes) && !r.tokens[indexes[end-1]].is(functionWord) && r.containsClass(indexes[:end], problemWord) {
-				return indexes[:end]
-			}
-		}
-	}
-	for count > 1 && r.tokens[indexes[count-1]].is(functionWord) {
-		count--
-	}
-	return indexes[:count]
-}
-
 func (r *report) joinTitle(indexes []int) string {
 	var title strings.Builder
 	for position, index := range indexes {
@@ -87,6 +64,8 @@ func (r *report) formatWord(current token) string {
 		return strings.ToUpper(current.key) + "s"
 	case current.is(acronym) && (r.isUpperCase || !current.isCapitalised()), current.key == "i":
 		return strings.ToUpper(current.text)
+	case current.isShouted():
+		return strings.ToLower(current.text)
 	case !r.isUpperCase, current.hasDigit() && !current.is(ordinal), current.isInitialism():
 		return current.text
 	default:
@@ -94,11 +73,26 @@ func (r *report) formatWord(current token) string {
 	}
 }
 
-// formatLocation returns the text of location, changed only in case, white space and a closing bracket.
-func (r *report) formatLocation(location span) string {
+// formatLocation joins the places that fit whole within the limit of the ticket's field.
+func (r *report) formatLocation(location location) string {
+	if location.isEmpty() {
+		return ""
+	}
+	text := r.formatPlace(location.places[0])
+	for _, current := range location.places[1:] {
+		if extended := text + ", " + r.formatPlace(current); utf8.RuneCountInString(extended) <= ticket.LocationRule.MaxLength {
+			text = extended
+		}
+	}
+	return capitalise(truncateText(text, ticket.LocationRule.MaxLength))
+}
+
+// formatPlace returns the text of a place, changed only in case, white space and a closing bracket.
+func (r *report) formatPlace(current place) string {
+	phrase := span{r.findRelativeStart(current), current.end}
 	var result strings.Builder
-	for index := location.start; index < location.end; index++ {
-		if index > location.start {
+	for index := phrase.start; index < phrase.end; index++ {
+		if index > phrase.start {
 			result.WriteString(collapseSpaces(r.tokens[index].separator))
 		}
 		result.WriteString(r.formatLocationWord(index))
@@ -107,7 +101,7 @@ func (r *report) formatLocation(location span) string {
 	if strings.Count(text, "(") > strings.Count(text, ")") {
 		text += ")"
 	}
-	return capitalise(truncateText(text, ticket.LocationRule.MaxLength))
+	return text
 }
 
 func (r *report) formatLocationWord(index int) string {

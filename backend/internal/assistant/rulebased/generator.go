@@ -46,7 +46,7 @@ func (g *Generator) GenerateDraft(_ context.Context, text string, categories []t
 		Title:    report.formatTitle(title),
 		Category: category,
 		Priority: priority,
-		Location: report.formatLocation(location.span),
+		Location: report.formatLocation(location),
 		FollowUp: report.chooseFollowUp(title, location, priority),
 	}}, nil
 }

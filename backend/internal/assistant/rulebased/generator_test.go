@@ -75,6 +75,7 @@ func FuzzGenerateDraft(f *testing.F) {
 		"BLDG. 4 RM #12A - A/C NOT WORKING. URGENT",
 		"this is Dave from accounts lamp out at the corner of 5th and Main\nsorry no 23 Mill Close",
 		"tap drips\nHartley",
+		"Noticed that wify works in the lobby (by the desk) but not in room 4 of Oak House.Thanks,\nSam",
 	} {
 		f.Add(seed)
 	}
@@ -92,8 +93,21 @@ func FuzzGenerateDraft(f *testing.F) {
 		assert.Empty(t, fieldErrors)
 		assert.LessOrEqual(t, utf8.RuneCountInString(draft.Location), ticket.LocationRule.MaxLength)
 		assert.NotContains(t, draft.Title+draft.Location, "\n")
-		assert.Contains(t, foldCase(collapseSpaces(text)), foldCase(strings.TrimSuffix(draft.Location, ")")))
+		generator, err := getGenerator()
+		require.NoError(t, err)
+		textWords := joinWords(parseReport(text, generator.vocabulary).tokens)
+		for part := range strings.SplitSeq(draft.Location, ", ") {
+			assert.Contains(t, textWords, joinWords(splitTokens(part)))
+		}
 	})
+}
+
+func joinWords(tokens []token) string {
+	words := make([]string, len(tokens))
+	for index, current := range tokens {
+		words[index] = foldCase(current.text)
+	}
+	return strings.Join(words, " ")
 }
 
 func foldCase(text string) string {
@@ -108,6 +122,7 @@ func BenchmarkGenerateDraft(b *testing.B) {
 		"2000 character prose": strings.Repeat(sentence, 28),
 		"2000 character code":  strings.Repeat("1-", 1000),
 		"2000 character list":  strings.Repeat("1,", 1000),
+		"250 places":           strings.Repeat("in lab. ", 250),
 		"1000 lines":           strings.Repeat("x\n", 1000),
 	} {
 		b.Run(name, func(b *testing.B) {

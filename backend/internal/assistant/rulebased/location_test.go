@@ -6,8 +6,15 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
+func assertLocations(t *testing.T, expectedByText map[string]string) {
+	t.Helper()
+	for text, expected := range expectedByText {
+		assert.Equal(t, expected, generateDraft(t, text).Location, "text=%q", text)
+	}
+}
+
 func TestLocationIsFoundInEachForm(t *testing.T) {
-	for text, expected := range map[string]string{
+	assertLocations(t, map[string]string{
 		"spill in the second floor kitchen":            "Second floor kitchen",
 		"Bldg. 4 Rm. 12A too cold":                     "Bldg. 4 Rm. 12A",
 		"window won't shut in 2.14":                    "2.14",
@@ -22,9 +29,7 @@ func TestLocationIsFoundInEachForm(t *testing.T) {
 		"aircon leaking in accounts":                   "Accounts",
 		"no soap in the ladies toilets on level 2":     "Ladies toilets on level 2",
 		"Showers run cold at Riverside Leisure Centre": "Riverside Leisure Centre",
-	} {
-		assert.Equal(t, expected, generateDraft(t, text).Location, "text=%q", text)
-	}
+	})
 }
 
 func TestLocationIsEmptyWhenTextNamesNone(t *testing.T) {
@@ -39,18 +44,67 @@ func TestLocationIsEmptyWhenTextNamesNone(t *testing.T) {
 		"URGENT - no heating",
 		"tap drips\nI don't know",
 		"printer offline\nthanks",
+		"the loose rail could result in injuries",
+		"the heater is broken, call me at 555-0134",
+		"blind is stuck, contact Ana at 4411",
 	} {
 		assert.Empty(t, generateDraft(t, text).Location, "text=%q", text)
 	}
 }
 
-func TestAnswerToFollowUpBecomesLocation(t *testing.T) {
-	assert.Equal(t, "Hartley", generateDraft(t, "hello\nthe tap is dripping\nhartley").Location)
+func TestLocationJoinsPlacesNamedApart(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"I'm in the Darwin building and the projector in room 12 is dead": "Darwin building, room 12",
+		"Light is out in room 204. This is in Parker Hall":                "Room 204, Parker Hall",
+		"Floor 2. The tap drips in room 2":                                "Floor 2, room 2",
+		"Bed 4 call bell not working, Ward 12":                            "Bed 4, Ward 12",
+	})
 }
 
-func TestCorrectionReplacesLocation(t *testing.T) {
-	draft := generateDraft(t, "light out in room 204\nsorry it's room 205")
+func TestLocationOmitsPlaceMentionedInPassing(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"Sink blocked in room 4. I put a bucket in the kitchen.": "Room 4",
+		"Room 310 is too cold. Contact Ana in Parker Hall":       "Room 310",
+	})
+}
 
-	assert.Equal(t, "Room 205", draft.Location)
-	assert.Equal(t, "Light out", draft.Title)
+func TestLocationPrefersPlaceStatedWithProblem(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"Kitchen tap is loose. You can park by the main entrance": "Kitchen",
+	})
+}
+
+func TestLocationKeepsRelativePreposition(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"light out outside room 4": "Outside room 4",
+		"graffiti behind the gym":  "Behind the gym",
+	})
+}
+
+func TestLocationOmitsPrepositionOfEquipment(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"leak under the kitchen sink": "Kitchen",
+	})
+}
+
+func TestLocationOmitsFaultyFitting(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"leak in ceiling room 204":     "Room 204",
+		"water on floor mens restroom": "Mens restroom",
+	})
+}
+
+func TestLocationOmitsVerbBeforePlaceNoun(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"the outage affects room 22": "Room 22",
+	})
+}
+
+func TestLocationKeepsWholeName(t *testing.T) {
+	assertLocations(t, map[string]string{
+		"ants in the food prep area":          "Food prep area",
+		"Pothole on State Street":             "State Street",
+		"gate is stuck at 21 north avenue":    "21 north avenue",
+		"fan is noisy in the bathroom of 412": "Bathroom of 412",
+	})
 }

@@ -10,7 +10,7 @@ const maxListLength = 12
 
 var (
 	// measurePattern matches times, dates, sizes, telephone numbers and ratings such as 240v.
-	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:%|°|am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\D*\d{6,}\D*)$`)
+	measurePattern = regexp.MustCompile(`^(?:[\d.:-]+(?:%|°|am|pm|v|kw|mm|cm|ft|kg|gb|tb|hr|min|amp|volt|watt)|\d+x\d*|x\d+|\d+[:/]\d+.*|\d+[-.]\d+[-.]\d{2,}|\d{3}-\d{4}|\D*\d{6,}\D*)$`)
 	// roomCodePattern matches codes that name a room even without a noun: B204, 2.14, 305e, 12-4.
 	roomCodePattern = regexp.MustCompile(`\d{3}|\pL.*\d\d|\d\d.*\pL|\d[-.]\d|^\pL{1,3}[-.]?\d$|^\d[a-f]$`)
 )
@@ -116,6 +116,12 @@ func (r *report) isCode(index int) bool {
 		!r.getContinuation(r.findCodeEnd(index)).is(measure) && !measurePattern.MatchString(r.getCode(index))
 }
 
+// isContactNumber detects "call me at 4411".
+func (r *report) isContactNumber(index int) bool {
+	const maxDistance = 5
+	return r.tokens[index].hasDigit() && r.getToken(index-1).key == "at" && r.hasClass(span{max(index-maxDistance, 0), index}, contactWord)
+}
+
 // matchCode matches a room or building code that has no place noun: "in B204", "Parker 601 - …".
 // allowsNames also admits one that no preposition introduces.
 func (r *report) matchCode(index, minStart int, allowsNames bool) place {
@@ -133,8 +139,10 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 	previous := r.getToken(start - 1)
 
 	switch {
-	case r.hasClass(span{max(start-1, 0), index}, referenceLabel):
+	case r.hasClass(span{max(start-1, 0), index}, referenceLabel), r.isContactNumber(start):
 		return place{}
+	case r.getContinuation(result.end).is(compassPoint) && r.getContinuation(result.end+1).is(siteNoun):
+		// The street takes the number as part of its own phrase: "21 North Avenue".
 	case r.getContinuation(result.end).is(compassPoint) && (r.followsLocative(start) || r.startsMessage(start)):
 		result.end++
 		return result
@@ -145,6 +153,8 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 		if (isRoomCode && (allowsNames || start == codeStart)) || (isNamed && allowsNames) {
 			return result
 		}
+	case minStart > 0 && start == minStart+1 && previous.key == "of" && isRoomCode:
+		return result
 	case !allowsNames:
 	case r.followsLocative(start) && start == index && isRoomCode && r.tokens[index].hasLetter():
 		result.score = nameScore

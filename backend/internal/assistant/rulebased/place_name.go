@@ -58,7 +58,7 @@ func (r *report) isIntroducedName(name span) bool {
 	}
 	previous := r.getPrevious(name.start)
 	isGerund := hasAnySuffix(r.tokens[name.start].key, "ing")
-	return (previous.key == "in" || previous.key == "at") && r.endsNounPhrase(name.end) && !isGerund
+	return (previous.key == "in" || previous.key == "at") && !previous.is(nonPlace) && r.endsNounPhrase(name.end) && !isGerund
 }
 
 // extendsPlace accepts a name that completes the previous place: "room 403 Cordell", "floor 4 of Willard".
@@ -69,7 +69,8 @@ func (r *report) extendsPlace(name span, previousEnd int) bool {
 	if name.start == previousEnd+1 && r.tokens[previousEnd].key == "of" {
 		return r.endsNounPhrase(name.end)
 	}
-	followsCode := r.getPrevious(name.start).hasDigit() && !r.getToken(name.end).continuesPhrase()
+	next := r.getContinuation(name.end)
+	followsCode := r.getPrevious(name.start).hasDigit() && (next.text == "" || next.is(conjunction) || r.tokens[name.end-1].isInitialism())
 	return name.start == previousEnd && (r.isProperNoun(name.start) && r.endsNounPhrase(name.end) || followsCode)
 }
 

@@ -10,7 +10,7 @@ func (r *report) matchNounPlace(index, minStart int) place {
 		return place{}
 	}
 	head := span{index, index + 1}
-	for r.getContinuation(head.end).is(roomNoun|areaNoun) && r.isPlaceNoun(head.end) {
+	for !r.endsFloorName(head.end-1) && r.getContinuation(head.end).is(roomNoun|areaNoun) && r.isPlaceNoun(head.end) {
 		head.end++
 	}
 	noun := r.tokens[head.end-1]
@@ -47,6 +47,11 @@ func (r *report) isPlaceNoun(index int) bool {
 	return current.is(placeNoun) && !current.is(tradeCompound|nonPlace)
 }
 
+// endsFloorName keeps "third floor" out of the head of "third floor lounge".
+func (r *report) endsFloorName(index int) bool {
+	return r.tokens[index].is(floorNoun) && r.getPrevious(index).is(ordinal|placeModifier)
+}
+
 // findQualifierStart extends a place to the left over its modifiers and its name.
 func (r *report) findQualifierStart(head span, minStart int) int {
 	noun := r.tokens[head.end-1]
@@ -56,13 +61,18 @@ func (r *report) findQualifierStart(head span, minStart int) int {
 	start, nameLength := head.start, 0
 	for ; start > minStart; start-- {
 		previous := r.getPrevious(start)
-		isPurpose := start == head.start && (r.tokens[start].is(areaNoun) || isIntroduced)
+		// A trade word says what the place is for: "pump room", "in the food prep area".
+		isPurpose := start == head.start && (r.tokens[start].is(areaNoun) || isIntroduced) ||
+			isIntroduced && noun.is(areaNoun) && !r.tokens[start].is(placeModifier|ordinal) && !r.isProperNoun(start)
 		switch {
 		case previous.is(placeModifier|ordinal) && (!previous.is(tradeCompound) || takesName):
 		case previous.isName() && r.tokens[start].is(ordinal) && (r.startsMessage(start-1) || r.followsLocative(start-1)):
 		case !takesName || nameLength == maxNameLength || previous.is(functionWord|filler|problemWord) && !r.isLetterPrefix(start-1):
 			return start
-		case previous.isName(), previous.is(placeNoun), previous.is(tradeWord) && isPurpose, r.isLetterPrefix(start - 1):
+		case previous.is(fittingNoun) && !r.isProperNoun(start-1):
+			return start
+		case previous.isName(), previous.is(placeNoun), previous.is(tradeWord) && isPurpose, r.isLetterPrefix(start - 1),
+			previous.isTitleCase() && !previous.hasDigit() && previous.continuesPhrase() && isIntroduced:
 			nameLength++
 		case previous.hasDigit() && (start < head.start || isIntroduced || len(previous.text) >= 3):
 			return max(r.findHouseNumberStart(start-1), minStart)

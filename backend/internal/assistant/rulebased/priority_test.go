@@ -12,6 +12,10 @@ func TestDangerToPeopleIsUrgent(t *testing.T) {
 	for _, text := range []string{
 		"I can smell gas in the kitchen",
 		"GAS LEAK",
+		"smell of gass",
+		"the plug is melting",
+		"someone fell on the stairs and is hurt",
+		"fire today in the bin store",
 		"carbon monoxide alarm beeping",
 		"wires hanging out of the wall",
 		"there's a fire in the bin store",
@@ -33,6 +37,9 @@ func TestDangerToPeopleIsUrgent(t *testing.T) {
 func TestHarmlessUseOfHazardWordIsNotUrgent(t *testing.T) {
 	for _, text := range []string{
 		"fire door squeaks",
+		"fire risk assessment is due",
+		"need a gas meter reading",
+		"rail is loose and someone could get hurt",
 		"fire extinguisher is missing",
 		"smoke detector needs a battery",
 		"replace the smoke and carbon monoxide detectors",
@@ -60,5 +67,27 @@ func TestStatedPriorityOverridesKindOfFault(t *testing.T) {
 		"sink leaking. Priority: normal":         ticket.PriorityMedium,
 	} {
 		assert.Equal(t, expected, generateDraft(t, text).Priority, "text=%q", text)
+	}
+}
+
+func TestLongPastEventIsNotUrgent(t *testing.T) {
+	for _, text := range []string{
+		"the basement flooded last year and the paint is peeling",
+		"last winter the cellar flooded and the door is warped",
+		"repaint the ceiling after the fire",
+	} {
+		assert.NotEqual(t, ticket.PriorityUrgent, generateDraft(t, text).Priority, "text=%q", text)
+	}
+}
+
+func TestCurrentDangerBesidePastDateIsUrgent(t *testing.T) {
+	for _, text := range []string{
+		"basement flooded last night",
+		"basement flooded last year and it is happening again",
+		"the pipe that was fixed last month burst",
+		"last week's repair burst",
+		"I reported a gas smell last week",
+	} {
+		assert.Equal(t, ticket.PriorityUrgent, generateDraft(t, text).Priority, "text=%q", text)
 	}
 }

@@ -10,17 +10,24 @@ type report struct {
 	isUpperCase bool
 	// prepositionStarts maps the end of each preposition to its start, as some have several words.
 	prepositionStarts map[int]int
+	// problemEnd is the index after the clause that first states the problem.
+	problemEnd int
 }
+
+// punctuationClasses decide what punctuation means, so they are matched before the others.
+const punctuationClasses = abbreviation | acronym | fieldLabel | clauseOpener
 
 func parseReport(text string, vocabulary *vocabulary) *report {
 	r := &report{tokens: splitTokens(text), vocabulary: vocabulary, prepositionStarts: map[int]int{}}
-	r.classifyPhrases(abbreviation | fieldLabel)
+	r.correctSpelling()
+	r.classifyPhrases(punctuationClasses)
 	for index := range r.tokens {
 		r.tokens[index].boundary = r.refineBoundary(index)
 	}
-	r.classifyPhrases(^(abbreviation | fieldLabel))
+	r.classifyPhrases(^punctuationClasses)
 	r.markTradeWords()
 	r.markSalutations()
+	r.markPreambles()
 
 	upperCaseCount := 0
 	for index, current := range r.tokens {
@@ -36,19 +43,25 @@ func parseReport(text string, vocabulary *vocabulary) *report {
 		}
 	}
 	r.isUpperCase = upperCaseCount*5 > len(r.tokens)*4
+	r.problemEnd = r.findProblemEnd()
 	return r
 }
 
-// refineBoundary discounts the punctuation of "Rm. 4", "Priority: low" and "10:30".
+// refineBoundary discounts the punctuation of "Rm. 4", "Priority: low" and "10:30", and
+// counts a full stop that lacks its space: "broken.Please".
 func (r *report) refineBoundary(index int) boundary {
 	previous, current := r.getToken(index-1), r.tokens[index]
 	switch {
+	case current.boundary == sentenceBoundary && (current.is(clauseOpener) || current.key == "the"):
+		return sentenceBoundary
 	case previous.is(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, "."),
 		previous.is(numberLabel) && current.hasDigit() && strings.HasPrefix(current.separator, "."),
 		previous.is(fieldLabel) && strings.HasPrefix(current.separator, ":"):
 		return classifySeparator(current.separator[1:])
 	case current.separator == ":" && current.hasDigit() && previous.hasDigit():
 		return joinedBoundary
+	case current.separator == "." && previous.isPlainWord() && current.isPlainWord() && current.isCapitalised():
+		return sentenceBoundary
 	default:
 		return current.boundary
 	}

@@ -5,10 +5,10 @@ const maxAddresseeLength = 4
 // markSalutations marks greetings and self-introductions as fillers, with the names in them.
 func (r *report) markSalutations() {
 	for index, current := range r.tokens {
-		switch {
-		case current.is(greeting):
+		if current.is(greeting) {
 			r.addClass(span{index, r.findAddresseeEnd(index)}, filler)
-		case current.is(selfIntroduction) && !r.getPrevious(index).is(selfIntroduction):
+		}
+		if current.is(selfIntroduction) && !r.getPrevious(index).is(selfIntroduction) {
 			r.addClass(span{index, r.findSelfIntroductionEnd(index)}, filler)
 		}
 	}
@@ -21,6 +21,10 @@ func (r *report) findAddresseeEnd(index int) int {
 		!r.hasClass(addressee, problemWord|tradeWord|placeNoun|auxiliary|determiner|locative)
 	if isName {
 		return addressee.end
+	}
+	// Unpunctuated speech: "hi John the sink is blocked".
+	if r.getContinuation(index+1).isName() && r.getContinuation(index+2).is(determiner|clauseOpener) {
+		return index + 2
 	}
 	return addressee.start
 }
@@ -36,11 +40,14 @@ func (r *report) findSelfIntroductionEnd(start int) int {
 		end++
 	}
 	isWholeMessage := end == len(r.tokens) && !r.getToken(start-1).is(greeting)
-	if end == nameStart || isWholeMessage {
+	switch next := r.getContinuation(end); {
+	case end == nameStart, isWholeMessage:
 		return start
+	case next.key == "from" && r.getContinuation(end+1).is(department|roomNoun):
+		return end + 2
+	case next.key == "here":
+		return end + 1
+	default:
+		return end
 	}
-	if r.getContinuation(end).key == "from" && r.getContinuation(end+1).is(department) {
-		end += 2
-	}
-	return end
 }

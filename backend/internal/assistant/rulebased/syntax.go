@@ -40,6 +40,19 @@ func (r *report) findSegmentEnd(start int, limit boundary) int {
 	return end
 }
 
+// findSegmentStart returns the index of the last token up to index whose boundary is at least limit.
+func (r *report) findSegmentStart(index int, limit boundary) int {
+	for r.getToken(index).boundary < limit {
+		index--
+	}
+	return index
+}
+
+// isDetached reports whether punctuation sets phrase apart on both sides.
+func (r *report) isDetached(phrase span) bool {
+	return !r.tokens[phrase.start].continuesPhrase() && !r.getToken(phrase.end).continuesPhrase()
+}
+
 // findClass returns the index of the first token in one of classes, or -1.
 func (r *report) findClass(classes wordClass) int {
 	return slices.IndexFunc(r.tokens, func(t token) bool { return t.is(classes) })

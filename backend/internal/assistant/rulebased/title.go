@@ -1,23 +1,21 @@
 package rulebased
 
-import "slices"
+import (
+	"slices"
+	"unicode/utf8"
+
+	"snagline/internal/ticket"
+)
 
 // findTitle returns the token indexes of the first statement that describes a problem, without
 // the location and fillers. It is empty if the text holds nothing else.
-func (r *report) findTitle(location place) []int {
-	if location.superseded != nil {
-		location = *location.superseded
-	}
-	omitted, keptHead := r.findOmittedSpan(location)
+func (r *report) findTitle(location location) []int {
 	var statement, fallback []int
 	strongestBoundary := joinedBoundary
 
-	for index, current := range r.tokens {
-		isOmitted := omitted.contains(index) && !keptHead.contains(index)
-		if !isOmitted || index == omitted.start {
-			strongestBoundary = max(strongestBoundary, r.getClauseBoundary(index, omitted))
-		}
-		if isOmitted || current.is(filler) {
+	for index, word := range r.classifyTitleWords(location)[:len(r.tokens)] {
+		strongestBoundary = max(strongestBoundary, word.boundary)
+		if word.isOmitted {
 			continue
 		}
 		if strongestBoundary >= commaBoundary {
@@ -42,69 +40,6 @@ func (r *report) findTitle(location place) []int {
 	return fallback
 }
 
-// findOmittedSpan returns the tokens that leave the title with the location, and the part of them
-// that stays because the sentence needs it: "Toilet is blocked" for "ladies toilet is blocked".
-func (r *report) findOmittedSpan(location place) (omitted, keptHead span) {
-	if location.isEmpty() {
-		return span{}, span{}
-	}
-	next := r.getContinuation(location.end)
-	isModifier := !r.endsNounPhrase(location.end) && !next.is(leadIn|nonPlace|waterWord) && !next.hasDigit()
-	introduction := r.findPreposition(location.start)
-	isFixture := r.hasClass(location.head, fixtureNoun) && !r.hasClass(location.head, roomNoun|areaNoun)
-	isDetached := r.getPrevious(location.start).text == "" && next.text == ""
-
-	switch {
-	case isModifier && isFixture:
-		return location.span, location.head
-	case isModifier && (introduction.isEmpty() || next.is(tradeWord) && location.head.end == location.end && !r.startsMessage(introduction.start)):
-		return location.span, span{}
-	case !introduction.isEmpty() && (location.head.isEmpty() || !r.getPrevious(introduction.start).is(motionVerb)):
-		return span{introduction.start, location.end}, span{}
-	case isFixture, !isDetached && r.needsHead(location):
-		return location.span, location.head
-	default:
-		return location.span, span{}
-	}
-}
-
-// needsHead reports whether the location is the subject or the object of its sentence.
-func (r *report) needsHead(location place) bool {
-	previous, next := r.getPrevious(location.start), r.getContinuation(location.end)
-	if next.is(auxiliary) || previous.is(determiner|action|locative|preposition) && !r.isOnlyContent(location) {
-		return true
-	}
-	clause := span{location.start, r.findSegmentEnd(location.end-1, commaBoundary)}
-	for r.tokens[clause.start].continuesPhrase() {
-		clause.start--
-	}
-	for index := clause.start; index < clause.end; index++ {
-		if !location.contains(index) && !r.tokens[index].is(functionWord|filler|leadIn|problemWord) {
-			return false
-		}
-	}
-	return !r.isOnlyContent(location) && !r.hasClass(clause, tradeCompound)
-}
-
-func (r *report) isOnlyContent(location place) bool {
-	return !r.hasContent(span{0, location.start}) && !r.hasContent(span{location.end, r.findSegmentEnd(location.end-1, lineBoundary)})
-}
-
-// getClauseBoundary also counts the points at which unpunctuated speech starts a new clause: an
-// opener such as "because", and a subject after the location.
-func (r *report) getClauseBoundary(index int, omitted span) boundary {
-	current := r.tokens[index]
-	if current.is(clauseOpener) && current.is(filler) {
-		return max(current.boundary, sentenceBoundary)
-	}
-	opensClause := current.is(clauseOpener) && !r.getPrevious(index).is(clauseOpener|conjunction)
-	followsLocation := index == omitted.end && r.hasClass(omitted, locative) && !current.is(auxiliary|problemWord|locative|preposition)
-	if opensClause || followsLocation {
-		return max(current.boundary, commaBoundary)
-	}
-	return current.boundary
-}
-
 func (r *report) isCompleteStatement(statement []int, next boundary) bool {
 	if next >= sentenceBoundary {
 		return r.mentionsProblem(statement)
@@ -114,7 +49,9 @@ func (r *report) isCompleteStatement(statement []int, next boundary) bool {
 
 func (r *report) mentionsProblem(statement []int) bool {
 	return slices.ContainsFunc(statement, func(index int) bool {
-		return r.tokens[index].is(tradeWord|problemWord) && !r.tokens[index].is(roomNoun|numberedNoun)
+		current := r.tokens[index]
+		namesPlace := current.is(roomNoun) || current.is(numberedNoun) && !r.getPrevious(index).is(determiner)
+		return current.is(tradeWord|problemWord) && !namesPlace
 	})
 }
 
@@ -124,20 +61,62 @@ func (r *report) containsClass(indexes []int, classes wordClass) bool {
 
 // trimStatement removes a lead-in such as "there is a", and words left dangling at the end.
 func (r *report) trimStatement(statement []int) []int {
-	for len(statement) > 0 {
-		first := r.tokens[statement[0]]
-		isJoined := r.getToken(statement[0]+1).boundary == joinedBoundary
-		if !first.is(leadIn|determiner|conjunction|auxiliary) || first.is(negator|tradeCompound) && !first.is(leadIn) || isJoined {
-			break
-		}
+	for len(statement) > 0 && r.startsWithLeadIn(statement) {
 		statement = statement[1:]
 	}
-	for len(statement) > 0 {
-		last := r.tokens[statement[len(statement)-1]]
-		if !last.is(determiner|conjunction|auxiliary|preposition|placeConnector) || last.is(problemWord|tradeWord) {
-			break
-		}
+	for len(statement) > 0 && r.isDangling(statement[len(statement)-1]) {
 		statement = statement[:len(statement)-1]
 	}
 	return statement
+}
+
+func (r *report) startsWithLeadIn(statement []int) bool {
+	first, next := r.tokens[statement[0]], r.getContinuation(statement[0]+1)
+	switch {
+	case next.boundary == joinedBoundary:
+		return false
+	case first.is(requestVerb) && (next.is(requestVerb) || next.text != "" && !next.is(leadIn|preposition)):
+		// Without its verb, "need ten chairs" or "want the bed lowered" would not read as a request.
+		return false
+	default:
+		return first.is(leadIn) || first.is(determiner|conjunction|auxiliary) && !first.is(negator|action|tradeCompound)
+	}
+}
+
+// isDangling reports whether a title cannot end with the token at index. A preposition of place can
+// if it has no object: "won't turn on".
+func (r *report) isDangling(index int) bool {
+	last, next := r.tokens[index], r.getContinuation(index+1)
+	if last.is(locative) && !last.is(preposition|placeConnector) {
+		return next.is(determiner) || next.boundary == joinedBoundary || !r.endsNounPhrase(index+1)
+	}
+	return last.is(determiner|conjunction|auxiliary|preposition|placeConnector) && !last.is(problemWord|tradeWord|numberedNoun)
+}
+
+// shortenTitle cuts an overlong title at the last clause that fits, or else before a preposition.
+func (r *report) shortenTitle(indexes []int) []int {
+	const minWordCount = 3
+	count := min(len(indexes), ticket.TitleRule.MaxLength)
+	for count > 1 && utf8.RuneCountInString(r.joinTitle(indexes[:count])) > ticket.TitleRule.MaxLength {
+		count--
+	}
+	if count == len(indexes) {
+		return indexes
+	}
+	// The cut keeps the first word that names the problem, if that fits.
+	problemPosition := slices.IndexFunc(indexes[:count], func(index int) bool { return r.tokens[index].is(symptom | action) })
+	for _, classes := range []wordClass{conjunction, locative | preposition} {
+		for end := count; end >= minWordCount && end > problemPosition; end-- {
+			last, next := r.tokens[indexes[end-1]], r.tokens[indexes[end]]
+			// "The broken or loose handle" cannot be cut before "or".
+			isAdjective := last.is(symptom) && r.getPrevious(indexes[end-1]).is(determiner) && next.is(conjunction)
+			if (next.is(classes) || !next.continuesPhrase()) && !last.is(functionWord&^otherFunctionWord) && !isAdjective {
+				return indexes[:end]
+			}
+		}
+	}
+	for count > 1 && r.tokens[indexes[count-1]].is(functionWord) {
+		count--
+	}
+	return indexes[:count]
 }

@@ -61,3 +61,59 @@ func TestLongTitleIsCutBeforeConjunction(t *testing.T) {
 		"the storm door makes a very loud noise every single time that it closes during the night": "Storm door makes a very loud noise every single time",
 	})
 }
+
+func TestTitleOmitsPreamble(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"I was walking past and noticed that a window is cracked": "Window is cracked",
+		"there is no fire but the alarm keeps going off":          "Alarm keeps going off",
+		"I would appreciate it if someone could replace the bulb": "Replace the bulb",
+	})
+}
+
+func TestTitleOmitsNamesInSpokenGreeting(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"Hi John the sink is blocked":                          "Sink is blocked",
+		"hello it's Maria from accounts the printer is jammed": "Printer is jammed",
+	})
+}
+
+func TestTitleOmitsEveryPlaceOfLocation(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"At Riverside Primary the radiator in classroom 4 is cold": "Radiator is cold",
+		"the 4th floor lounge is too hot":                          "Lounge is too hot",
+		"rubbish dumped in the yard of this property":              "Rubbish dumped",
+	})
+}
+
+func TestTitleOmitsRemarkInBrackets(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"The heater (the one by the window) is broken": "Heater is broken",
+	})
+}
+
+func TestTitleKeepsVerbOfRequest(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"we need the heating turned up": "Need the heating turned up",
+		"need help with my printer":     "Need help with my printer",
+	})
+}
+
+func TestTitleIsNotCutInsideClause(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"door is hanging off its hinges": "Door is hanging off its hinges",
+		"the grab rail isn't there":      "Grab rail isn't there",
+		"AC is running but not cooling":  "AC is running but not cooling",
+	})
+}
+
+func TestTitleEndsAtFullStopWithoutSpace(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"The blind is torn.Someone leaned on it": "Blind is torn",
+	})
+}
+
+func TestTitleLowersWordsCapitalisedForEmphasis(t *testing.T) {
+	assertTitles(t, map[string]string{
+		"the RCD in my unit is still NOT WORKING": "RCD in my unit is still not working",
+	})
+}

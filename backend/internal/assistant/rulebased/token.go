@@ -116,6 +116,10 @@ func (t token) isCapitalised() bool {
 	return unicode.IsUpper(initial)
 }
 
+func (t token) isTitleCase() bool {
+	return t.isCapitalised() && t.text != strings.ToUpper(t.text)
+}
+
 // continuesPhrase reports whether no punctuation separates the token from the previous one.
 func (t token) continuesPhrase() bool {
 	return t.boundary <= spaceBoundary
@@ -124,12 +128,23 @@ func (t token) continuesPhrase() bool {
 // isName reports whether the token could be part of a proper name: it is in no list of the
 // vocabulary, and does not look like a participle or an adverb.
 func (t token) isName() bool {
-	hasInitialCapital := t.continuesPhrase() && t.isCapitalised() && t.text != strings.ToUpper(t.text)
-	return t.classes&^(acronym|abbreviation) == 0 && t.hasLetter() && !t.hasDigit() &&
+	hasInitialCapital := t.continuesPhrase() && t.isTitleCase()
+	return t.classes&^(acronym|abbreviation|preamble) == 0 && t.hasLetter() && !t.hasDigit() &&
 		(hasInitialCapital || len(t.key) < 5 || !hasAnySuffix(t.key, "ed", "ly"))
 }
 
 // isInitialism reports whether the token is a single letter other than the article, or has no vowel.
 func (t token) isInitialism() bool {
 	return (len(t.key) == 1 && t.key != "a") || (!t.hasDigit() && !strings.ContainsAny(t.key, "aeiouy"))
+}
+
+// isShouted reports whether the token is an ordinary word in capitals, not a possible acronym.
+func (t token) isShouted() bool {
+	const maxAcronymLength = 4
+	isOrdinary := t.is(problemWord) || t.classes != 0 && len(t.text) > maxAcronymLength
+	return isOrdinary && !t.hasDigit() && t.text == strings.ToUpper(t.text)
+}
+
+func (t token) isPlainWord() bool {
+	return len(t.text) > 1 && !t.hasDigit() && !t.is(abbreviation|acronym)
 }

@@ -29,6 +29,8 @@ type vocabulary struct {
 	classes    []classPhrases
 	categories phraseTrie[categoryTerm]
 	priorities phraseTrie[ticket.Priority]
+	// spellings maps a misspelling to its correction, both in lower case.
+	spellings map[string]string
 }
 
 type classPhrases struct {
@@ -41,7 +43,7 @@ func loadVocabulary() (*vocabulary, error) {
 	if err != nil {
 		return nil, fmt.Errorf("list vocabulary files: %w", err)
 	}
-	result := &vocabulary{}
+	result := &vocabulary{spellings: map[string]string{}}
 	for _, path := range paths {
 		content, err := vocabularyFiles.ReadFile(path)
 		if err != nil {
@@ -56,7 +58,7 @@ func loadVocabulary() (*vocabulary, error) {
 	return result, nil
 }
 
-// addSection accepts the name of a word class, "priority PRIORITY" or "CATEGORY WEIGHT".
+// addSection accepts the name of a word class, "spelling", "priority PRIORITY" or "CATEGORY WEIGHT".
 func (v *vocabulary) addSection(name string, phrases []string) error {
 	firstWord, secondWord, _ := strings.Cut(name, " ")
 	switch {
@@ -64,6 +66,11 @@ func (v *vocabulary) addSection(name string, phrases []string) error {
 		section := classPhrases{class: classesBySection[name]}
 		section.phrases.addPhrases(phrases, struct{}{})
 		v.classes = append(v.classes, section)
+	case name == "spelling":
+		for _, phrase := range phrases {
+			misspelling, correction, _ := strings.Cut(strings.TrimSpace(phrase), " ")
+			v.spellings[misspelling] = correction
+		}
 	case firstWord == "priority" && slices.Contains(ticket.Priorities, ticket.Priority(secondWord)):
 		v.priorities.addPhrases(phrases, ticket.Priority(secondWord))
 	case slices.Contains(ticket.Categories, ticket.Category(firstWord)) && weightsByName[secondWord] > 0:

@@ -32,12 +32,23 @@ const (
 	numberLabel
 	ordinal
 	nonPlace
+	commonWord
+	preamblePhrase
+	requestVerb
+	relativeLocative
+	signOff
+	workingWord
+	contactWord
 
 	roomNoun
 	areaNoun
 	numberedNoun
 	fixtureNoun
 	streetNoun
+	fittingNoun
+	siteNoun
+	floorNoun
+	dwellingNoun
 	department
 	placeModifier
 	compassPoint
@@ -52,7 +63,12 @@ const (
 	waterWord
 	overheadWord
 	liveEquipment
+	eventWord
+	pastMarker
+	ongoingMarker
 
+	// preamble marks a preamblePhrase and the words that lead up to it.
+	preamble
 	// tradeWord marks the phrases of every category.
 	tradeWord
 	// tradeCompound marks those of several words, in which a place noun names no place: "exit sign".
@@ -72,12 +88,17 @@ var classesBySection = map[string]wordClass{
 	"acronym": acronym, "abbreviation": abbreviation, "field label": fieldLabel, "measure": measure,
 	"reference label": referenceLabel, "number word": numberWord, "number label": numberLabel,
 	"ordinal": ordinal, "non-place": nonPlace, "greeting": greeting, "self-introduction": selfIntroduction,
+	"common word": commonWord, "preamble phrase": preamblePhrase, "request verb": requestVerb,
+	"relative locative": relativeLocative, "sign-off": signOff, "contact word": contactWord,
+	"working word": workingWord,
 
 	"room noun": roomNoun, "area noun": areaNoun, "numbered noun": numberedNoun,
 	"fixture noun": fixtureNoun, "street noun": streetNoun, "place modifier": placeModifier,
 	"place connector": placeConnector, "department": department, "compass point": compassPoint,
+	"site noun": siteNoun, "floor noun": floorNoun, "dwelling noun": dwellingNoun, "fitting noun": fittingNoun,
 
 	"hazard noun": hazardNoun, "gas word": gasWord, "gas sign": gasSign, "water word": waterWord,
 	"overhead word": overheadWord, "live equipment": liveEquipment,
 	"emergency equipment": emergencyEquipment, "stopped word": stoppedWord, "occupant phrase": occupantPhrase,
+	"event word": eventWord, "past marker": pastMarker, "ongoing marker": ongoingMarker,
 }
