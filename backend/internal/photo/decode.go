@@ -17,7 +17,7 @@ func readPixelCount(content io.Reader) (int64, error) {
 	if pixelCount == 0 {
 		return 0, fmt.Errorf("%w: width=%d height=%d", ErrUndecodable, header.Width, header.Height)
 	}
-	if pixelCount > MaxPixelCount {
+	if pixelCount > maxPixelCount {
 		return 0, fmt.Errorf("%w: width=%d height=%d", ErrTooManyPixels, header.Width, header.Height)
 	}
 	return pixelCount, nil

@@ -1,14 +1,13 @@
 package photo
 
 import (
-	"bufio"
 	"bytes"
 	"encoding/binary"
+	"fmt"
 	"image"
 	"io"
 
 	"github.com/kovidgoyal/imaging"
-	"github.com/kovidgoyal/imaging/prism/meta/jpegmeta"
 )
 
 // The values of the EXIF orientation tag, named by the transform that makes the image upright.
@@ -33,13 +32,18 @@ const (
 	orientationTagID    = 0x0112
 )
 
-// readOrientation treats malformed metadata as absent, since the pixels are still usable.
-func readOrientation(content io.Reader) uint16 {
-	metadata, err := jpegmeta.ExtractMetadata(bufio.NewReader(content))
-	if err != nil || metadata == nil {
-		return orientationUpright
+// maxMetadataBytes bounds the search for the EXIF segment, which belongs at the start of a file.
+const maxMetadataBytes = 256 << 10
+
+// readOrientation treats malformed metadata as absent, since the pixels are still usable. It
+// searches for the EXIF signature, because imaging's segment parser rejects valid fill bytes.
+func readOrientation(content io.Reader) (uint16, error) {
+	metadata, err := io.ReadAll(io.LimitReader(content, maxMetadataBytes))
+	if err != nil {
+		return 0, fmt.Errorf("read JPEG metadata: %w", err)
 	}
-	return parseOrientation(bytes.TrimPrefix(metadata.ExifData(), []byte("Exif\x00\x00")))
+	_, tiff, _ := bytes.Cut(metadata, []byte("Exif\x00\x00"))
+	return parseOrientation(tiff), nil
 }
 
 // parseOrientation reads one tag of the first image file directory (IFD). The EXIF parser behind

@@ -4,6 +4,7 @@ import (
 	"encoding/binary"
 	"fmt"
 	"image"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -43,6 +44,16 @@ func TestProcessAppliesEXIFOrientation(t *testing.T) {
 			})
 		}
 	}
+}
+
+func TestProcessAppliesOrientationAfterFillBytes(t *testing.T) {
+	t.Parallel()
+	content := phototest.InsertEXIF(phototest.EncodeJPEG(t, 64, 32), phototest.BuildEXIF(binary.BigEndian, 6))
+
+	result, err := processBytes(t.Context(), slices.Insert(content, 2, 0xFF, 0xFF))
+
+	require.NoError(t, err)
+	assert.Equal(t, image.Pt(32, 64), phototest.DecodeSize(t, result.Image))
 }
 
 func TestProcessIgnoresMalformedEXIF(t *testing.T) {

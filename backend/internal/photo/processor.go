@@ -16,8 +16,8 @@ import (
 )
 
 const (
-	// MaxPixelCount limits one image, and also the sum of the images being decoded at one time.
-	MaxPixelCount = 16_000_000
+	// maxPixelCount limits one image, and also the sum of the images being decoded at one time.
+	maxPixelCount = 16_000_000
 
 	maxEdgePixels       = 1600
 	thumbnailEdgePixels = 320
@@ -29,7 +29,7 @@ const (
 var (
 	// ErrUndecodable reports content that is not a complete JPEG image.
 	ErrUndecodable = errors.New("content is not a decodable JPEG image")
-	// ErrTooManyPixels reports an image of more than MaxPixelCount pixels.
+	// ErrTooManyPixels reports an image of more than maxPixelCount pixels.
 	ErrTooManyPixels = errors.New("image has too many pixels")
 )
 
@@ -44,9 +44,9 @@ type Processor struct {
 	pixelBudget *semaphore.Weighted
 }
 
-// NewProcessor returns a Processor with a budget of MaxPixelCount.
+// NewProcessor returns a Processor with a budget of maxPixelCount.
 func NewProcessor() *Processor {
-	return &Processor{pixelBudget: semaphore.NewWeighted(MaxPixelCount)}
+	return &Processor{pixelBudget: semaphore.NewWeighted(maxPixelCount)}
 }
 
 // Process re-encodes content, which discards every kind of metadata. It waits until the budget
@@ -65,7 +65,10 @@ func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes 
 	if err != nil {
 		return Result{}, err
 	}
-	orientation := readOrientation(io.NewSectionReader(content, 0, sizeBytes))
+	orientation, err := readOrientation(io.NewSectionReader(content, 0, sizeBytes))
+	if err != nil {
+		return Result{}, err
+	}
 	upright := applyOrientation(limitEdge(original, maxEdgePixels), orientation)
 
 	encodedImage, imageErr := encodeImage(upright)

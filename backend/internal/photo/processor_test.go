@@ -102,7 +102,7 @@ func TestProcessWaitsForPixelBudget(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		processor := NewProcessor()
 		content := bytes.NewReader(phototest.EncodeJPEG(t, 10, 10))
-		require.True(t, processor.pixelBudget.TryAcquire(MaxPixelCount-99))
+		require.True(t, processor.pixelBudget.TryAcquire(maxPixelCount-99))
 		results := make(chan error, 1)
 
 		go func() {
@@ -125,7 +125,7 @@ func TestProcessReleasesPixelBudgetAfterDecodeError(t *testing.T) {
 	_, err := processor.Process(t.Context(), content, content.Size())
 
 	require.ErrorIs(t, err, ErrUndecodable)
-	assert.True(t, processor.pixelBudget.TryAcquire(MaxPixelCount))
+	assert.True(t, processor.pixelBudget.TryAcquire(maxPixelCount))
 }
 
 func TestDecodeImageDoesNotReportCancellationAsBadContent(t *testing.T) {

@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"snagline/internal/video"
 	"snagline/internal/video/videotest"
 )
 
@@ -53,7 +52,7 @@ func FuzzProcess(f *testing.F) {
 			return
 		}
 		require.GreaterOrEqual(t, header.DurationSec, 0)
-		require.LessOrEqual(t, header.DurationSec, video.MaxDurationSec)
+		require.LessOrEqual(t, header.DurationSec, 60)
 
 		secondHeader, reprocessed, err := processBytes(processed)
 		require.NoError(t, err, "an accepted file stays valid")

@@ -11,13 +11,13 @@ import (
 	"github.com/abema/go-mp4"
 )
 
-// MaxDurationSec limits the duration, rounded to whole seconds.
-const MaxDurationSec = 60
+// maxDurationSec limits the duration, rounded to whole seconds.
+const maxDurationSec = 60
 
 var (
 	// ErrUnsupported reports content that is not a complete, unfragmented MP4 or MOV video.
 	ErrUnsupported = errors.New("content is not a supported MP4 or MOV video")
-	// ErrTooLong reports a video of more than MaxDurationSec seconds.
+	// ErrTooLong reports a video of more than maxDurationSec seconds.
 	ErrTooLong = errors.New("video is too long")
 )
 
@@ -44,7 +44,7 @@ func Process(file File, sizeBytes int64) (Header, error) {
 	if err != nil {
 		return Header{}, fmt.Errorf("%w: %w", ErrUnsupported, err)
 	}
-	if header.DurationSec > MaxDurationSec {
+	if header.DurationSec > maxDurationSec {
 		return Header{}, fmt.Errorf("%w: durationSec=%d", ErrTooLong, header.DurationSec)
 	}
 	return header, eraseMetadata(file, boxes)
