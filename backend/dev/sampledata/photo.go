@@ -37,16 +37,31 @@ func drawScene(shapes scene) image.Image {
 	canvas := image.NewRGBA(bounds)
 	for _, shape := range shapes {
 		fill := color.RGBA{R: uint8(shape.Color >> 16), G: uint8(shape.Color >> 8), B: uint8(shape.Color), A: math.MaxUint8}
-		draw.DrawMask(canvas, bounds, image.NewUniform(fill), image.Point{}, shape.buildMask(bounds), image.Point{}, draw.Over)
+		mask := shape.buildMask(shape.measureBounds().Intersect(bounds))
+		draw.DrawMask(canvas, mask.Rect, image.NewUniform(fill), image.Point{}, mask, mask.Rect.Min, draw.Over)
 	}
 	return canvas
+}
+
+// measureBounds returns a rectangle, in pixels, outside which the shape is transparent.
+func (s shape) measureBounds() image.Rectangle {
+	points := s.Line
+	if s.Box != nil {
+		points = [][2]float64{{s.Box[0], s.Box[1]}, {s.Box[2], s.Box[3]}}
+	}
+	var bounds image.Rectangle
+	for _, point := range points {
+		x, y := int(point[0]*pixelsPerUnit), int(point[1]*pixelsPerUnit)
+		bounds = bounds.Union(image.Rect(x-1, y-1, x+1, y+1))
+	}
+	return bounds.Inset(-int(math.Ceil((s.Radius + cmp.Or(s.Blur, defaultBlur)) * pixelsPerUnit)))
 }
 
 func (s shape) buildMask(bounds image.Rectangle) *image.Alpha {
 	mask := image.NewAlpha(bounds)
 	blur, opacity := cmp.Or(s.Blur, defaultBlur), cmp.Or(s.Opacity, 1)
-	for y := range bounds.Dy() {
-		for x := range bounds.Dx() {
+	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
+		for x := bounds.Min.X; x < bounds.Max.X; x++ {
 			distance := s.measureDistance(float64(x)/pixelsPerUnit, float64(y)/pixelsPerUnit) - s.Radius
 			coverage := clampToUnit(1 - distance/blur)
 			mask.Pix[mask.PixOffset(x, y)] = uint8(coverage * coverage * (3 - 2*coverage) * opacity * math.MaxUint8)
