@@ -16,7 +16,7 @@ import (
 func startDatabaseOutage(t *testing.T, server *servertest.Server) (endOutage func()) {
 	t.Helper()
 	name := server.DB.Migrator().CurrentDatabase()
-	admin := databasetest.Open(t)
+	admin := databasetest.Connect(t, databasetest.CreateEmpty(t))
 	require.NoError(t, admin.Exec("ALTER DATABASE "+name+" ALLOW_CONNECTIONS false").Error)
 	require.NoError(t, admin.Exec(
 		"SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = ? AND usename = current_user", name).Error)

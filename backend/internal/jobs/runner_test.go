@@ -15,7 +15,7 @@ import (
 
 func TestRunnerRescuesJobOfKilledReplica(t *testing.T) {
 	t.Parallel()
-	databaseURL := databasetest.CreateMigrated(t)
+	databaseURL := databasetest.AcquireMigrated(t)
 	db := databasetest.Connect(t, databaseURL)
 	queue, err := jobs.NewQueue(db)
 	require.NoError(t, err)

@@ -3,11 +3,12 @@ package databasetest
 import (
 	"context"
 	"crypto/sha256"
-	"errors"
 	"fmt"
 	"io/fs"
 	"net/url"
 	"sync"
+
+	"gorm.io/gorm"
 
 	"snagline/dev/devdatabase"
 	"snagline/internal/database"
@@ -33,11 +34,7 @@ func prepareTemplate() (*url.URL, error) {
 		if err := devdatabase.CreateIfAbsent(ctx, templateURL); err != nil {
 			return err
 		}
-		db, err := database.Open(ctx, templateURL.String())
-		if err != nil {
-			return err
-		}
-		return errors.Join(database.Migrate(ctx, db), database.Close(db))
+		return runWithConnection(ctx, templateURL, func(db *gorm.DB) error { return database.Migrate(ctx, db) })
 	})
 }
 

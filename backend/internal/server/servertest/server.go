@@ -28,11 +28,11 @@ type Server struct {
 	t testing.TB
 }
 
-// Start starts a replica on a new database. Each override may change the default options.
+// Start starts a replica on an empty database. Each override may change the default options.
 func Start(t testing.TB, overrides ...func(*server.Options)) *Server {
 	t.Helper()
 	sharedState := &Server{
-		DatabaseURL:    databasetest.CreateMigrated(t),
+		DatabaseURL:    databasetest.AcquireMigrated(t),
 		MediaDirectory: t.TempDir(),
 		Clock:          &Clock{},
 		Pushes:         fakepush.NewSender(),
