@@ -10,10 +10,10 @@ import (
 	"snagline/internal/ticket"
 )
 
-func TestEveryCategoryHasALabel(t *testing.T) {
+func TestEveryCategoryHasLabel(t *testing.T) {
 	assert.ElementsMatch(t, ticket.Categories, slices.Collect(maps.Keys(categoryLabels)))
 }
 
-func TestEveryPriorityHasALabel(t *testing.T) {
+func TestEveryPriorityHasLabel(t *testing.T) {
 	assert.ElementsMatch(t, ticket.Priorities, slices.Collect(maps.Keys(priorityLabels)))
 }

@@ -3,9 +3,7 @@ package httpapi_test
 import (
 	"errors"
 	"net/http"
-	"strconv"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -25,10 +23,9 @@ var draftInput = api.DraftInput{Text: "water leaking from ceiling in room 204"}
 // startServerAtNoon keeps a quota test away from the UTC day boundary.
 func startServerAtNoon(t *testing.T) (*servertest.Server, *servertest.Client) {
 	t.Helper()
-	testServer := servertest.Start(t)
-	now := testServer.Clock.Now()
-	testServer.Clock.Advance(now.Truncate(24 * time.Hour).Add(12 * time.Hour).Sub(now))
-	return testServer, testServer.SignUpSupervisor("Sam")
+	replica := servertest.Start(t)
+	replica.Clock.SetTime(noonUTC)
+	return replica, replica.SignUpSupervisor("Sam")
 }
 
 func exhaustDraftQuota(client *servertest.Client) {
@@ -97,17 +94,8 @@ func TestDraftQuotaIsExactUnderConcurrency(t *testing.T) {
 	t.Parallel()
 	_, client := startServerAtNoon(t)
 
-	statuses := make([]int, 50)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = client.Post("/ai/draft", draftInput).Status })
-	}
-	group.Wait()
+	statusCounts := countParallelStatuses(50, func(int) *servertest.Response { return client.Post("/ai/draft", draftInput) })
 
-	statusCounts := map[int]int{}
-	for _, status := range statuses {
-		statusCounts[status]++
-	}
 	assert.Equal(t, map[int]int{http.StatusOK: 30, http.StatusTooManyRequests: 20}, statusCounts)
 }
 
@@ -118,18 +106,15 @@ func TestDraftQuotaErrorGivesSecondsUntilUTCMidnight(t *testing.T) {
 
 	response := client.Post("/ai/draft", draftInput)
 
-	response.RequireError(http.StatusTooManyRequests)
-	retryAfterSeconds, err := strconv.Atoi(response.Header.Get("Retry-After"))
-	require.NoError(t, err)
-	assert.Equal(t, 12*time.Hour, (time.Duration(retryAfterSeconds) * time.Second).Round(time.Hour))
+	assert.Equal(t, 12*time.Hour, response.RequireRetryAfter().Round(time.Hour))
 }
 
 func TestDraftQuotaResetsAtUTCMidnight(t *testing.T) {
 	t.Parallel()
-	testServer, client := startServerAtNoon(t)
+	replica, client := startServerAtNoon(t)
 	exhaustDraftQuota(client)
 
-	testServer.Clock.Advance(12 * time.Hour)
+	replica.Clock.Advance(12 * time.Hour)
 
 	assert.Equal(t, 29, fetchRemainingMessageCount(client))
 }

@@ -13,26 +13,20 @@ import (
 	"snagline/internal/server/servertest"
 )
 
-func downloadWithHeader(client *servertest.Client, attachment api.Attachment, name, value string) *servertest.Response {
-	request := client.NewRequest(http.MethodGet, getAttachmentPath(attachment), nil)
-	request.Header.Set(name, value)
-	return client.Do(request)
-}
-
 func TestDownloadFollowsTicketVisibility(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	path := getAttachmentPath(uploadPhoto(t, f.supervisor, f.prepareAssignedTicket(api.TicketStatusOpen).ID))
+	fixture := startOrganisation(t)
+	path := getAttachmentPath(uploadPhoto(t, fixture.supervisor, fixture.prepareAssignedTicket(api.TicketStatusOpen).ID))
 	cases := map[string]struct {
 		client         *servertest.Client
 		expectedStatus int
 	}{
-		"supervisor":         {f.supervisor, http.StatusOK},
-		"reporter":           {f.reporter, http.StatusOK},
-		"assignee":           {f.technician, http.StatusOK},
-		"other technician":   {f.supervisor.AddMember("Otto", account.RoleTechnician), http.StatusNotFound},
-		"other organisation": {f.SignUpSupervisor("Olga"), http.StatusNotFound},
-		"no token":           {f.Anonymous, http.StatusUnauthorized},
+		"supervisor":         {fixture.supervisor, http.StatusOK},
+		"reporter":           {fixture.reporter, http.StatusOK},
+		"assignee":           {fixture.technician, http.StatusOK},
+		"other technician":   {fixture.supervisor.AddMember("Otto", account.RoleTechnician), http.StatusNotFound},
+		"other organisation": {fixture.SignUpSupervisor("Olga"), http.StatusNotFound},
+		"no token":           {fixture.Anonymous, http.StatusUnauthorized},
 	}
 	for name, testCase := range cases {
 		assert.Equal(t, testCase.expectedStatus, testCase.client.Get(path).Status, name)
@@ -42,10 +36,10 @@ func TestDownloadFollowsTicketVisibility(t *testing.T) {
 
 func TestDownloadServesByteRange(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(10_000)))
+	fixture := startOrganisation(t)
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(10_000)))
 
-	response := downloadWithHeader(f.reporter, attachment, "Range", "bytes=4-11")
+	response := fixture.reporter.WithHeader("Range", "bytes=4-11").Get(getAttachmentPath(attachment))
 
 	response.RequireStatus(http.StatusPartialContent)
 	assert.Equal(t, "bytes 4-11/10000", response.Header.Get("Content-Range"))
@@ -54,10 +48,10 @@ func TestDownloadServesByteRange(t *testing.T) {
 
 func TestDownloadServesDetectedTypeUncompressed(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(10_000)))
+	fixture := startOrganisation(t)
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(10_000)))
 
-	response := downloadWithHeader(f.reporter, attachment, "Accept-Encoding", "gzip")
+	response := fixture.reporter.WithHeader("Accept-Encoding", "gzip").Get(getAttachmentPath(attachment))
 
 	assert.Equal(t, "video/mp4", response.Header.Get("Content-Type"))
 	assert.Len(t, response.Body, 10_000)
@@ -65,9 +59,9 @@ func TestDownloadServesDetectedTypeUncompressed(t *testing.T) {
 
 func TestDownloadIsCacheableForOneSessionOnly(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	header := f.reporter.Get(getAttachmentPath(uploadPhoto(t, f.reporter, reportTicket(f.reporter).ID))).Header
+	header := fixture.reporter.Get(getAttachmentPath(uploadPhoto(t, fixture.reporter, reportTicket(fixture.reporter).ID))).Header
 
 	assert.Equal(t, "private, max-age=31536000, immutable", header.Get("Cache-Control"))
 	assert.Contains(t, header.Values("Vary"), "Authorization")
@@ -75,26 +69,26 @@ func TestDownloadIsCacheableForOneSessionOnly(t *testing.T) {
 
 func TestDownloadWithCurrentETagIsNotModified(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	attachment := uploadPhoto(t, f.reporter, reportTicket(f.reporter).ID)
-	eTag := f.reporter.Get(getAttachmentPath(attachment)).Header.Get("ETag")
+	fixture := startOrganisation(t)
+	attachment := uploadPhoto(t, fixture.reporter, reportTicket(fixture.reporter).ID)
+	etag := fixture.reporter.Get(getAttachmentPath(attachment)).Header.Get("ETag")
 
-	downloadWithHeader(f.reporter, attachment, "If-None-Match", eTag).RequireStatus(http.StatusNotModified)
+	fixture.reporter.WithHeader("If-None-Match", etag).Get(getAttachmentPath(attachment)).RequireStatus(http.StatusNotModified)
 }
 
 func TestThumbnailOfVideoWithoutFrameIsNotFound(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(1000)))
+	fixture := startOrganisation(t)
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(1000)))
 
-	f.reporter.Get(getAttachmentPath(attachment) + "/thumb").RequireError(http.StatusNotFound)
+	fixture.reporter.Get(getAttachmentPath(attachment) + "/thumb").RequireError(http.StatusNotFound)
 }
 
 func TestDownloadFromUnmountedStoreIsUnavailable(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	attachment := uploadPhoto(t, f.reporter, reportTicket(f.reporter).ID)
-	require.NoError(t, os.RemoveAll(f.MediaDirectory))
+	fixture := startOrganisation(t)
+	attachment := uploadPhoto(t, fixture.reporter, reportTicket(fixture.reporter).ID)
+	require.NoError(t, os.RemoveAll(fixture.MediaDirectory))
 
-	f.reporter.Get(getAttachmentPath(attachment)).RequireError(http.StatusServiceUnavailable)
+	fixture.reporter.Get(getAttachmentPath(attachment)).RequireError(http.StatusServiceUnavailable)
 }

@@ -37,7 +37,7 @@ func (orphaningStore) Delete(context.Context, string) error {
 	return syscall.EIO
 }
 
-func (f ticketFixture) connectReporterToFullDisk() *servertest.Client {
+func (f organisationFixture) connectReporterToFullDisk() *servertest.Client {
 	return f.reporter.ConnectTo(f.StartReplica(func(options *server.Options) {
 		options.MediaStore = fullDiskStore{options.MediaStore}
 	}))
@@ -45,19 +45,19 @@ func (f ticketFixture) connectReporterToFullDisk() *servertest.Client {
 
 func TestUploadToFullDiskIsUnavailableAndLeavesNoFile(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	response := sendUpload(f.connectReporterToFullDisk(), buildPhotoForm(t, reportTicket(f.reporter).ID))
+	response := sendUpload(fixture.connectReporterToFullDisk(), buildPhotoForm(t, reportTicket(fixture.reporter).ID))
 
 	response.RequireError(http.StatusServiceUnavailable)
-	assert.Empty(t, listMediaFiles(t, f.Server))
+	assert.Empty(t, listMediaFiles(t, fixture.Server))
 }
 
 func TestFullDiskLeavesOtherRoutesResponsive(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	stored := uploadPhoto(t, f.reporter, reportTicket(f.reporter).ID)
-	client := f.connectReporterToFullDisk()
+	fixture := startOrganisation(t)
+	stored := uploadPhoto(t, fixture.reporter, reportTicket(fixture.reporter).ID)
+	client := fixture.connectReporterToFullDisk()
 
 	sendUpload(client, buildPhotoForm(t, stored.TicketID)).RequireError(http.StatusServiceUnavailable)
 
@@ -67,39 +67,39 @@ func TestFullDiskLeavesOtherRoutesResponsive(t *testing.T) {
 
 func TestRetriedUploadSucceedsOnceDiskHasSpace(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	form := buildPhotoForm(t, reportTicket(f.reporter).ID)
-	sendUpload(f.connectReporterToFullDisk(), form).RequireError(http.StatusServiceUnavailable)
+	fixture := startOrganisation(t)
+	form := buildPhotoForm(t, reportTicket(fixture.reporter).ID)
+	sendUpload(fixture.connectReporterToFullDisk(), form).RequireError(http.StatusServiceUnavailable)
 
-	sendUpload(f.reporter, form).RequireStatus(http.StatusCreated)
+	sendUpload(fixture.reporter, form).RequireStatus(http.StatusCreated)
 }
 
 func TestScheduledJobDeletesOnlyOrphanedFiles(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	stored := uploadPhoto(t, f.reporter, reportTicket(f.reporter).ID)
-	expectedFiles := listMediaFiles(t, f.Server)
-	replica := f.StartReplica(func(options *server.Options) { options.MediaStore = orphaningStore{options.MediaStore} })
-	sendUpload(f.reporter.ConnectTo(replica), buildPhotoForm(t, stored.TicketID)).RequireError(http.StatusServiceUnavailable)
-	require.Len(t, listMediaFiles(t, f.Server), 2*filesPerPhoto)
+	fixture := startOrganisation(t)
+	stored := uploadPhoto(t, fixture.reporter, reportTicket(fixture.reporter).ID)
+	expectedFiles := listMediaFiles(t, fixture.Server)
+	replica := fixture.StartReplica(func(options *server.Options) { options.MediaStore = orphaningStore{options.MediaStore} })
+	sendUpload(fixture.reporter.ConnectTo(replica), buildPhotoForm(t, stored.TicketID)).RequireError(http.StatusServiceUnavailable)
+	require.Len(t, listMediaFiles(t, fixture.Server), 2*filesPerPhoto)
 
-	f.Clock.Advance(time.Hour)
-	f.RunDueJobs()
+	fixture.Clock.Advance(time.Hour)
+	fixture.RunDueJobs()
 
-	assert.Equal(t, expectedFiles, listMediaFiles(t, f.Server))
+	assert.Equal(t, expectedFiles, listMediaFiles(t, fixture.Server))
 }
 
 func TestUserDeletionRemovesOnlyThatUsersAttachments(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	expected := uploadPhoto(t, f.supervisor, ticket.ID)
-	expectedFiles := listMediaFiles(t, f.Server)
-	uploadPhoto(t, f.reporter, ticket.ID)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	expected := uploadPhoto(t, fixture.supervisor, ticket.ID)
+	expectedFiles := listMediaFiles(t, fixture.Server)
+	uploadPhoto(t, fixture.reporter, ticket.ID)
 
-	require.NoError(t, f.Services.Deletions.DeleteUser(t.Context(), f.reporter.User.ID))
-	f.RunDueJobs()
+	require.NoError(t, fixture.Services.Deletions.DeleteUser(t.Context(), fixture.reporter.User.ID))
+	fixture.RunDueJobs()
 
-	assert.Equal(t, []api.Attachment{expected}, fetchTicket(f.supervisor, ticket).Attachments)
-	assert.Equal(t, expectedFiles, listMediaFiles(t, f.Server))
+	assert.Equal(t, []api.Attachment{expected}, fetchTicket(fixture.supervisor, ticket).Attachments)
+	assert.Equal(t, expectedFiles, listMediaFiles(t, fixture.Server))
 }

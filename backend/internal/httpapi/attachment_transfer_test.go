@@ -63,42 +63,42 @@ func (u *rawUpload) finishRequest() (status int) {
 
 func TestStalledUploadsLeaveOtherRoutesResponsive(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	pool, err := f.DB.DB()
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	pool, err := fixture.DB.DB()
 	require.NoError(t, err)
 
 	for range 2 * pool.Stats().MaxOpenConnections {
-		startStalledUpload(f.reporter, buildPhotoForm(t, ticket.ID))
+		startStalledUpload(fixture.reporter, buildPhotoForm(t, ticket.ID))
 	}
 
-	sendEvent(f.reporter, ticket, buildComment("Still leaking")).RequireStatus(http.StatusCreated)
-	sendUpload(f.reporter, buildPhotoForm(t, ticket.ID)).RequireStatus(http.StatusCreated)
+	sendEvent(fixture.reporter, ticket, buildComment("Still leaking")).RequireStatus(http.StatusCreated)
+	sendUpload(fixture.reporter, buildPhotoForm(t, ticket.ID)).RequireStatus(http.StatusCreated)
 }
 
 func TestInterruptedUploadIsRetryableAndLeavesNoFile(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	form := buildPhotoForm(t, reportTicket(f.reporter).ID)
+	fixture := startOrganisation(t)
+	form := buildPhotoForm(t, reportTicket(fixture.reporter).ID)
 	firstUnsentBytes := map[string]string{"in a part header": ": form-data", "in a field": form.fields["clientId"], "in the file": "\xFF\xD9"}
 	for name, firstUnsent := range firstUnsentBytes {
-		upload := openRawUpload(f.reporter, form, "")
+		upload := openRawUpload(fixture.reporter, form, "")
 		upload.sendBytes(bytes.Index(upload.unsent, []byte(firstUnsent)))
 
 		require.NoError(t, upload.connection.CloseWrite())
 
 		assert.Equal(t, http.StatusRequestTimeout, upload.readStatus(), name)
-		assert.Empty(t, listMediaFiles(t, f.Server), name)
+		assert.Empty(t, listMediaFiles(t, fixture.Server), name)
 	}
 }
 
 func TestResponseThatPrecedesEndOfBodyReachesSender(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	// The size exceeds the socket buffers, so the write completes only if the server reads it.
-	form := buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(20_000_000))
-	addAttachment(f.reporter, form)
-	clientsByStatus := map[int]*servertest.Client{200: f.reporter, 401: f.Anonymous, 404: f.technician}
+	form := buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(20_000_000))
+	addAttachment(fixture.reporter, form)
+	clientsByStatus := map[int]*servertest.Client{200: fixture.reporter, 401: fixture.Anonymous, 404: fixture.technician}
 
 	for expectedStatus, client := range clientsByStatus {
 		assert.Equal(t, expectedStatus, openRawUpload(client, form, "").finishRequest())
@@ -107,8 +107,8 @@ func TestResponseThatPrecedesEndOfBodyReachesSender(t *testing.T) {
 
 func TestOversizedUploadIsRefusedBeforeItsBodyIsSent(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	upload := openRawUpload(f.reporter, buildPhotoForm(t, uuid.New()), "")
+	fixture := startOrganisation(t)
+	upload := openRawUpload(fixture.reporter, buildPhotoForm(t, uuid.New()), "")
 	upload.unsent = bytes.Replace(upload.unsent, []byte("Content-Length: "), []byte("Content-Length: 1000000"), 1)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, upload.finishRequest())
@@ -116,11 +116,11 @@ func TestOversizedUploadIsRefusedBeforeItsBodyIsSent(t *testing.T) {
 
 func TestUploadThatOutlastsDeletionOfItsUserIsDiscarded(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	upload := startStalledUpload(f.reporter, buildPhotoForm(t, reportTicket(f.reporter).ID))
+	fixture := startOrganisation(t)
+	upload := startStalledUpload(fixture.reporter, buildPhotoForm(t, reportTicket(fixture.reporter).ID))
 
-	require.NoError(t, f.Services.Deletions.DeleteUser(t.Context(), f.reporter.User.ID))
+	require.NoError(t, fixture.Services.Deletions.DeleteUser(t.Context(), fixture.reporter.User.ID))
 
 	assert.Equal(t, http.StatusUnauthorized, upload.finishRequest())
-	assert.Empty(t, listMediaFiles(t, f.Server))
+	assert.Empty(t, listMediaFiles(t, fixture.Server))
 }

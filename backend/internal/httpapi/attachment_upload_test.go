@@ -18,37 +18,37 @@ import (
 
 func TestUploadAddsAttachmentToTicket(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
 	form := buildPhotoForm(t, ticket.ID)
 
-	attachment := addAttachment(f.reporter, form)
+	attachment := addAttachment(fixture.reporter, form)
 
 	assert.Equal(t, form.fields["clientId"], attachment.ID.String())
 	assert.Equal(t, api.AttachmentKindPhoto, attachment.Kind)
-	assert.Equal(t, []api.Attachment{attachment}, fetchTicket(f.reporter, ticket).Attachments)
+	assert.Equal(t, []api.Attachment{attachment}, fetchTicket(fixture.reporter, ticket).Attachments)
 }
 
 func TestUploadChangesTicketETag(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	previousETag := fetchETag(f.reporter, ticket)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	previousETag := fetchETag(fixture.reporter, ticket)
 
-	uploadPhoto(t, f.reporter, ticket.ID)
+	uploadPhoto(t, fixture.reporter, ticket.ID)
 
-	assert.NotEqual(t, previousETag, fetchETag(f.reporter, ticket))
+	assert.NotEqual(t, previousETag, fetchETag(fixture.reporter, ticket))
 }
 
 func TestRotatedPhotoIsServedUprightWithoutGPSTags(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	content := phototest.InsertEXIF(phototest.EncodeJPEG(t, 1600, 1200), phototest.BuildEXIF(binary.BigEndian, 6))
 
-	path := getAttachmentPath(addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, content)))
+	path := getAttachmentPath(addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, content)))
 
 	for suffix, expectedSize := range map[string]image.Point{"": image.Pt(1200, 1600), "/thumb": image.Pt(240, 320)} {
-		served := downloadFile(f.reporter, path+suffix)
+		served := downloadFile(fixture.reporter, path+suffix)
 		assert.Equal(t, expectedSize, phototest.DecodeSize(t, served))
 		assert.Equal(t, []string{"top-right"}, phototest.FindWhiteCorners(t, served))
 		assert.NotContains(t, string(served), phototest.GPSValue)
@@ -57,12 +57,12 @@ func TestRotatedPhotoIsServedUprightWithoutGPSTags(t *testing.T) {
 
 func TestVideoIsServedWithItsFramesAndWithoutItsLocation(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	content := videotest.BuildMP4(time.Second, []byte("frames"))
 
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, content))
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, content))
 
-	served := string(downloadFile(f.reporter, getAttachmentPath(attachment)))
+	served := string(downloadFile(fixture.reporter, getAttachmentPath(attachment)))
 	assert.Len(t, served, len(content))
 	assert.Contains(t, served, "frames")
 	assert.NotContains(t, served, videotest.Location)
@@ -70,9 +70,9 @@ func TestVideoIsServedWithItsFramesAndWithoutItsLocation(t *testing.T) {
 
 func TestUploadReadsVideoKindAndDurationFromContent(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, videotest.BuildMP4(time.Minute, nil)))
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, videotest.BuildMP4(time.Minute, nil)))
 
 	assert.Equal(t, api.AttachmentKindVideo, attachment.Kind)
 	assert.Equal(t, new(60), attachment.DurationSec)
@@ -80,40 +80,40 @@ func TestUploadReadsVideoKindAndDurationFromContent(t *testing.T) {
 
 func TestVideoThumbnailIsDownscaledFromUploadedFrame(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	form := buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(1000))
+	fixture := startOrganisation(t)
+	form := buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(1000))
 	form.fields["thumbnail"] = base64.StdEncoding.EncodeToString(phototest.EncodeJPEG(t, 640, 360))
 
-	attachment := addAttachment(f.reporter, form)
+	attachment := addAttachment(fixture.reporter, form)
 
 	assert.True(t, attachment.HasThumbnail)
-	assert.Equal(t, image.Pt(320, 180), phototest.DecodeSize(t, downloadFile(f.reporter, getAttachmentPath(attachment)+"/thumb")))
+	assert.Equal(t, image.Pt(320, 180), phototest.DecodeSize(t, downloadFile(fixture.reporter, getAttachmentPath(attachment)+"/thumb")))
 }
 
 func TestUploadToInvisibleTicketIsNotFound(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
 
-	for _, outsider := range []*servertest.Client{f.technician, f.SignUpSupervisor("Olga")} {
+	for _, outsider := range []*servertest.Client{fixture.technician, fixture.SignUpSupervisor("Olga")} {
 		sendUpload(outsider, buildPhotoForm(t, ticket.ID)).RequireError(http.StatusNotFound)
 	}
 }
 
 func TestClosedTicketAcceptsQueuedAttachment(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket(api.TicketStatusClosed)
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket(api.TicketStatusClosed)
 
-	sendUpload(f.reporter, buildPhotoForm(t, ticket.ID)).RequireStatus(http.StatusCreated)
+	sendUpload(fixture.reporter, buildPhotoForm(t, ticket.ID)).RequireStatus(http.StatusCreated)
 }
 
 func TestFormerAssigneeUploadsWithoutRegainingReadAccess(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, f.prepareAssignedTicket(api.TicketStatusOpen), buildAssignment(f.supervisor))
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, fixture.prepareAssignedTicket(api.TicketStatusOpen), buildAssignment(fixture.supervisor))
 
-	attachment := uploadPhoto(t, f.technician, ticket.ID)
+	attachment := uploadPhoto(t, fixture.technician, ticket.ID)
 
-	f.technician.Get(getAttachmentPath(attachment)).RequireError(http.StatusNotFound)
+	fixture.technician.Get(getAttachmentPath(attachment)).RequireError(http.StatusNotFound)
 }

@@ -17,8 +17,8 @@ import (
 func TestUploadRejectsInvalidContentWithReason(t *testing.T) {
 	t.Parallel()
 	const supportedFormats = "JPEG photo, or an MP4 or MOV video"
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
 	cases := map[string]struct {
 		content        []byte
 		expectedStatus int
@@ -33,74 +33,74 @@ func TestUploadRejectsInvalidContentWithReason(t *testing.T) {
 		"too many bytes":   {buildVideoOfSize(50_000_001), 413, "50 MB"},
 	}
 	for name, testCase := range cases {
-		response := sendUpload(f.reporter, buildUploadForm(t, ticket.ID, testCase.content))
+		response := sendUpload(fixture.reporter, buildUploadForm(t, ticket.ID, testCase.content))
 
 		assert.Contains(t, response.RequireError(testCase.expectedStatus).Message, testCase.expectedReason, name)
-		assert.Empty(t, listMediaFiles(t, f.Server), name)
+		assert.Empty(t, listMediaFiles(t, fixture.Server), name)
 	}
 }
 
 func TestUploadAcceptsFileOfExactSizeLimit(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	attachment := addAttachment(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(50_000_000)))
+	attachment := addAttachment(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(50_000_000)))
 
 	assert.EqualValues(t, 50_000_000, attachment.SizeBytes)
 }
 
 func TestUploadNamesMalformedField(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
 	for _, field := range []string{"ticketId", "clientId", "thumbnail"} {
 		form := buildPhotoForm(t, ticket.ID)
 		form.fields[field] = "?\x00"
 
-		sendUpload(f.reporter, form).RequireFieldError(field)
+		sendUpload(fixture.reporter, form).RequireFieldError(field)
 	}
 }
 
 func TestUploadNamesMissingField(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
 	for _, field := range []string{"ticketId", "clientId"} {
 		form := buildPhotoForm(t, ticket.ID)
 		delete(form.fields, field)
 
-		sendUpload(f.reporter, form).RequireFieldError(field)
+		sendUpload(fixture.reporter, form).RequireFieldError(field)
 	}
 }
 
 func TestUploadRequiresFile(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	sendUpload(f.reporter, buildUploadForm(t, reportTicket(f.reporter).ID, nil)).RequireFieldError("file")
+	sendUpload(fixture.reporter, buildUploadForm(t, reportTicket(fixture.reporter).ID, nil)).RequireFieldError("file")
 }
 
 func TestUploadRejectsFormWithoutClosingBoundary(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	body := buildPhotoForm(t, reportTicket(f.reporter).ID).encodeBody()
+	fixture := startOrganisation(t)
+	body := buildPhotoForm(t, reportTicket(fixture.reporter).ID).encodeBody()
 
-	response := f.reporter.Do(newUploadRequest(f.reporter, bytes.NewReader(body[:len(body)-100])))
+	response := fixture.reporter.Do(newUploadRequest(fixture.reporter, bytes.NewReader(body[:len(body)-100])))
 
 	response.RequireFieldError("file")
 }
 
 func TestUploadRejectsJSONBody(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	f.reporter.Post("/attachments", jsonObject{}).RequireFieldError("body")
+	fixture.reporter.Post("/attachments", jsonObject{}).RequireFieldError("body")
 }
 
 func TestUploadRejectsInvalidVideoThumbnail(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	form := buildUploadForm(t, reportTicket(f.reporter).ID, buildVideoOfSize(1000))
+	fixture := startOrganisation(t)
+	form := buildUploadForm(t, reportTicket(fixture.reporter).ID, buildVideoOfSize(1000))
 	thumbnailsByStatus := map[int]string{
 		http.StatusUnsupportedMediaType:  base64.StdEncoding.EncodeToString([]byte("not a JPEG")),
 		http.StatusRequestEntityTooLarge: strings.Repeat("A", 2_000_004),
@@ -108,6 +108,6 @@ func TestUploadRejectsInvalidVideoThumbnail(t *testing.T) {
 	for expectedStatus, thumbnail := range thumbnailsByStatus {
 		form.fields["thumbnail"] = thumbnail
 
-		assert.Contains(t, sendUpload(f.reporter, form).RequireError(expectedStatus).Message, "thumbnail")
+		assert.Contains(t, sendUpload(fixture.reporter, form).RequireError(expectedStatus).Message, "thumbnail")
 	}
 }

@@ -18,11 +18,11 @@ import (
 	"snagline/internal/server/servertest"
 )
 
-const departingUserName = "Zephyrine Quackenbush"
+const deletedDisplayName = "Zephyrine Quackenbush"
 
 // erasureFixture has a technician with data in every feature.
 type erasureFixture struct {
-	ticketFixture
+	organisationFixture
 	reportedTicket api.Ticket
 	assignedTicket api.Ticket
 	// personalValues must occur in no table after the deletion.
@@ -31,23 +31,23 @@ type erasureFixture struct {
 
 func startErasureFixture(t *testing.T) erasureFixture {
 	t.Helper()
-	f := erasureFixture{ticketFixture: startTicketFixture(t)}
-	user := f.technician
+	fixture := erasureFixture{organisationFixture: startOrganisation(t)}
+	user := fixture.technician
 	pushToken := strings.Repeat("ab12", 16)
-	user.Patch("/me", jsonObject{"displayName": departingUserName}).RequireStatus(http.StatusOK)
-	user.Put("/me/push-token", api.PushTokenInput{Token: pushToken, Platform: "ios"}).RequireStatus(http.StatusNoContent)
+	user.Patch("/me", jsonObject{"displayName": deletedDisplayName}).RequireStatus(http.StatusOK)
+	registerPushToken(user, pushToken)
 	user.Post("/ai/draft", api.DraftInput{Text: "The tap drips"}).RequireStatus(http.StatusOK)
-	f.reportedTicket = reportTicket(user)
-	f.assignedTicket = addEvent(user, f.prepareAssignedTicket("in_progress"), buildComment("On my way"))
-	uploadPhoto(t, user, f.assignedTicket.ID)
-	issueResetCode(f.supervisor, user)
-	sendSignIn(f.Server, user.User.Email, "wrong password")
-	storedUser, err := account.LoadUser(f.DB, user.User.ID)
+	fixture.reportedTicket = reportTicket(user)
+	fixture.assignedTicket = addEvent(user, fixture.prepareAssignedTicket("in_progress"), buildComment("On my way"))
+	uploadPhoto(t, user, fixture.assignedTicket.ID)
+	issueResetCode(fixture.supervisor, user)
+	sendSignIn(fixture.Server, user.User.Email, "wrong password")
+	storedUser, err := account.LoadUser(fixture.DB, user.User.ID)
 	require.NoError(t, err)
 
 	emailHash := fmt.Sprintf("%x", sha256.Sum256([]byte(user.User.Email)))
-	f.personalValues = append(strings.Fields(departingUserName), user.User.Email, emailHash, storedUser.PasswordHash, pushToken)
-	return f
+	fixture.personalValues = append(strings.Fields(deletedDisplayName), user.User.Email, emailHash, storedUser.PasswordHash, pushToken)
+	return fixture
 }
 
 func executeDeletion(server *servertest.Server, client *servertest.Client) api.DeletionRequest {
@@ -64,108 +64,108 @@ func (f erasureFixture) runDeletionJob(ctx context.Context, request api.Deletion
 
 func TestDeletionLeavesNoPersonalDataInAnyTableOrMediaStore(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	require.NotEmpty(t, listMediaFiles(t, f.Server))
-	for _, value := range f.personalValues {
-		require.NotEmpty(t, findTablesContaining(t, f.Server, value), value)
+	fixture := startErasureFixture(t)
+	require.NotEmpty(t, listMediaFiles(t, fixture.Server))
+	for _, value := range fixture.personalValues {
+		require.NotEmpty(t, findTablesContaining(t, fixture.Server, value), value)
 	}
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
-	assert.Empty(t, listMediaFiles(t, f.Server))
-	for _, value := range f.personalValues {
-		assert.Empty(t, findTablesContaining(t, f.Server, value), value)
+	assert.Empty(t, listMediaFiles(t, fixture.Server))
+	for _, value := range fixture.personalValues {
+		assert.Empty(t, findTablesContaining(t, fixture.Server, value), value)
 	}
 }
 
 func TestDeletionKeepsUserIDOnlyInHistory(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
+	fixture := startErasureFixture(t)
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
 	expectedTables := []string{"users", "tickets", "ticket_events", "deletion_requests", "river_job"}
-	assert.ElementsMatch(t, expectedTables, findTablesContaining(t, f.Server, f.technician.User.ID.String()))
+	assert.ElementsMatch(t, expectedTables, findTablesContaining(t, fixture.Server, fixture.technician.User.ID.String()))
 }
 
 func TestDeletedUserAppearsAnonymousToOthers(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
+	fixture := startErasureFixture(t)
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
 	for _, response := range []*servertest.Response{
-		f.supervisor.Get(getTicketPath(f.reportedTicket)),
-		f.reporter.Get(getTicketPath(f.assignedTicket)),
-		f.reporter.Get("/notifications"),
+		fixture.supervisor.Get(getTicketPath(fixture.reportedTicket)),
+		fixture.reporter.Get(getTicketPath(fixture.assignedTicket)),
+		fixture.reporter.Get("/notifications"),
 	} {
 		assert.Contains(t, string(response.Body), `"displayName":"Deleted user"`)
-		assert.NotContains(t, string(response.Body), departingUserName)
+		assert.NotContains(t, string(response.Body), deletedDisplayName)
 	}
 }
 
 func TestDeletionChangesETagOfUserTickets(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	previousETag := fetchETag(f.supervisor, f.reportedTicket)
+	fixture := startErasureFixture(t)
+	previousETag := fetchETag(fixture.supervisor, fixture.reportedTicket)
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
-	assert.NotEqual(t, previousETag, fetchETag(f.supervisor, f.reportedTicket))
+	assert.NotEqual(t, previousETag, fetchETag(fixture.supervisor, fixture.reportedTicket))
 }
 
 func TestDeletionReassignsActiveTicketsToSupervisor(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
+	fixture := startErasureFixture(t)
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
-	assert.Equal(t, &f.supervisor.User.ID, fetchTicket(f.supervisor, f.assignedTicket).AssigneeID)
+	assert.Equal(t, &fixture.supervisor.User.ID, fetchTicket(fixture.supervisor, fixture.assignedTicket).AssigneeID)
 }
 
 func TestDeletionKeepsOtherUsersAttachments(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	photo := uploadPhoto(t, f.supervisor, f.reportedTicket.ID)
+	fixture := startErasureFixture(t)
+	photo := uploadPhoto(t, fixture.supervisor, fixture.reportedTicket.ID)
 
-	executeDeletion(f.Server, f.technician)
+	executeDeletion(fixture.Server, fixture.technician)
 
-	f.supervisor.Get("/attachments/" + photo.ID.String()).RequireStatus(http.StatusOK)
+	fixture.supervisor.Get(getAttachmentPath(photo)).RequireStatus(http.StatusOK)
 }
 
 func TestDeletionJobChangesNothingOnSecondRun(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	request := executeDeletion(f.Server, f.technician)
-	expectedTables := dumpTables(t, f.Server)
+	fixture := startErasureFixture(t)
+	request := executeDeletion(fixture.Server, fixture.technician)
+	expectedTables := dumpTables(t, fixture.Server)
 
-	require.NoError(t, f.runDeletionJob(t.Context(), request))
+	require.NoError(t, fixture.runDeletionJob(t.Context(), request))
 
-	assert.Equal(t, expectedTables, dumpTables(t, f.Server))
+	assert.Equal(t, expectedTables, dumpTables(t, fixture.Server))
 }
 
 func TestDeletionJobChangesNothingIfLastStatementFails(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	request := requestDeletion(f.technician)
-	require.NoError(t, f.DB.Exec("ALTER TABLE deletion_requests ADD CHECK (state <> 'done')").Error)
-	expectedTables := dumpTables(t, f.Server)
+	fixture := startErasureFixture(t)
+	request := requestDeletion(fixture.technician)
+	require.NoError(t, fixture.DB.Exec("ALTER TABLE deletion_requests ADD CHECK (state <> 'done')").Error)
+	expectedTables := dumpTables(t, fixture.Server)
 
-	require.Error(t, f.runDeletionJob(t.Context(), request))
+	require.Error(t, fixture.runDeletionJob(t.Context(), request))
 
-	assert.Equal(t, expectedTables, dumpTables(t, f.Server))
+	assert.Equal(t, expectedTables, dumpTables(t, fixture.Server))
 }
 
 func TestDeletionRunsForMemberRemovedAfterRequest(t *testing.T) {
 	t.Parallel()
-	f := startErasureFixture(t)
-	requestDeletion(f.technician)
-	f.removeMember(f.technician)
+	fixture := startErasureFixture(t)
+	requestDeletion(fixture.technician)
+	fixture.removeMember(fixture.technician)
 
-	f.Clock.Advance(deletion.GracePeriod)
-	f.RunDueJobs()
+	fixture.Clock.Advance(deletion.GracePeriod)
+	fixture.RunDueJobs()
 
-	assert.Empty(t, findTablesContaining(t, f.Server, departingUserName))
+	assert.Empty(t, findTablesContaining(t, fixture.Server, deletedDisplayName))
 }
 
 func TestDeletedSoleMemberEmailCanSignUpAgain(t *testing.T) {

@@ -22,7 +22,7 @@ func sendDeletionCancellation(client *servertest.Client, request api.DeletionReq
 
 func TestDeletionRequestIsScheduledInSevenDays(t *testing.T) {
 	t.Parallel()
-	request := requestDeletion(startTicketFixture(t).reporter)
+	request := requestDeletion(startOrganisation(t).reporter)
 
 	assert.Equal(t, api.DeletionStatePending, request.State)
 	assert.Equal(t, request.RequestedAt.AddDate(0, 0, 7), request.ScheduledAt)
@@ -30,7 +30,7 @@ func TestDeletionRequestIsScheduledInSevenDays(t *testing.T) {
 
 func TestPendingDeletionRequestIsPartOfUser(t *testing.T) {
 	t.Parallel()
-	reporter := startTicketFixture(t).reporter
+	reporter := startOrganisation(t).reporter
 
 	request := requestDeletion(reporter)
 
@@ -40,7 +40,7 @@ func TestPendingDeletionRequestIsPartOfUser(t *testing.T) {
 
 func TestRepeatedDeletionRequestReturnsPendingOne(t *testing.T) {
 	t.Parallel()
-	reporter := startTicketFixture(t).reporter
+	reporter := startOrganisation(t).reporter
 	request := requestDeletion(reporter)
 
 	response := reporter.Post("/deletion-requests", nil)
@@ -50,7 +50,7 @@ func TestRepeatedDeletionRequestReturnsPendingOne(t *testing.T) {
 
 func TestDeletionDoesNotRunBeforeItsDate(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	requestDeletion(fixture.reporter)
 
 	fixture.Clock.Advance(deletion.GracePeriod - time.Hour)
@@ -61,7 +61,7 @@ func TestDeletionDoesNotRunBeforeItsDate(t *testing.T) {
 
 func TestCancelledDeletionDoesNotRun(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	sendDeletionCancellation(fixture.reporter, requestDeletion(fixture.reporter)).RequireStatus(http.StatusNoContent)
 
 	fixture.Clock.Advance(deletion.GracePeriod)
@@ -72,7 +72,7 @@ func TestCancelledDeletionDoesNotRun(t *testing.T) {
 
 func TestCancelledDeletionJobDoesNotExecuteLaterRequest(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	sendDeletionCancellation(fixture.reporter, requestDeletion(fixture.reporter)).RequireStatus(http.StatusNoContent)
 	fixture.Clock.Advance(deletion.GracePeriod)
 	laterRequest := requestDeletion(fixture.reporter)
@@ -84,7 +84,7 @@ func TestCancelledDeletionJobDoesNotExecuteLaterRequest(t *testing.T) {
 
 func TestOnlyRequesterCanCancelDeletion(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	sendDeletionCancellation(fixture.supervisor, requestDeletion(fixture.reporter)).RequireError(http.StatusNotFound)
 }

@@ -32,15 +32,15 @@ func (b *observedBuffer) Write(chunk []byte) (int, error) {
 	return b.content.Write(chunk)
 }
 
-func startLargeExportFixture(t *testing.T) (f ticketFixture, oldestTicket api.Ticket) {
+func startLargeExportFixture(t *testing.T) (f organisationFixture, oldestTicket api.Ticket) {
 	t.Helper()
-	f = startTicketFixture(t)
-	oldestTicket = reportTicket(f.reporter)
-	f.insertFillerTickets(t, largeExportTicketCount-1)
-	return f, oldestTicket
+	fixture = startOrganisation(t)
+	oldestTicket = reportTicket(fixture.reporter)
+	fixture.insertFillerTickets(t, largeExportTicketCount-1)
+	return fixture, oldestTicket
 }
 
-func (f ticketFixture) writeExport(t *testing.T, onWrite func()) []byte {
+func (f organisationFixture) writeExport(t *testing.T, onWrite func()) []byte {
 	t.Helper()
 	actor, err := f.Services.Accounts.Authenticate(t.Context(), f.supervisor.Token)
 	require.NoError(t, err)
@@ -51,7 +51,7 @@ func (f ticketFixture) writeExport(t *testing.T, onWrite func()) []byte {
 	return output.content.Bytes()
 }
 
-func (f ticketFixture) failTicketQueriesAfter(t *testing.T, successCount int32) {
+func (f organisationFixture) failTicketQueriesAfter(t *testing.T, successCount int32) {
 	t.Helper()
 	var queryCount atomic.Int32
 	require.NoError(t, f.DB.Callback().Query().Before("gorm:query").Register("inject_fault", func(db *gorm.DB) {
@@ -61,45 +61,45 @@ func (f ticketFixture) failTicketQueriesAfter(t *testing.T, successCount int32) 
 	}))
 }
 
-func TestExportHasEachTicketOnceDespiteAConcurrentUpdate(t *testing.T) {
+func TestExportHasEachTicketOnceDespiteConcurrentUpdate(t *testing.T) {
 	t.Parallel()
-	f, oldestTicket := startLargeExportFixture(t)
+	fixture, oldestTicket := startLargeExportFixture(t)
 
-	body := f.writeExport(t, sync.OnceFunc(func() { addEvent(f.reporter, oldestTicket, buildComment("Any news?")) }))
+	body := fixture.writeExport(t, sync.OnceFunc(func() { addEvent(fixture.reporter, oldestTicket, buildComment("Any news?")) }))
 
 	numbers := listExportedNumbers(t, parseExport(t, body))
 	assert.Len(t, numbers, largeExportTicketCount)
 	assert.IsDecreasing(t, numbers)
 }
 
-func TestExportHoldsNoDatabaseConnectionDuringAWrite(t *testing.T) {
+func TestExportHoldsNoDatabaseConnectionDuringWrite(t *testing.T) {
 	t.Parallel()
-	f, _ := startLargeExportFixture(t)
-	pool, err := f.DB.DB()
+	fixture, _ := startLargeExportFixture(t)
+	pool, err := fixture.DB.DB()
 	require.NoError(t, err)
 	var connectionCounts []int
 
-	f.writeExport(t, func() { connectionCounts = append(connectionCounts, pool.Stats().InUse) })
+	fixture.writeExport(t, func() { connectionCounts = append(connectionCounts, pool.Stats().InUse) })
 
 	require.Greater(t, len(connectionCounts), 1)
 	assert.Zero(t, slices.Max(connectionCounts))
 }
 
-func TestExportReportsAFailureOfItsFirstBatch(t *testing.T) {
+func TestExportReportsFailureOfItsFirstBatch(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	f.failTicketQueriesAfter(t, 0)
+	fixture := startOrganisation(t)
+	fixture.failTicketQueriesAfter(t, 0)
 
-	f.supervisor.Get(exportPath).RequireError(http.StatusServiceUnavailable)
+	fixture.supervisor.Get(exportPath).RequireError(http.StatusServiceUnavailable)
 }
 
-func TestExportAbortsTheTransferOnALaterFailure(t *testing.T) {
+func TestExportAbortsTransferOnLaterFailure(t *testing.T) {
 	t.Parallel()
 	for _, encoding := range []string{"gzip", "identity"} {
 		t.Run(encoding, func(t *testing.T) {
-			f, _ := startLargeExportFixture(t)
-			f.failTicketQueriesAfter(t, 2)
-			request := f.supervisor.NewRequest(http.MethodGet, exportPath, nil)
+			fixture, _ := startLargeExportFixture(t)
+			fixture.failTicketQueriesAfter(t, 2)
+			request := fixture.supervisor.NewRequest(http.MethodGet, exportPath, nil)
 			request.Header.Set("Accept-Encoding", encoding)
 			response, err := http.DefaultClient.Do(request)
 			require.NoError(t, err)

@@ -54,7 +54,7 @@ func listExportedNumbers(t *testing.T, rows []map[string]string) []int {
 func TestExportDeclaresUTF8ToSpreadsheets(t *testing.T) {
 	t.Parallel()
 
-	response := startTicketFixture(t).supervisor.Get(exportPath)
+	response := startOrganisation(t).supervisor.Get(exportPath)
 
 	assert.Equal(t, "text/csv; charset=utf-8", response.Header.Get("Content-Type"))
 	assert.Regexp(t, "^\uFEFFNumber,Title,.*\r\n$", string(response.Body))
@@ -62,12 +62,12 @@ func TestExportDeclaresUTF8ToSpreadsheets(t *testing.T) {
 
 func TestExportRowHasLabelsNamesAndLocalTimes(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter, jsonObject{"category": "hvac", "location": `R&D <Lab> "Süd"`, "description": "Hot,\nand loud"})
-	ticket = f.advanceStatus(addEvent(f.supervisor, ticket, buildAssignment(f.technician)), "resolved")
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter, jsonObject{"category": "hvac", "location": `R&D <Lab> "Süd"`, "description": "Hot,\nand loud"})
+	ticket = fixture.advanceStatus(addEvent(fixture.supervisor, ticket, buildAssignment(fixture.technician)), "resolved")
 	formatTokyoTime := func(value time.Time) string { return value.Add(9 * time.Hour).Format(time.DateTime) }
 
-	rows := fetchExportRows(t, f.supervisor, "timeZone=Asia/Tokyo")
+	rows := fetchExportRows(t, fixture.supervisor, "timeZone=Asia/Tokyo")
 
 	assert.Equal(t, []map[string]string{{
 		"Number": "1", "Title": "Dripping tap", "Status": "Resolved", "Priority": "Medium", "Category": "HVAC",
@@ -80,41 +80,41 @@ func TestExportRowHasLabelsNamesAndLocalTimes(t *testing.T) {
 
 func TestExportEscapesFormulasInAllUserText(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	member := f.supervisor.AddMember("=1+1", account.RoleTechnician)
+	fixture := startOrganisation(t)
+	member := fixture.supervisor.AddMember("=1+1", account.RoleTechnician)
 	ticket := reportTicket(member, jsonObject{"title": "=1+1", "location": "=1+1", "description": "=1+1"})
-	addEvent(f.supervisor, ticket, buildAssignment(member))
+	addEvent(fixture.supervisor, ticket, buildAssignment(member))
 
-	row := fetchExportRows(t, f.supervisor, "")[0]
+	row := fetchExportRows(t, fixture.supervisor, "")[0]
 
 	for _, header := range []string{"Title", "Location", "Description", "Reporter", "Assignee"} {
 		assert.Equal(t, "'=1+1", row[header], header)
 	}
 }
 
-func TestExportHasTheSameTicketsAsTheList(t *testing.T) {
+func TestExportHasSameTicketsAsList(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	f.prepareAssignedTicket("in_progress")
-	reportTicket(f.reporter, jsonObject{"priority": "urgent", "category": "it"})
-	reportTicket(f.supervisor, jsonObject{"title": "Roof leak"})
-	reportTicket(f.SignUpSupervisor("Olga"))
-	f.Clock.Advance(5 * time.Hour)
+	fixture := startOrganisation(t)
+	fixture.prepareAssignedTicket("in_progress")
+	reportTicket(fixture.reporter, jsonObject{"priority": "urgent", "category": "it"})
+	reportTicket(fixture.supervisor, jsonObject{"title": "Roof leak"})
+	reportTicket(fixture.SignUpSupervisor("Olga"))
+	fixture.Clock.Advance(5 * time.Hour)
 
 	for _, query := range []string{
 		"scope=all", "scope=reported", "scope=all&status=in_progress", "scope=all&q=LEAK", "scope=all&priority=urgent",
 		"scope=all&category=it", "scope=all&unassigned=true", "scope=all&overdue=true",
-		"scope=all&assigneeId=" + f.technician.User.ID.String(),
+		"scope=all&assigneeId=" + fixture.technician.User.ID.String(),
 	} {
-		actual := listExportedNumbers(t, fetchExportRows(t, f.supervisor, query))
+		actual := listExportedNumbers(t, fetchExportRows(t, fixture.supervisor, query))
 
 		assert.NotEmpty(t, actual, query)
-		assert.ElementsMatch(t, listTicketNumbers(f.supervisor, query), actual, query)
+		assert.ElementsMatch(t, listTicketNumbers(fixture.supervisor, query), actual, query)
 	}
 }
 
-func TestExportRequiresASupervisor(t *testing.T) {
+func TestExportRequiresSupervisor(t *testing.T) {
 	t.Parallel()
 
-	startTicketFixture(t).technician.Get(exportPath + "?scope=reported").RequireError(http.StatusForbidden)
+	startOrganisation(t).technician.Get(exportPath + "?scope=reported").RequireError(http.StatusForbidden)
 }

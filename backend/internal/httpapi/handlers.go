@@ -36,7 +36,7 @@ type Services struct {
 type handlers struct {
 	assistantHandlers
 	attachmentHandlers
-	authHandlers
+	sessionHandlers
 	deletionHandlers
 	exportHandlers
 	healthHandlers
@@ -54,7 +54,7 @@ func newHandlers(services Services) *handlers {
 	return &handlers{
 		assistantHandlers:    assistantHandlers{assistant: services.Assistant},
 		attachmentHandlers:   attachmentHandlers{attachments: services.Attachments},
-		authHandlers:         authHandlers{accounts: services.Accounts, deletions: services.Deletions},
+		sessionHandlers:      sessionHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		deletionHandlers:     deletionHandlers{deletions: services.Deletions},
 		exportHandlers:       exportHandlers{exports: services.Exports},
 		healthHandlers:       healthHandlers{pingDatabase: services.PingDatabase},

@@ -25,7 +25,7 @@ var supervisorExits = map[string]func(actor, member *servertest.Client) *servert
 
 func TestLastSupervisorMustNameSuccessor(t *testing.T) {
 	t.Parallel()
-	supervisor := startTicketFixture(t).supervisor
+	supervisor := startOrganisation(t).supervisor
 
 	for name, sendExit := range supervisorExits {
 		assert.Equal(t, "last_supervisor", sendExit(supervisor, supervisor).RequireError(http.StatusConflict).Code, name)
@@ -63,7 +63,7 @@ func TestConcurrentExitsLeaveExactlyOneSupervisor(t *testing.T) {
 			// A third member keeps the sole-member exemption from applying.
 			sam.AddMember("Lee", account.RoleReporter)
 
-			counts := countParallelStatuses(2, func(index int) *servertest.Response {
+			statusCounts := countParallelStatuses(2, func(index int) *servertest.Response {
 				if index == 0 {
 					return sendFirstExit(sam, priya)
 				}
@@ -72,7 +72,7 @@ func TestConcurrentExitsLeaveExactlyOneSupervisor(t *testing.T) {
 
 			supervisorCount, err := account.CountSupervisors(server.DB, sam.User.OrgID, uuid.Nil)
 			require.NoError(t, err)
-			assert.EqualValues(t, 1, supervisorCount, "%s with %s: statuses=%v", firstName, secondName, counts)
+			assert.EqualValues(t, 1, supervisorCount, "%s with %s: statuses=%v", firstName, secondName, statusCounts)
 		}
 	}
 }

@@ -47,72 +47,72 @@ func buildNumberedLines(prefix string, lineCount int) string {
 
 func TestMembersListLocationsInNaturalOrder(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	importLocations(f.supervisor, "Room 10\nroom 2\nÉtage 1\nGym")
+	importLocations(fixture.supervisor, "Room 10\nroom 2\nÉtage 1\nGym")
 
-	assert.Equal(t, []string{"Étage 1", "Gym", "room 2", "Room 10"}, listLocationNames(f.reporter))
+	assert.Equal(t, []string{"Étage 1", "Gym", "room 2", "Room 10"}, listLocationNames(fixture.reporter))
 }
 
-func TestLocationImportSkipsRepeatsAndKeepsTheFirstSpelling(t *testing.T) {
+func TestLocationImportSkipsRepeatsAndKeepsFirstSpelling(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	importLocations(f.supervisor, "Library, Level 1")
+	fixture := startOrganisation(t)
+	importLocations(fixture.supervisor, "Library, Level 1")
 
-	result := importLocations(f.supervisor, "LIBRARY\tlevel 1\r\n\r\nCafé Süd\r\ncafé  süd\r\n")
+	result := importLocations(fixture.supervisor, "LIBRARY\tlevel 1\r\n\r\nCafé Süd\r\ncafé  süd\r\n")
 
 	assert.Equal(t, api.LocationImport{AddedCount: 1, DuplicateCount: 2}, result)
-	assert.Equal(t, []string{"Café Süd", "Library, Level 1"}, listLocationNames(f.supervisor))
+	assert.Equal(t, []string{"Café Süd", "Library, Level 1"}, listLocationNames(fixture.supervisor))
 }
 
-func TestLocationImportWithAnInvalidLineAddsNothing(t *testing.T) {
+func TestLocationImportWithInvalidLineAddsNothing(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	sendLocations(f.supervisor, "Gym\n"+strings.Repeat("x", 121)).RequireFieldError("text")
+	sendLocations(fixture.supervisor, "Gym\n"+strings.Repeat("x", 121)).RequireFieldError("text")
 
-	assert.Empty(t, fetchLocations(f.supervisor))
+	assert.Empty(t, fetchLocations(fixture.supervisor))
 }
 
-func TestConcurrentLocationImportsStayWithinTheLimit(t *testing.T) {
+func TestConcurrentLocationImportsStayWithinLimit(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	statusCounts := countParallelStatuses(4, func(index int) *servertest.Response {
-		return sendLocations(f.supervisor, buildNumberedLines(fmt.Sprint("Block ", index), 1000))
+		return sendLocations(fixture.supervisor, buildNumberedLines(fmt.Sprint("Block ", index), 1000))
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: 2, http.StatusBadRequest: 2}, statusCounts)
-	assert.Len(t, fetchLocations(f.supervisor), 2000)
+	assert.Len(t, fetchLocations(fixture.supervisor), 2000)
 }
 
-func TestLocationDeletionRemovesOnlyTheNamedLocations(t *testing.T) {
+func TestLocationDeletionRemovesOnlyNamedLocations(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	importLocations(f.supervisor, "Annex\nGym\nPool")
-	locations := fetchLocations(f.supervisor)
+	fixture := startOrganisation(t)
+	importLocations(fixture.supervisor, "Annex\nGym\nPool")
+	locations := fetchLocations(fixture.supervisor)
 
-	sendLocationDeletion(f.supervisor, locations[0].ID, locations[2].ID, uuid.New()).RequireStatus(http.StatusNoContent)
+	sendLocationDeletion(fixture.supervisor, locations[0].ID, locations[2].ID, uuid.New()).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, []string{"Gym"}, listLocationNames(f.supervisor))
+	assert.Equal(t, []string{"Gym"}, listLocationNames(fixture.supervisor))
 }
 
 func TestOnlySupervisorsChangeLocations(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	sendLocations(f.technician, "Gym").RequireError(http.StatusForbidden)
-	sendLocationDeletion(f.technician, uuid.New()).RequireError(http.StatusForbidden)
+	sendLocations(fixture.technician, "Gym").RequireError(http.StatusForbidden)
+	sendLocationDeletion(fixture.technician, uuid.New()).RequireError(http.StatusForbidden)
 }
 
 func TestLocationsAreIsolatedBetweenOrganisations(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	importLocations(f.supervisor, "Gym")
-	outsider := f.SignUpSupervisor("Olga")
+	fixture := startOrganisation(t)
+	importLocations(fixture.supervisor, "Gym")
+	outsider := fixture.SignUpSupervisor("Olga")
 
-	sendLocationDeletion(outsider, fetchLocations(f.supervisor)[0].ID).RequireStatus(http.StatusNoContent)
+	sendLocationDeletion(outsider, fetchLocations(fixture.supervisor)[0].ID).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, fetchLocations(outsider))
-	assert.Len(t, fetchLocations(f.supervisor), 1)
+	assert.Len(t, fetchLocations(fixture.supervisor), 1)
 }

@@ -79,7 +79,7 @@ func TestListMembersSearchesNameAndEmail(t *testing.T) {
 
 func TestListMembersFindsRenamedMember(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	fixture.reporter.Patch("/me", jsonObject{"displayName": "Ravi Whitfield"}).RequireStatus(http.StatusOK)
 
@@ -88,7 +88,7 @@ func TestListMembersFindsRenamedMember(t *testing.T) {
 
 func TestListAssignableMembersExcludesReporters(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	page := fetchMemberPage(fixture.supervisor, "assignable=true")
 
@@ -98,7 +98,7 @@ func TestListAssignableMembersExcludesReporters(t *testing.T) {
 
 func TestListMembersCountsOpenAndInProgressTickets(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, status := range []api.TicketStatus{"open", "in_progress", "resolved", "closed"} {
 		fixture.prepareAssignedTicket(status)
 	}

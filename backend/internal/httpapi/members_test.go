@@ -10,17 +10,13 @@ import (
 	"snagline/internal/server/servertest"
 )
 
-func getMemberPath(member *servertest.Client) string {
-	return "/members/" + member.User.ID.String()
-}
-
 func sendDemotion(supervisor, member *servertest.Client) *servertest.Response {
 	return supervisor.Patch(getMemberPath(member), api.MemberUpdate{Role: api.RoleReporter})
 }
 
 func TestRoleChangeAppliesToExistingSession(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	response := fixture.supervisor.Patch(getMemberPath(fixture.reporter), api.MemberUpdate{Role: api.RoleSupervisor})
 
@@ -30,14 +26,14 @@ func TestRoleChangeAppliesToExistingSession(t *testing.T) {
 
 func TestRoleChangeRejectsUnknownRole(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	fixture.supervisor.Patch(getMemberPath(fixture.reporter), jsonObject{"role": "owner"}).RequireFieldError("role")
 }
 
 func TestTeamRoutesRequireSupervisor(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	memberPath := getMemberPath(fixture.supervisor)
 
 	for _, client := range []*servertest.Client{fixture.technician, fixture.reporter} {
@@ -52,7 +48,7 @@ func TestTeamRoutesRequireSupervisor(t *testing.T) {
 
 func TestRemovalEndsAccess(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	resetCode := issueResetCode(fixture.supervisor, fixture.reporter)
 
 	fixture.removeMember(fixture.reporter)
@@ -64,7 +60,7 @@ func TestRemovalEndsAccess(t *testing.T) {
 
 func TestRemovalReplacesInviteCode(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	previousCode := fixture.supervisor.GetInviteCode()
 
 	fixture.removeMember(fixture.reporter)
@@ -74,7 +70,7 @@ func TestRemovalReplacesInviteCode(t *testing.T) {
 
 func TestRemovalFreesEmailForAnotherOrganisation(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	otherSupervisor := fixture.SignUpSupervisor("Olga")
 
 	fixture.removeMember(fixture.reporter)
@@ -85,7 +81,7 @@ func TestRemovalFreesEmailForAnotherOrganisation(t *testing.T) {
 
 func TestRemovedMemberLeavesTeam(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	fixture.removeMember(fixture.technician)
 
@@ -95,7 +91,7 @@ func TestRemovedMemberLeavesTeam(t *testing.T) {
 
 func TestRemovedMemberKeepsNameOnTickets(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	ticket := reportTicket(fixture.reporter)
 
 	fixture.removeMember(fixture.reporter)

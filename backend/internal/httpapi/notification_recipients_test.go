@@ -12,7 +12,7 @@ import (
 )
 
 // countByRecipient returns the supervisor's, the technician's and the reporter's count of kind.
-func (f ticketFixture) countByRecipient(kind api.NotificationKind) recipientCounts {
+func (f organisationFixture) countByRecipient(kind api.NotificationKind) recipientCounts {
 	return recipientCounts{
 		supervisor: countNotifications(f.supervisor, kind),
 		technician: countNotifications(f.technician, kind),
@@ -22,93 +22,93 @@ func (f ticketFixture) countByRecipient(kind api.NotificationKind) recipientCoun
 
 type recipientCounts struct{ supervisor, technician, reporter int }
 
-func TestNewTicketNotifiesTheOrganisationsOtherSupervisors(t *testing.T) {
+func TestNewTicketNotifiesOrganisationsOtherSupervisors(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	author := f.supervisor.AddMember("Rosa", account.RoleSupervisor)
-	outsider := f.SignUpSupervisor("Olga")
+	fixture := startOrganisation(t)
+	author := fixture.supervisor.AddMember("Rosa", account.RoleSupervisor)
+	outsider := fixture.SignUpSupervisor("Olga")
 
 	reportTicket(author)
 
-	assert.Equal(t, recipientCounts{supervisor: 1}, f.countByRecipient("created"))
+	assert.Equal(t, recipientCounts{supervisor: 1}, fixture.countByRecipient("created"))
 	assert.Empty(t, fetchNotifications(author).Items)
 	assert.Empty(t, fetchNotifications(outsider).Items)
 }
 
-func TestAssignmentNotifiesOnlyTheAssignee(t *testing.T) {
+func TestAssignmentNotifiesOnlyAssignee(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	f.prepareAssignedTicket("open")
+	fixture.prepareAssignedTicket("open")
 
-	assert.Equal(t, recipientCounts{technician: 1}, f.countByRecipient("assignment"))
+	assert.Equal(t, recipientCounts{technician: 1}, fixture.countByRecipient("assignment"))
 }
 
-func TestChangeNotifiesTheReporterAndTheAssignee(t *testing.T) {
+func TestChangeNotifiesReporterAndAssignee(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("open")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("open")
 
 	for kind, event := range map[api.NotificationKind]jsonObject{
 		"status":   buildStatusChange("open", "in_progress").withField("text", "Started"),
 		"comment":  buildComment("Hello"),
 		"priority": buildPriorityChange("high"),
 	} {
-		addEvent(f.supervisor, ticket, event)
+		addEvent(fixture.supervisor, ticket, event)
 
-		assert.Equal(t, recipientCounts{technician: 1, reporter: 1}, f.countByRecipient(kind), kind)
+		assert.Equal(t, recipientCounts{technician: 1, reporter: 1}, fixture.countByRecipient(kind), kind)
 	}
 }
 
 func TestActorIsNotNotified(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	addEvent(f.technician, f.prepareAssignedTicket("open"), buildComment("On my way"))
+	addEvent(fixture.technician, fixture.prepareAssignedTicket("open"), buildComment("On my way"))
 
-	assert.Equal(t, recipientCounts{reporter: 1}, f.countByRecipient("comment"))
+	assert.Equal(t, recipientCounts{reporter: 1}, fixture.countByRecipient("comment"))
 }
 
-func TestAuthorWhoIsAlsoTheAssigneeIsNotifiedOnce(t *testing.T) {
+func TestAuthorWhoIsAlsoAssigneeIsNotifiedOnce(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, reportTicket(f.technician), buildAssignment(f.technician))
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, reportTicket(fixture.technician), buildAssignment(fixture.technician))
 
-	addEvent(f.supervisor, ticket, buildComment("Hello"))
+	addEvent(fixture.supervisor, ticket, buildComment("Hello"))
 
-	assert.Equal(t, recipientCounts{technician: 1}, f.countByRecipient("comment"))
+	assert.Equal(t, recipientCounts{technician: 1}, fixture.countByRecipient("comment"))
 }
 
 func TestFormerAssigneeIsNotNotified(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, f.prepareAssignedTicket("open"), buildAssignment(f.supervisor))
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, fixture.prepareAssignedTicket("open"), buildAssignment(fixture.supervisor))
 
-	addEvent(f.reporter, ticket, buildComment("Hello"))
+	addEvent(fixture.reporter, ticket, buildComment("Hello"))
 
-	assert.Equal(t, recipientCounts{supervisor: 1}, f.countByRecipient("comment"))
+	assert.Equal(t, recipientCounts{supervisor: 1}, fixture.countByRecipient("comment"))
 }
 
 func TestRemovedMemberGetsNoNotificationRecord(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	f.removeMember(f.reporter)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	fixture.removeMember(fixture.reporter)
 
-	addEvent(f.supervisor, ticket, buildComment("Hello"))
+	addEvent(fixture.supervisor, ticket, buildComment("Hello"))
 
 	var recordCount int64
-	require.NoError(t, f.DB.Table("notifications").Where("user_id = ?", f.reporter.User.ID).Count(&recordCount).Error)
+	require.NoError(t, fixture.DB.Table("notifications").Where("user_id = ?", fixture.reporter.User.ID).Count(&recordCount).Error)
 	assert.Zero(t, recordCount)
 }
 
-func TestFailedNotificationRollsBackTheChange(t *testing.T) {
+func TestFailedNotificationRollsBackChange(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	require.NoError(t, f.DB.Exec("ALTER TABLE notifications ADD CHECK (kind <> 'priority')").Error)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	require.NoError(t, fixture.DB.Exec("ALTER TABLE notifications ADD CHECK (kind <> 'priority')").Error)
 
-	sendEvent(f.supervisor, ticket, buildPriorityChange("high")).RequireError(http.StatusInternalServerError)
+	sendEvent(fixture.supervisor, ticket, buildPriorityChange("high")).RequireError(http.StatusInternalServerError)
 
-	assert.Equal(t, ticket, fetchTicket(f.reporter, ticket))
+	assert.Equal(t, ticket, fetchTicket(fixture.reporter, ticket))
 }

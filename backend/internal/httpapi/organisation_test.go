@@ -24,7 +24,7 @@ func TestNewOrganisationHasDefaultResolutionTargets(t *testing.T) {
 
 func TestOnlySupervisorsSeeInviteCode(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	assert.NotNil(t, fetchOrganisation(fixture.supervisor).InviteCode)
 	assert.Nil(t, fetchOrganisation(fixture.technician).InviteCode)

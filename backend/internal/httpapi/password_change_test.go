@@ -38,7 +38,7 @@ func TestChangePasswordEndsOtherSessions(t *testing.T) {
 
 func TestChangePasswordRevokesOnlyOwnResetCode(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	ownCode := issueResetCode(fixture.supervisor, fixture.reporter)
 	otherCode := issueResetCode(fixture.supervisor, fixture.technician)
 

@@ -21,14 +21,14 @@ func issueResetCode(supervisor, member *servertest.Client) string {
 	return servertest.Decode[api.ResetCode](response, http.StatusCreated).ResetCode
 }
 
-func (f ticketFixture) sendPasswordReset(member *servertest.Client, resetCode string) *servertest.Response {
+func (f organisationFixture) sendPasswordReset(member *servertest.Client, resetCode string) *servertest.Response {
 	input := api.PasswordResetInput{Email: member.User.Email, ResetCode: resetCode, NewPassword: newPassword}
 	return f.Anonymous.Post("/auth/password-reset", input)
 }
 
 func TestResetPasswordAcceptsCodeAsTyped(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	code := strings.ToLower(issueResetCode(fixture.supervisor, fixture.reporter))
 
 	fixture.sendPasswordReset(fixture.reporter, code[:4]+" - "+code[4:]).RequireStatus(http.StatusNoContent)
@@ -38,7 +38,7 @@ func TestResetPasswordAcceptsCodeAsTyped(t *testing.T) {
 
 func TestResetPasswordEndsSessions(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	code := issueResetCode(fixture.supervisor, fixture.reporter)
 
 	fixture.sendPasswordReset(fixture.reporter, code).RequireStatus(http.StatusNoContent)
@@ -48,17 +48,17 @@ func TestResetPasswordEndsSessions(t *testing.T) {
 
 func TestResetCodeWorksOnceUnderConcurrency(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	code := issueResetCode(fixture.supervisor, fixture.reporter)
 
-	counts := countParallelStatuses(6, func(int) *servertest.Response { return fixture.sendPasswordReset(fixture.reporter, code) })
+	statusCounts := countParallelStatuses(6, func(int) *servertest.Response { return fixture.sendPasswordReset(fixture.reporter, code) })
 
-	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusUnauthorized: 5}, counts)
+	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusUnauthorized: 5}, statusCounts)
 }
 
 func TestResetCodeExpiresAfterOneHour(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for age, expectedStatus := range map[time.Duration]int{59 * time.Minute: http.StatusNoContent, time.Hour: http.StatusUnauthorized} {
 		code := issueResetCode(fixture.supervisor, fixture.reporter)
 
@@ -70,7 +70,7 @@ func TestResetCodeExpiresAfterOneHour(t *testing.T) {
 
 func TestResetCodeExpiresAfterFiveWrongAttempts(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for failureCount, expectedStatus := range map[int]int{4: http.StatusNoContent, 5: http.StatusUnauthorized} {
 		member := fixture.supervisor.AddMember("Lee", account.RoleReporter)
 		code := issueResetCode(fixture.supervisor, member)
@@ -85,7 +85,7 @@ func TestResetCodeExpiresAfterFiveWrongAttempts(t *testing.T) {
 
 func TestResetCodeIsReplacedByNewerCode(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	olderCode := issueResetCode(fixture.supervisor, fixture.reporter)
 
 	issueResetCode(fixture.supervisor, fixture.reporter)
@@ -95,7 +95,7 @@ func TestResetCodeIsReplacedByNewerCode(t *testing.T) {
 
 func TestResetCodeDoesNotWorkForAnotherMember(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	code := issueResetCode(fixture.supervisor, fixture.reporter)
 
 	fixture.sendPasswordReset(fixture.supervisor, code).RequireError(http.StatusUnauthorized)
@@ -103,7 +103,7 @@ func TestResetCodeDoesNotWorkForAnotherMember(t *testing.T) {
 
 func TestResetCodeSurvivesInvalidNewPassword(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	code := issueResetCode(fixture.supervisor, fixture.reporter)
 	input := api.PasswordResetInput{Email: fixture.reporter.User.Email, ResetCode: code, NewPassword: "short"}
 
@@ -114,7 +114,7 @@ func TestResetCodeSurvivesInvalidNewPassword(t *testing.T) {
 
 func TestResetCodeIsRevokedWhenIssuerIsRemoved(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	issuer := fixture.supervisor.AddMember("Priya", account.RoleSupervisor)
 	code := issueResetCode(issuer, fixture.supervisor)
 
@@ -125,7 +125,7 @@ func TestResetCodeIsRevokedWhenIssuerIsRemoved(t *testing.T) {
 
 func TestResetCodeIsRevokedWhenIssuerIsDemoted(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	issuer := fixture.supervisor.AddMember("Priya", account.RoleSupervisor)
 	code := issueResetCode(issuer, fixture.supervisor)
 

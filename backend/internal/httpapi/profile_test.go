@@ -49,7 +49,7 @@ func TestUpdateProfileWithInvalidNameChangesNothing(t *testing.T) {
 
 func TestUpdateProfileIgnoresRoleAndOrganisation(t *testing.T) {
 	t.Parallel()
-	reporter := startTicketFixture(t).reporter
+	reporter := startOrganisation(t).reporter
 
 	reporter.Patch("/me", jsonObject{"role": "supervisor", "orgId": uuid.New()}).RequireStatus(http.StatusOK)
 

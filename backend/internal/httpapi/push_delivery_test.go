@@ -12,7 +12,7 @@ import (
 	"snagline/internal/push"
 )
 
-func (f ticketFixture) listPushJobValues(t *testing.T, column string) []string {
+func (f organisationFixture) listPushJobValues(t *testing.T, column string) []string {
 	t.Helper()
 	var values []string
 	require.NoError(t, f.DB.Table("river_job").Where("kind = ?", push.Delivery{}.Kind()).Pluck(column, &values).Error)
@@ -21,17 +21,17 @@ func (f ticketFixture) listPushJobValues(t *testing.T, column string) []string {
 
 func TestAssignmentIsPushedToAssignee(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "phone")
-	ticket := f.prepareAssignedTicket(api.TicketStatusOpen)
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "phone")
+	ticket := fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-	f.RunDueJobs()
+	fixture.RunDueJobs()
 
-	records := f.Pushes.ListRecords(f.technician.User.ID)
+	records := fixture.Pushes.ListRecords(fixture.technician.User.ID)
 	require.Len(t, records, 1)
 	assert.Equal(t, push.PlatformAndroid, records[0].Device.Platform)
 	assert.Equal(t, push.Message{
-		NotificationID: fetchNotifications(f.technician).Items[0].ID,
+		NotificationID: fetchNotifications(fixture.technician).Items[0].ID,
 		TicketID:       ticket.ID,
 		Title:          "#1 Dripping tap",
 		Body:           "Sam assigned this to you · Kitchen",
@@ -41,13 +41,13 @@ func TestAssignmentIsPushedToAssignee(t *testing.T) {
 
 func TestReminderIsPushedAlthoughItHasNoEvent(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	reportTicket(f.reporter, jsonObject{"priority": "urgent"})
-	registerPushToken(f.supervisor, "phone")
+	fixture := startOrganisation(t)
+	reportTicket(fixture.reporter, jsonObject{"priority": "urgent"})
+	registerPushToken(fixture.supervisor, "phone")
 
-	f.Clock.Advance(15 * time.Minute)
+	fixture.Clock.Advance(15 * time.Minute)
 
-	assert.Equal(t, []string{"phone"}, f.deliverPushes(f.supervisor))
+	assert.Equal(t, []string{"phone"}, fixture.deliverPushes(fixture.supervisor))
 }
 
 func TestPreferencesSuppressPushesOfTheirPriorityOnly(t *testing.T) {
@@ -63,17 +63,17 @@ func TestPreferencesSuppressPushesOfTheirPriorityOnly(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := startTicketFixture(t)
-			registerPushToken(f.supervisor, "phone")
-			f.supervisor.Patch("/me", jsonObject{"notifyPrefs": testCase.preferences}).RequireStatus(http.StatusOK)
+			fixture := startOrganisation(t)
+			registerPushToken(fixture.supervisor, "phone")
+			fixture.supervisor.Patch("/me", jsonObject{"notifyPrefs": testCase.preferences}).RequireStatus(http.StatusOK)
 			for _, priority := range []string{"low", "medium", "high", "urgent"} {
-				reportTicket(f.reporter, jsonObject{"priority": priority})
+				reportTicket(fixture.reporter, jsonObject{"priority": priority})
 			}
 
-			f.RunDueJobs()
+			fixture.RunDueJobs()
 
 			var actual []push.Priority
-			for _, record := range f.Pushes.ListRecords(f.supervisor.User.ID) {
+			for _, record := range fixture.Pushes.ListRecords(fixture.supervisor.User.ID) {
 				actual = append(actual, record.Message.Priority)
 			}
 			assert.ElementsMatch(t, testCase.expected, actual)
@@ -83,21 +83,21 @@ func TestPreferencesSuppressPushesOfTheirPriorityOnly(t *testing.T) {
 
 func TestRecipientWithoutTokenGetsNoPushJob(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	reportTicket(f.reporter)
+	reportTicket(fixture.reporter)
 
-	assert.Empty(t, f.listPushJobValues(t, "state"))
+	assert.Empty(t, fixture.listPushJobValues(t, "state"))
 }
 
 func TestPushJobArgumentsHoldOnlyIDs(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.supervisor, "phone")
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.supervisor, "phone")
 
-	reportTicket(f.reporter)
+	reportTicket(fixture.reporter)
 
-	arguments := f.listPushJobValues(t, "args")
+	arguments := fixture.listPushJobValues(t, "args")
 	require.Len(t, arguments, 1)
 	assert.Regexp(t, `^\{("\w+Id": "[0-9a-f-]{36}"(, )?)+\}$`, arguments[0])
 }

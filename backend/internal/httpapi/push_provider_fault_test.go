@@ -23,60 +23,60 @@ func (send stubPushSender) Send(ctx context.Context, _ push.Device, _ push.Messa
 }
 
 // startPushReplica gives the supervisor a token, and starts a replica whose jobs use sender.
-func (f ticketFixture) startPushReplica(sender stubPushSender) *servertest.Server {
+func (f organisationFixture) startPushReplica(sender stubPushSender) *servertest.Server {
 	registerPushToken(f.supervisor, "phone")
 	return f.StartReplica(func(options *server.Options) { options.PushSender = sender })
 }
 
 func TestUnregisteredPushTokenIsDeleted(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "other-phone")
-	replica := f.startPushReplica(func(context.Context) error { return push.ErrUnregistered })
-	reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "other-phone")
+	replica := fixture.startPushReplica(func(context.Context) error { return push.ErrUnregistered })
+	reportTicket(fixture.reporter)
 
 	replica.RunDueJobs()
 
-	assert.Equal(t, []string{"other-phone"}, f.listStoredPushTokens(t))
+	assert.Equal(t, []string{"other-phone"}, fixture.listStoredPushTokens(t))
 }
 
 func TestRejectedPushIsCancelledAndKeepsItsToken(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	replica := f.startPushReplica(func(context.Context) error { return push.ErrRejected })
-	reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	replica := fixture.startPushReplica(func(context.Context) error { return push.ErrRejected })
+	reportTicket(fixture.reporter)
 
 	replica.RunDueJobs()
 
-	assert.Equal(t, []string{"cancelled"}, f.listPushJobValues(t, "state"))
-	assert.Equal(t, []string{"phone"}, f.listStoredPushTokens(t))
+	assert.Equal(t, []string{"cancelled"}, fixture.listPushJobValues(t, "state"))
+	assert.Equal(t, []string{"phone"}, fixture.listStoredPushTokens(t))
 }
 
 func TestFailedPushIsRetriedAfterProvidersDelay(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	replica := f.startPushReplica(func(context.Context) error { return &push.RetryAfterError{Delay: 15 * time.Minute} })
-	reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	replica := fixture.startPushReplica(func(context.Context) error { return &push.RetryAfterError{Delay: 15 * time.Minute} })
+	reportTicket(fixture.reporter)
 	replica.RunDueJobs()
-	f.Clock.Advance(10 * time.Minute)
-	require.Empty(t, f.deliverPushes(f.supervisor))
+	fixture.Clock.Advance(10 * time.Minute)
+	require.Empty(t, fixture.deliverPushes(fixture.supervisor))
 
-	f.Clock.Advance(5 * time.Minute)
+	fixture.Clock.Advance(5 * time.Minute)
 
-	assert.Equal(t, []string{"phone"}, f.deliverPushes(f.supervisor))
+	assert.Equal(t, []string{"phone"}, fixture.deliverPushes(fixture.supervisor))
 }
 
 func TestHangingPushProviderLeavesRoutesResponsive(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	var hangingCount atomic.Int64
-	replica := f.startPushReplica(func(context.Context) error {
+	replica := fixture.startPushReplica(func(context.Context) error {
 		hangingCount.Add(1)
 		<-t.Context().Done()
 		return nil
 	})
 	replica.RunJobsInBackground()
-	client := f.reporter.ConnectTo(replica)
+	client := fixture.reporter.ConnectTo(replica)
 	pool, err := replica.DB.DB()
 	require.NoError(t, err)
 	pushCount := int64(pool.Stats().MaxOpenConnections + 1)

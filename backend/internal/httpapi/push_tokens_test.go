@@ -22,7 +22,7 @@ func registerPushToken(client *servertest.Client, token string) {
 }
 
 // deliverPushes runs the due jobs and returns the token of each push to the recipient.
-func (f ticketFixture) deliverPushes(recipient *servertest.Client) []string {
+func (f organisationFixture) deliverPushes(recipient *servertest.Client) []string {
 	f.RunDueJobs()
 	var tokens []string
 	for _, record := range f.Pushes.ListRecords(recipient.User.ID) {
@@ -31,7 +31,7 @@ func (f ticketFixture) deliverPushes(recipient *servertest.Client) []string {
 	return tokens
 }
 
-func (f ticketFixture) listStoredPushTokens(t *testing.T) []string {
+func (f organisationFixture) listStoredPushTokens(t *testing.T) []string {
 	t.Helper()
 	var tokens []string
 	require.NoError(t, f.DB.Table("push_tokens").Pluck("token", &tokens).Error)
@@ -40,100 +40,102 @@ func (f ticketFixture) listStoredPushTokens(t *testing.T) []string {
 
 func TestPushGoesToEachSessionOfUser(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "phone")
-	registerPushToken(f.technician.SignInAgain(), "tablet")
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "phone")
+	registerPushToken(fixture.technician.SignInAgain(), "tablet")
 
-	f.prepareAssignedTicket(api.TicketStatusOpen)
+	fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-	assert.ElementsMatch(t, []string{"phone", "tablet"}, f.deliverPushes(f.technician))
+	assert.ElementsMatch(t, []string{"phone", "tablet"}, fixture.deliverPushes(fixture.technician))
 }
 
 func TestQueuedPushGoesToLatestTokenOfSession(t *testing.T) {
 	t.Parallel()
 	for _, latestToken := range []string{"original", "rotated"} {
-		f := startTicketFixture(t)
-		registerPushToken(f.technician, "original")
-		f.prepareAssignedTicket(api.TicketStatusOpen)
+		t.Run(latestToken, func(t *testing.T) {
+			fixture := startOrganisation(t)
+			registerPushToken(fixture.technician, "original")
+			fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-		registerPushToken(f.technician, latestToken)
+			registerPushToken(fixture.technician, latestToken)
 
-		assert.Equal(t, []string{latestToken}, f.deliverPushes(f.technician))
+			assert.Equal(t, []string{latestToken}, fixture.deliverPushes(fixture.technician))
+		})
 	}
 }
 
 func TestSignOutStopsPushesButNotNotificationRecords(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "shared-phone")
-	f.technician.Post("/auth/signout", nil).RequireStatus(http.StatusNoContent)
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "shared-phone")
+	fixture.technician.Post("/auth/signout", nil).RequireStatus(http.StatusNoContent)
 
-	f.prepareAssignedTicket(api.TicketStatusOpen)
+	fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-	assert.Empty(t, f.deliverPushes(f.technician))
-	assert.Equal(t, 1, countNotifications(f.technician.SignInAgain(), api.NotificationKindAssignment))
+	assert.Empty(t, fixture.deliverPushes(fixture.technician))
+	assert.Equal(t, 1, countNotifications(fixture.technician.SignInAgain(), api.NotificationKindAssignment))
 }
 
 // After an offline sign-out, the previous owner's session is still valid.
 func TestTokenThatChangesOwnerReceivesNoQueuedOrLaterPushOfPreviousOwner(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "shared-phone")
-	ticket := f.prepareAssignedTicket(api.TicketStatusOpen)
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "shared-phone")
+	ticket := fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-	registerPushToken(f.reporter, "shared-phone")
-	addEvent(f.supervisor, ticket, buildComment("Any news?"))
+	registerPushToken(fixture.reporter, "shared-phone")
+	addEvent(fixture.supervisor, ticket, buildComment("Any news?"))
 
-	assert.Empty(t, f.deliverPushes(f.technician))
-	assert.Equal(t, []string{"shared-phone"}, f.deliverPushes(f.reporter))
+	assert.Empty(t, fixture.deliverPushes(fixture.technician))
+	assert.Equal(t, []string{"shared-phone"}, fixture.deliverPushes(fixture.reporter))
 }
 
 func TestExpiredSessionReceivesNoPush(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	registerPushToken(f.technician, "phone")
-	f.prepareAssignedTicket(api.TicketStatusOpen)
+	fixture := startOrganisation(t)
+	registerPushToken(fixture.technician, "phone")
+	fixture.prepareAssignedTicket(api.TicketStatusOpen)
 
-	f.Clock.Advance(account.SessionLifetime)
+	fixture.Clock.Advance(account.SessionLifetime)
 
-	assert.Empty(t, f.deliverPushes(f.technician))
+	assert.Empty(t, fixture.deliverPushes(fixture.technician))
 }
 
 func TestParallelRegistrationsLeaveTokenWithOneOwner(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	clients := []*servertest.Client{f.supervisor, f.technician, f.reporter}
+	fixture := startOrganisation(t)
+	clients := []*servertest.Client{fixture.supervisor, fixture.technician, fixture.reporter}
 
 	statusCounts := countParallelStatuses(12, func(index int) *servertest.Response {
 		return sendPushToken(clients[index%len(clients)], "shared-phone", api.PushPlatformAndroid)
 	})
 
 	assert.Equal(t, map[int]int{http.StatusNoContent: 12}, statusCounts)
-	assert.Equal(t, []string{"shared-phone"}, f.listStoredPushTokens(t))
+	assert.Equal(t, []string{"shared-phone"}, fixture.listStoredPushTokens(t))
 }
 
 func TestIOSTokenIgnoresCaseAndSurroundingSpaces(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	sendPushToken(f.technician, "00fc13ad", "ios").RequireStatus(http.StatusNoContent)
+	fixture := startOrganisation(t)
+	sendPushToken(fixture.technician, "00fc13ad", "ios").RequireStatus(http.StatusNoContent)
 
-	sendPushToken(f.reporter, " 00FC13AD\n", "ios").RequireStatus(http.StatusNoContent)
+	sendPushToken(fixture.reporter, " 00FC13AD\n", "ios").RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, []string{"00fc13ad"}, f.listStoredPushTokens(t))
+	assert.Equal(t, []string{"00fc13ad"}, fixture.listStoredPushTokens(t))
 }
 
 func TestRegisterPushTokenRejectsMalformedToken(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	for _, token := range []string{"", "a/b", "a?b", "a\x00b", strings.Repeat("a", 1001)} {
-		sendPushToken(f.reporter, token, "ios").RequireFieldError("token")
+		sendPushToken(fixture.reporter, token, "ios").RequireFieldError("token")
 	}
 }
 
 func TestRegisterPushTokenRejectsUnknownPlatform(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	sendPushToken(f.reporter, "phone", "web").RequireFieldError("platform")
+	sendPushToken(fixture.reporter, "phone", "web").RequireFieldError("platform")
 }

@@ -2,13 +2,11 @@ package httpapi_test
 
 import (
 	"net/http"
-	"strconv"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"snagline/api"
 	"snagline/internal/server"
@@ -22,9 +20,8 @@ func exhaustSignIns(replica *servertest.Server, email string) {
 }
 
 func sendForwardedSignIn(replica *servertest.Server, email, forwardedFor string) *servertest.Response {
-	request := replica.Anonymous.NewJSONRequest(http.MethodPost, "/auth/signin", api.SignInInput{Email: email, Password: servertest.Password})
-	request.Header.Set("X-Forwarded-For", forwardedFor)
-	return replica.Anonymous.Do(request)
+	credentials := api.SignInInput{Email: email, Password: servertest.Password}
+	return replica.Anonymous.WithHeader("X-Forwarded-For", forwardedFor).Post("/auth/signin", credentials)
 }
 
 func trustLoopbackProxy(options *server.Options) {
@@ -33,7 +30,7 @@ func trustLoopbackProxy(options *server.Options) {
 
 func TestEachKindOfGuessIsLimitedToTenUnderConcurrency(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	member := fixture.reporter
 	cases := []struct {
 		kind          string
@@ -46,9 +43,9 @@ func TestEachKindOfGuessIsLimitedToTenUnderConcurrency(t *testing.T) {
 		{"current password", http.StatusBadRequest, func(int) *servertest.Response { return sendPasswordChange(member, "wrong") }},
 	}
 	for _, testCase := range cases {
-		counts := countParallelStatuses(16, testCase.send)
+		statusCounts := countParallelStatuses(16, testCase.send)
 
-		assert.Equal(t, map[int]int{testCase.failureStatus: 10, http.StatusTooManyRequests: 6}, counts, testCase.kind)
+		assert.Equal(t, map[int]int{testCase.failureStatus: 10, http.StatusTooManyRequests: 6}, statusCounts, testCase.kind)
 	}
 }
 
@@ -70,14 +67,12 @@ func TestSignInLimitReportsRemainingTime(t *testing.T) {
 	response := sendSignIn(replica, "nobody@example.com", "wrong password")
 
 	assert.Equal(t, "Too many attempts. Try again in 10 minutes.", response.RequireError(http.StatusTooManyRequests).Message)
-	retryAfterSeconds, err := strconv.Atoi(response.Header.Get("Retry-After"))
-	require.NoError(t, err)
-	assert.InDelta(t, 570, retryAfterSeconds, 30)
+	assert.InDelta(t, 570, response.RequireRetryAfter().Seconds(), 30)
 }
 
 func TestPasswordResetClearsSignInLimit(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	exhaustSignIns(fixture.Server, fixture.reporter.User.Email)
 
 	fixture.sendPasswordReset(fixture.reporter, issueResetCode(fixture.supervisor, fixture.reporter))

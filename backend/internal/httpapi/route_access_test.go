@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -21,10 +20,7 @@ func TestEveryRouteRequiresTokenUnlessDeclaredPublic(t *testing.T) {
 
 	for _, route := range loadRoutes(t) {
 		for _, authorization := range []string{"", "Bearer", "Bearer UNKNOWN", "Basic c2FtOnNhbQ=="} {
-			request := client.NewRequest(route.method, route.buildPath("malformed"), nil)
-			request.Header.Set("Authorization", authorization)
-
-			status := client.Do(request).Status
+			status := client.WithHeader("Authorization", authorization).SendJSON(route.method, route.buildPath("malformed"), nil).Status
 
 			assert.Equal(t, !route.isPublic(), status == http.StatusUnauthorized,
 				"%s authorization=%q status=%d", route.OperationID, authorization, status)
@@ -34,7 +30,7 @@ func TestEveryRouteRequiresTokenUnlessDeclaredPublic(t *testing.T) {
 
 func TestEveryRecordRouteIsNotFoundFromAnotherOrganisation(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	idsByCollection := createOneRecordPerCollection(t, fixture)
 	outsider := fixture.SignUpSupervisor("Olga")
 	expectedTables := dumpTables(t, fixture.Server)
@@ -57,10 +53,9 @@ func TestEveryRecordRouteIsNotFoundFromAnotherOrganisation(t *testing.T) {
 
 func TestEveryCollectionRouteIsUnaffectedByAnotherOrganisation(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
-	// At 00:00 UTC the date in the statistics cannot change between the two reads.
-	now := fixture.Clock.Now()
-	fixture.Clock.Advance(now.Truncate(24 * time.Hour).Sub(now))
+	fixture := startOrganisation(t)
+	// At noon the date in the statistics cannot change between the two reads.
+	fixture.Clock.SetTime(noonUTC)
 	outsider := fixture.SignUpSupervisor("Olga")
 	expectedBodies := fetchCollectionBodies(t, outsider)
 
@@ -82,15 +77,13 @@ func fetchCollectionBodies(t *testing.T, client *servertest.Client) map[string]s
 	return bodiesByPath
 }
 
-func createOneRecordPerCollection(t *testing.T, fixture ticketFixture) map[string]uuid.UUID {
+func createOneRecordPerCollection(t *testing.T, fixture organisationFixture) map[string]uuid.UUID {
 	t.Helper()
 	ticket := fixture.prepareAssignedTicket("in_progress")
-	fixture.supervisor.Post("/locations", api.LocationsInput{Text: "Boiler Room"}).RequireStatus(http.StatusOK)
-	locations := servertest.Decode[api.LocationList](fixture.supervisor.Get("/locations"), http.StatusOK)
+	importLocations(fixture.supervisor, "Boiler Room")
 	return map[string]uuid.UUID{
 		"attachments":       uploadPhoto(t, fixture.reporter, ticket.ID).ID,
 		"deletion-requests": requestDeletion(fixture.reporter).ID,
-		"locations":         locations.Items[0].ID,
 		"members":           fixture.supervisor.AddMember("Lee", account.RoleReporter).User.ID,
 		"tickets":           ticket.ID,
 	}

@@ -33,10 +33,10 @@ func TestJSONResponseIsCompressed(t *testing.T) {
 	t.Parallel()
 	client := servertest.Start(t).SignUpSupervisor("Sam")
 	ticket := reportTicket(client, jsonObject{"description": strings.Repeat("Dripping. ", 200)})
-	request := client.NewRequest(http.MethodGet, getTicketPath(ticket), nil)
-	request.Header.Set("Accept-Encoding", "gzip")
 
-	assert.Equal(t, "gzip", client.Do(request).Header.Get("Content-Encoding"))
+	response := client.WithHeader("Accept-Encoding", "gzip").Get(getTicketPath(ticket))
+
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
 }
 
 func TestJSONResponseIsNotCacheable(t *testing.T) {

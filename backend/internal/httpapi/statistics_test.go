@@ -17,24 +17,24 @@ func fetchStatistics(client *servertest.Client, query string) api.Statistics {
 	return servertest.Decode[api.Statistics](client.Get("/statistics?"+query), http.StatusOK)
 }
 
-func (f ticketFixture) setClock(t *testing.T, timestamp string) {
+func (f organisationFixture) setClock(t *testing.T, timestamp string) {
 	t.Helper()
 	target, err := time.Parse(time.RFC3339, timestamp)
 	require.NoError(t, err)
-	f.Clock.Advance(target.Sub(f.Clock.Now()))
+	f.Clock.SetTime(target)
 }
 
-func TestStatisticsCountsEqualTheLengthsOfTheirLists(t *testing.T) {
+func TestStatisticsCountsEqualLengthsOfTheirLists(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, status := range []api.TicketStatus{"open", "in_progress", "in_progress", "resolved", "closed"} {
-		f.prepareAssignedTicket(status)
+		fixture.prepareAssignedTicket(status)
 	}
-	f.insertFillerTickets(t, 30)
-	f.Clock.Advance(8 * 24 * time.Hour)
-	reportTicket(f.reporter)
+	fixture.insertFillerTickets(t, 30)
+	fixture.Clock.Advance(8 * 24 * time.Hour)
+	reportTicket(fixture.reporter)
 
-	statistics := fetchStatistics(f.supervisor, "")
+	statistics := fetchStatistics(fixture.supervisor, "")
 
 	for query, count := range map[string]int{
 		"unassigned=true":    statistics.UnassignedCount,
@@ -43,7 +43,7 @@ func TestStatisticsCountsEqualTheLengthsOfTheirLists(t *testing.T) {
 		"status=resolved":    statistics.ResolvedCount,
 	} {
 		assert.Positive(t, count, query)
-		assert.Len(t, listTicketNumbers(f.supervisor, "scope=all&"+query), count, query)
+		assert.Len(t, listTicketNumbers(fixture.supervisor, "scope=all&"+query), count, query)
 	}
 }
 
@@ -60,15 +60,15 @@ func TestStatisticsDaysFollowLocalMidnightAcrossDaylightSaving(t *testing.T) {
 	} {
 		t.Run(zoneName, func(t *testing.T) {
 			t.Parallel()
-			f := startTicketFixture(t)
+			fixture := startOrganisation(t)
 			expectedCounts := map[string]int{}
 			for _, timestamp := range times {
-				f.setClock(t, timestamp)
-				reportTicket(f.reporter)
+				fixture.setClock(t, timestamp)
+				reportTicket(fixture.reporter)
 				expectedCounts[timestamp[:len(time.DateOnly)]]++
 			}
 
-			days := fetchStatistics(f.supervisor, "timeZone="+zoneName).Days
+			days := fetchStatistics(fixture.supervisor, "timeZone="+zoneName).Days
 
 			actualCounts := map[string]int{}
 			for _, day := range days[len(days)-3:] {
@@ -79,110 +79,110 @@ func TestStatisticsDaysFollowLocalMidnightAcrossDaylightSaving(t *testing.T) {
 	}
 }
 
-func TestStatisticsCountAResolutionOfATicketFromBeforeThePeriod(t *testing.T) {
+func TestStatisticsCountResolutionOfTicketFromBeforePeriod(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	f.setClock(t, "2025-06-01T12:00:00Z")
-	ticket := f.prepareAssignedTicket("open")
-	f.setClock(t, "2025-06-08T12:00:00Z")
-	f.advanceStatus(ticket, "closed")
+	fixture := startOrganisation(t)
+	fixture.setClock(t, "2025-06-01T12:00:00Z")
+	ticket := fixture.prepareAssignedTicket("open")
+	fixture.setClock(t, "2025-06-08T12:00:00Z")
+	fixture.advanceStatus(ticket, "closed")
 
-	statistics := fetchStatistics(f.supervisor, "")
+	statistics := fetchStatistics(fixture.supervisor, "")
 
 	assert.Equal(t, 1, statistics.Days[6].ResolvedCount)
 	assert.Empty(t, statistics.TopCategories)
 }
 
-func TestStatisticsGiveTheMedianResolutionTime(t *testing.T) {
+func TestStatisticsGiveMedianResolutionTime(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, duration := range []time.Duration{time.Hour, 2 * time.Hour, 4 * time.Hour, 50 * time.Hour} {
-		ticket := f.prepareAssignedTicket("in_progress")
-		f.Clock.Advance(duration)
-		f.advanceStatus(ticket, "resolved")
+		ticket := fixture.prepareAssignedTicket("in_progress")
+		fixture.Clock.Advance(duration)
+		fixture.advanceStatus(ticket, "resolved")
 	}
 
-	median := fetchStatistics(f.supervisor, "").MedianResolutionSeconds
+	median := fetchStatistics(fixture.supervisor, "").MedianResolutionSeconds
 
 	require.NotNil(t, median)
 	assert.InDelta(t, (3 * time.Hour).Seconds(), *median, 60)
 }
 
-func TestStatisticsDoNotCountAReopenedTicketAsResolved(t *testing.T) {
+func TestStatisticsDoNotCountReopenedTicketAsResolved(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	addEvent(f.reporter, f.prepareAssignedTicket("resolved"), buildReopening())
+	addEvent(fixture.reporter, fixture.prepareAssignedTicket("resolved"), buildReopening())
 
-	assert.Nil(t, fetchStatistics(f.supervisor, "").MedianResolutionSeconds)
+	assert.Nil(t, fetchStatistics(fixture.supervisor, "").MedianResolutionSeconds)
 }
 
 func TestStatisticsListEveryTechnicianByActiveCount(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	idle := f.supervisor.AddMember("Ana", account.RoleTechnician)
+	fixture := startOrganisation(t)
+	idle := fixture.supervisor.AddMember("Ana", account.RoleTechnician)
 	for _, status := range []api.TicketStatus{"open", "in_progress", "closed"} {
-		f.prepareAssignedTicket(status)
+		fixture.prepareAssignedTicket(status)
 	}
 
 	assert.Equal(t, []api.Workload{
-		{Assignee: api.Person{ID: f.technician.User.ID, DisplayName: "Tess"}, ActiveCount: 2, ResolvedCount: 1},
+		{Assignee: api.Person{ID: fixture.technician.User.ID, DisplayName: "Tess"}, ActiveCount: 2, ResolvedCount: 1},
 		{Assignee: api.Person{ID: idle.User.ID, DisplayName: "Ana"}},
-	}, fetchStatistics(f.supervisor, "").Workloads)
+	}, fetchStatistics(fixture.supervisor, "").Workloads)
 }
 
-func TestStatisticsRankTheTopFiveCategories(t *testing.T) {
+func TestStatisticsRankTopFiveCategories(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, category := range []string{"electrical", "plumbing", "hvac", "cleaning", "security", "it", "it"} {
-		reportTicket(f.reporter, jsonObject{"category": category})
+		reportTicket(fixture.reporter, jsonObject{"category": category})
 	}
 
-	categories := fetchStatistics(f.supervisor, "").TopCategories
+	categories := fetchStatistics(fixture.supervisor, "").TopCategories
 
 	require.Len(t, categories, 5)
 	assert.Equal(t, api.CategoryCount{Category: "it", TicketCount: 2}, categories[0])
 }
 
-func TestStatisticsMergeSpellingsUnderTheListedOrMostUsedName(t *testing.T) {
+func TestStatisticsMergeSpellingsUnderListedOrMostUsedName(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, location := range []string{"CAFÉ SÜD room 2", "café  süd, room2", "GYM", "Gym", "Gym"} {
-		reportTicket(f.reporter, jsonObject{"location": location})
+		reportTicket(fixture.reporter, jsonObject{"location": location})
 	}
-	importLocations(f.supervisor, "Café Süd, Room 2")
+	importLocations(fixture.supervisor, "Café Süd, Room 2")
 
 	assert.Equal(t, []api.LocationCount{
 		{Location: "Gym", TicketCount: 3}, {Location: "Café Süd, Room 2", TicketCount: 2},
-	}, fetchStatistics(f.supervisor, "").TopLocations)
+	}, fetchStatistics(fixture.supervisor, "").TopLocations)
 }
 
 func TestStatisticsExcludeOtherOrganisations(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	outsider := f.SignUpSupervisor("Olga")
-	f.setClock(t, "2025-06-01T12:00:00Z")
+	fixture := startOrganisation(t)
+	outsider := fixture.SignUpSupervisor("Olga")
+	fixture.setClock(t, "2025-06-01T12:00:00Z")
 	expected := fetchStatistics(outsider, "dayCount=90")
 
-	reportTicket(f.reporter)
-	f.prepareAssignedTicket("resolved")
+	reportTicket(fixture.reporter)
+	fixture.prepareAssignedTicket("resolved")
 
 	assert.Equal(t, expected, fetchStatistics(outsider, "dayCount=90"))
 }
 
 func TestStatisticsRejectInvalidParameters(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	for query, field := range map[string]string{
 		"dayCount=0": "dayCount", "dayCount=365": "dayCount", "timeZone=Mars/Olympus": "timeZone", "timeZone=Local": "timeZone",
 	} {
-		f.supervisor.Get("/statistics?" + query).RequireFieldError(field)
+		fixture.supervisor.Get("/statistics?" + query).RequireFieldError(field)
 	}
 }
 
-func TestStatisticsRequireASupervisor(t *testing.T) {
+func TestStatisticsRequireSupervisor(t *testing.T) {
 	t.Parallel()
 
-	startTicketFixture(t).technician.Get("/statistics").RequireError(http.StatusForbidden)
+	startOrganisation(t).technician.Get("/statistics").RequireError(http.StatusForbidden)
 }

@@ -13,24 +13,24 @@ import (
 
 func TestTicketIsReadableByItsAuthorItsAssigneeAndSupervisors(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("open")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("open")
 
-	for _, client := range []*servertest.Client{f.reporter, f.technician, f.supervisor} {
+	for _, client := range []*servertest.Client{fixture.reporter, fixture.technician, fixture.supervisor} {
 		assert.Equal(t, ticket, fetchTicket(client, ticket))
 	}
 }
 
-func TestInvisibleTicketLooksAbsent(t *testing.T) {
+func TestInvisibleTicketHasSameErrorAsAbsentOne(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, f.prepareAssignedTicket("open"), buildAssignment(f.supervisor))
-	expected := f.supervisor.Get("/tickets/" + uuid.NewString()).RequireError(http.StatusNotFound)
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, fixture.prepareAssignedTicket("open"), buildAssignment(fixture.supervisor))
+	expected := fixture.supervisor.Get("/tickets/" + uuid.NewString()).RequireError(http.StatusNotFound)
 
 	for name, client := range map[string]*servertest.Client{
-		"former assignee":      f.technician,
-		"unrelated member":     f.supervisor.AddMember("Uma", account.RoleTechnician),
-		"another organisation": f.SignUpSupervisor("Olga"),
+		"former assignee":      fixture.technician,
+		"unrelated member":     fixture.supervisor.AddMember("Uma", account.RoleTechnician),
+		"another organisation": fixture.SignUpSupervisor("Olga"),
 	} {
 		assert.Equal(t, expected, client.Get(getTicketPath(ticket)).RequireError(http.StatusNotFound), name)
 		assert.Equal(t, expected, pollTicket(client, ticket, "*").RequireError(http.StatusNotFound), name)
@@ -39,9 +39,9 @@ func TestInvisibleTicketLooksAbsent(t *testing.T) {
 
 func TestAnotherOrganisationCannotAddEvents(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	outsider := f.SignUpSupervisor("Olga")
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	outsider := fixture.SignUpSupervisor("Olga")
 
 	for _, event := range []jsonObject{
 		buildComment("Hello"), buildEdit("Other title"), buildAssignment(outsider), buildPriorityChange("low"),
@@ -50,24 +50,24 @@ func TestAnotherOrganisationCannotAddEvents(t *testing.T) {
 		sendEvent(outsider, ticket, event).RequireError(http.StatusNotFound)
 	}
 
-	assert.Equal(t, ticket, fetchTicket(f.reporter, ticket))
+	assert.Equal(t, ticket, fetchTicket(fixture.reporter, ticket))
 }
 
 func TestAnotherOrganisationListsNoTickets(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	f.prepareAssignedTicket("open")
-	outsider := f.SignUpSupervisor("Olga")
+	fixture := startOrganisation(t)
+	fixture.prepareAssignedTicket("open")
+	outsider := fixture.SignUpSupervisor("Olga")
 
-	for _, query := range []string{"", "q=tap", "q=%231", "assigneeId=" + f.technician.User.ID.String()} {
+	for _, query := range []string{"", "q=tap", "q=%231", "assigneeId=" + fixture.technician.User.ID.String()} {
 		assert.Empty(t, listTicketNumbers(outsider, "scope=all&"+query), query)
 	}
 }
 
 func TestOnlySupervisorsListAllTickets(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	f.reporter.Get("/tickets?scope=all").RequireError(http.StatusForbidden)
-	f.technician.Get("/tickets?scope=all").RequireError(http.StatusForbidden)
+	fixture.reporter.Get("/tickets?scope=all").RequireError(http.StatusForbidden)
+	fixture.technician.Get("/tickets?scope=all").RequireError(http.StatusForbidden)
 }

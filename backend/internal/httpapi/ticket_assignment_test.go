@@ -13,45 +13,45 @@ import (
 
 func TestReassignmentRecordsBothAssignees(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	expectedAssignee := &api.Person{ID: f.supervisor.User.ID, DisplayName: "Sam"}
+	fixture := startOrganisation(t)
+	expectedAssignee := &api.Person{ID: fixture.supervisor.User.ID, DisplayName: "Sam"}
 
-	ticket := addEvent(f.supervisor, f.prepareAssignedTicket("open"), buildAssignment(f.supervisor))
+	ticket := addEvent(fixture.supervisor, fixture.prepareAssignedTicket("open"), buildAssignment(fixture.supervisor))
 
 	event := getLastEvent(ticket)
 	assert.Equal(t, expectedAssignee, ticket.Assignee)
 	assert.Equal(t, expectedAssignee, event.Assignee)
-	assert.Equal(t, new(f.technician.User.ID.String()), event.FromValue)
-	assert.Equal(t, new(f.supervisor.User.ID.String()), event.ToValue)
+	assert.Equal(t, new(fixture.technician.User.ID.String()), event.FromValue)
+	assert.Equal(t, new(fixture.supervisor.User.ID.String()), event.ToValue)
 }
 
-func TestAssignmentRejectsAnIneligibleUser(t *testing.T) {
+func TestAssignmentRejectsIneligibleUser(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	f.removeMember(f.technician)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	fixture.removeMember(fixture.technician)
 
 	for name, assignee := range map[string]*servertest.Client{
-		"reporter":             f.reporter,
-		"removed technician":   f.technician,
-		"another organisation": f.SignUpSupervisor("Olga"),
+		"reporter":             fixture.reporter,
+		"removed technician":   fixture.technician,
+		"another organisation": fixture.SignUpSupervisor("Olga"),
 	} {
 		t.Run(name, func(t *testing.T) {
-			sendEvent(f.supervisor.ForTest(t), ticket, buildAssignment(assignee)).RequireFieldError("toValue")
+			sendEvent(fixture.supervisor.ForTest(t), ticket, buildAssignment(assignee)).RequireFieldError("toValue")
 		})
 	}
 }
 
-func TestRemovalGivesActiveTicketsToTheRemovingSupervisor(t *testing.T) {
+func TestRemovalGivesActiveTicketsToRemovingSupervisor(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	tickets := []api.Ticket{f.prepareAssignedTicket("open"), f.prepareAssignedTicket("in_progress")}
-	remover := f.supervisor.AddMember("Rosa", account.RoleSupervisor)
+	fixture := startOrganisation(t)
+	tickets := []api.Ticket{fixture.prepareAssignedTicket("open"), fixture.prepareAssignedTicket("in_progress")}
+	remover := fixture.supervisor.AddMember("Rosa", account.RoleSupervisor)
 
-	remover.Delete("/members/" + f.technician.User.ID.String()).RequireStatus(http.StatusNoContent)
+	remover.Delete(getMemberPath(fixture.technician)).RequireStatus(http.StatusNoContent)
 
 	for _, ticket := range tickets {
-		reassigned := fetchTicket(f.reporter, ticket)
+		reassigned := fetchTicket(fixture.reporter, ticket)
 		assert.Equal(t, &remover.User.ID, reassigned.AssigneeID)
 		assert.Equal(t, reassigned.Assignee, getLastEvent(reassigned).Assignee)
 	}
@@ -59,67 +59,67 @@ func TestRemovalGivesActiveTicketsToTheRemovingSupervisor(t *testing.T) {
 
 func TestRemovalKeepsResolvedAndClosedTicketsUnchanged(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	tickets := []api.Ticket{f.prepareAssignedTicket("resolved"), f.prepareAssignedTicket("closed")}
+	fixture := startOrganisation(t)
+	tickets := []api.Ticket{fixture.prepareAssignedTicket("resolved"), fixture.prepareAssignedTicket("closed")}
 
-	f.removeMember(f.technician)
+	fixture.removeMember(fixture.technician)
 
 	for _, ticket := range tickets {
-		assert.Equal(t, ticket, fetchTicket(f.reporter, ticket))
+		assert.Equal(t, ticket, fetchTicket(fixture.reporter, ticket))
 	}
 }
 
-func TestAssignmentsInParallelWithRemovalLeaveNoTicketWithTheRemovedMember(t *testing.T) {
+func TestAssignmentsInParallelWithRemovalLeaveNoTicketWithRemovedMember(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	var tickets []api.Ticket
 	for range 12 {
-		tickets = append(tickets, reportTicket(f.reporter))
+		tickets = append(tickets, reportTicket(fixture.reporter))
 	}
 
-	statuses := countParallelStatuses(len(tickets), func(index int) *servertest.Response {
+	statusCounts := countParallelStatuses(len(tickets), func(index int) *servertest.Response {
 		if index == len(tickets)/2 {
-			return f.supervisor.Delete("/members/" + f.technician.User.ID.String())
+			return fixture.supervisor.Delete(getMemberPath(fixture.technician))
 		}
-		return sendEvent(f.supervisor, tickets[index], buildAssignment(f.technician))
+		return sendEvent(fixture.supervisor, tickets[index], buildAssignment(fixture.technician))
 	})
 
-	assert.Equal(t, len(tickets)-1, statuses[http.StatusCreated]+statuses[http.StatusBadRequest])
-	assert.Empty(t, listTicketNumbers(f.supervisor, "scope=all&assigneeId="+f.technician.User.ID.String()))
+	assert.Equal(t, len(tickets)-1, statusCounts[http.StatusCreated]+statusCounts[http.StatusBadRequest])
+	assert.Empty(t, listTicketNumbers(fixture.supervisor, "scope=all&assigneeId="+fixture.technician.User.ID.String()))
 }
 
-func TestReopeningKeepsAnAssigneeWhoBecameAReporter(t *testing.T) {
+func TestReopeningKeepsAssigneeWhoBecameReporter(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("resolved")
-	f.setRole(f.technician, "reporter")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("resolved")
+	fixture.setRole(fixture.technician, "reporter")
 
-	ticket = addEvent(f.reporter, ticket, buildReopening())
+	ticket = addEvent(fixture.reporter, ticket, buildReopening())
 
-	assert.Equal(t, &f.technician.User.ID, ticket.AssigneeID)
+	assert.Equal(t, &fixture.technician.User.ID, ticket.AssigneeID)
 }
 
-func TestReopeningReplacesARemovedAssigneeWithASupervisor(t *testing.T) {
+func TestReopeningReplacesRemovedAssigneeWithSupervisor(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("resolved")
-	f.removeMember(f.technician)
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("resolved")
+	fixture.removeMember(fixture.technician)
 
-	ticket = addEvent(f.reporter, ticket, buildReopening())
+	ticket = addEvent(fixture.reporter, ticket, buildReopening())
 
-	assert.Equal(t, &f.supervisor.User.ID, ticket.AssigneeID)
-	assert.Equal(t, 1, countNotifications(f.supervisor, "assignment"))
+	assert.Equal(t, &fixture.supervisor.User.ID, ticket.AssigneeID)
+	assert.Equal(t, 1, countNotifications(fixture.supervisor, "assignment"))
 }
 
-func TestReopeningAvoidsASupervisorWhoRequestedDeletion(t *testing.T) {
+func TestReopeningAvoidsSupervisorWhoRequestedDeletion(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("resolved")
-	f.removeMember(f.technician)
-	successor := f.supervisor.AddMember("Rosa", account.RoleSupervisor)
-	f.supervisor.Post("/deletion-requests", nil).RequireStatus(http.StatusCreated)
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("resolved")
+	fixture.removeMember(fixture.technician)
+	successor := fixture.supervisor.AddMember("Rosa", account.RoleSupervisor)
+	requestDeletion(fixture.supervisor)
 
-	ticket = addEvent(f.reporter, ticket, buildReopening())
+	ticket = addEvent(fixture.reporter, ticket, buildReopening())
 
 	assert.Equal(t, &successor.User.ID, ticket.AssigneeID)
 }

@@ -26,9 +26,9 @@ func readCaseTable(t *testing.T, fileName string, table any) {
 	require.NoError(t, json.Unmarshal(content, table))
 }
 
-func TestTicketValidationFollowsTheCaseTable(t *testing.T) {
+func TestTicketValidationFollowsCaseTable(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	var table struct {
 		Fields map[string][]struct {
 			Name, Text  string
@@ -44,7 +44,7 @@ func TestTicketValidationFollowsTheCaseTable(t *testing.T) {
 			t.Run(field+"/"+testCase.Name, func(t *testing.T) {
 				text := strings.Repeat(testCase.Text, max(testCase.RepeatCount, 1))
 
-				apiField, responses := sendTextToEachRoute(f.reporter.ForTest(t), field, text)
+				apiField, responses := sendTextToEachRoute(fixture.reporter.ForTest(t), field, text)
 
 				for _, response := range responses {
 					if testCase.IsValid {
@@ -76,7 +76,7 @@ type ticketStateCase struct {
 	Expected map[api.Role]map[string][]int
 }
 
-func TestTicketActionsFollowTheCaseTable(t *testing.T) {
+func TestTicketActionsFollowCaseTable(t *testing.T) {
 	t.Parallel()
 	var table struct {
 		Actions []jsonObject
@@ -88,10 +88,10 @@ func TestTicketActionsFollowTheCaseTable(t *testing.T) {
 	for _, state := range table.States {
 		t.Run(fmt.Sprintf("%s isAssigned=%t", state.Status, state.IsAssigned), func(t *testing.T) {
 			t.Parallel()
-			f := startTicketFixture(t)
+			fixture := startOrganisation(t)
 			for role, statusesByRelation := range state.Expected {
 				for relation, expected := range statusesByRelation {
-					actual := f.sendActions(table.Actions, state, role, relation)
+					actual := fixture.sendActions(table.Actions, state, role, relation)
 
 					assert.Equal(t, expected, actual, "role=%s relation=%s", role, relation)
 				}
@@ -101,7 +101,7 @@ func TestTicketActionsFollowTheCaseTable(t *testing.T) {
 }
 
 // sendActions sends each action to a ticket of its own, and returns the HTTP statuses.
-func (f ticketFixture) sendActions(actions []jsonObject, state ticketStateCase, role api.Role, relation string) []int {
+func (f organisationFixture) sendActions(actions []jsonObject, state ticketStateCase, role api.Role, relation string) []int {
 	// The caller gets their role last, because a reporter keeps assignments but cannot receive one.
 	caller := f.supervisor.AddMember("Caller", account.RoleTechnician)
 	tickets := make([]api.Ticket, len(actions))
@@ -124,7 +124,7 @@ func (f ticketFixture) sendActions(actions []jsonObject, state ticketStateCase, 
 	return statuses
 }
 
-func (f ticketFixture) prepareRelatedTicket(state ticketStateCase, caller *servertest.Client, relation string) api.Ticket {
+func (f organisationFixture) prepareRelatedTicket(state ticketStateCase, caller *servertest.Client, relation string) api.Ticket {
 	author, assignee := f.reporter, f.supervisor
 	if relation == "author" || relation == "author_and_assignee" {
 		author = caller

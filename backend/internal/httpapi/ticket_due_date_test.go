@@ -11,84 +11,84 @@ import (
 	"snagline/internal/server/servertest"
 )
 
-func (f ticketFixture) sendMediumTarget(target time.Duration) *servertest.Response {
+func (f organisationFixture) sendMediumTarget(target time.Duration) *servertest.Response {
 	return f.supervisor.Patch("/organisation", jsonObject{"resolutionMinutes": jsonObject{"medium": target.Minutes()}})
 }
 
-func TestDueDateFollowsThePrioritysDefaultTarget(t *testing.T) {
+func TestDueDateFollowsDefaultTargetOfPriority(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	for priority, target := range map[string]time.Duration{
 		"urgent": 4 * time.Hour, "high": 24 * time.Hour, "medium": 3 * 24 * time.Hour, "low": 7 * 24 * time.Hour,
 	} {
-		ticket := reportTicket(f.reporter, jsonObject{"priority": priority})
+		ticket := reportTicket(fixture.reporter, jsonObject{"priority": priority})
 
 		assert.Equal(t, ticket.CreatedAt.Add(target), ticket.DueAt, priority)
 	}
 }
 
-func TestDueDateCountsFromCreationAfterAPriorityChange(t *testing.T) {
+func TestDueDateCountsFromCreationAfterPriorityChange(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	f.Clock.Advance(time.Hour)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	fixture.Clock.Advance(time.Hour)
 
-	ticket = addEvent(f.supervisor, ticket, buildPriorityChange("urgent"))
+	ticket = addEvent(fixture.supervisor, ticket, buildPriorityChange("urgent"))
 
 	assert.Equal(t, ticket.CreatedAt.Add(4*time.Hour), ticket.DueAt)
 }
 
-func TestTargetChangeMovesOnlyTheDueDateOfAnActiveTicket(t *testing.T) {
+func TestTargetChangeMovesOnlyDueDateOfActiveTicket(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	expected := f.prepareAssignedTicket("in_progress")
+	fixture := startOrganisation(t)
+	expected := fixture.prepareAssignedTicket("in_progress")
 	expected.DueAt = expected.CreatedAt.Add(time.Hour)
-	etag := fetchETag(f.reporter, expected)
+	etag := fetchETag(fixture.reporter, expected)
 
-	f.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
+	fixture.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, expected, servertest.Decode[api.Ticket](pollTicket(f.reporter, expected, etag), http.StatusOK))
+	assert.Equal(t, expected, servertest.Decode[api.Ticket](pollTicket(fixture.reporter, expected, etag), http.StatusOK))
 }
 
 func TestTargetChangeKeepsOtherTicketsUnchanged(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	resolved := f.prepareAssignedTicket("resolved")
-	otherPriority := reportTicket(f.reporter, jsonObject{"priority": "low"})
-	outsider := f.SignUpSupervisor("Olga")
+	fixture := startOrganisation(t)
+	resolved := fixture.prepareAssignedTicket("resolved")
+	otherPriority := reportTicket(fixture.reporter, jsonObject{"priority": "low"})
+	outsider := fixture.SignUpSupervisor("Olga")
 	otherOrganisation := reportTicket(outsider)
 
-	f.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
+	fixture.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, resolved, fetchTicket(f.reporter, resolved))
-	assert.Equal(t, otherPriority, fetchTicket(f.reporter, otherPriority))
+	assert.Equal(t, resolved, fetchTicket(fixture.reporter, resolved))
+	assert.Equal(t, otherPriority, fetchTicket(fixture.reporter, otherPriority))
 	assert.Equal(t, otherOrganisation, fetchTicket(outsider, otherOrganisation))
 }
 
-func TestReopeningAppliesTheCurrentTarget(t *testing.T) {
+func TestReopeningAppliesCurrentTarget(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("resolved")
-	f.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("resolved")
+	fixture.sendMediumTarget(time.Hour).RequireStatus(http.StatusOK)
 
-	ticket = addEvent(f.reporter, ticket, buildReopening())
+	ticket = addEvent(fixture.reporter, ticket, buildReopening())
 
 	assert.Equal(t, ticket.CreatedAt.Add(time.Hour), ticket.DueAt)
 }
 
 func TestTargetChangeReachesTicketsCreatedInParallel(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	statuses := countParallelStatuses(21, func(index int) *servertest.Response {
+	statusCounts := countParallelStatuses(21, func(index int) *servertest.Response {
 		if index == 10 {
-			return f.sendMediumTarget(time.Hour)
+			return fixture.sendMediumTarget(time.Hour)
 		}
-		return f.reporter.Post("/tickets", buildTicketInput())
+		return fixture.reporter.Post("/tickets", buildTicketInput())
 	})
-	f.Clock.Advance(2 * time.Hour)
+	fixture.Clock.Advance(2 * time.Hour)
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusOK: 1}, statuses)
-	assert.Len(t, listTicketNumbers(f.reporter, "overdue=true"), 20)
+	assert.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusOK: 1}, statusCounts)
+	assert.Len(t, listTicketNumbers(fixture.reporter, "overdue=true"), 20)
 }

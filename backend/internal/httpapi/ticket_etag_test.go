@@ -17,59 +17,57 @@ func fetchETag(client *servertest.Client, ticket api.Ticket) string {
 }
 
 func pollTicket(client *servertest.Client, ticket api.Ticket, ifNoneMatch string) *servertest.Response {
-	request := client.NewRequest(http.MethodGet, getTicketPath(ticket), nil)
-	request.Header.Set("If-None-Match", ifNoneMatch)
-	return client.Do(request)
+	return client.WithHeader("If-None-Match", ifNoneMatch).Get(getTicketPath(ticket))
 }
 
 func TestUnchangedTicketIsNotModified(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	etag := fetchETag(f.reporter, ticket)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	etag := fetchETag(fixture.reporter, ticket)
 
 	for _, header := range []string{etag, strings.TrimPrefix(etag, "W/"), `"other", ` + etag, "*"} {
-		response := pollTicket(f.reporter, ticket, header)
+		response := pollTicket(fixture.reporter, ticket, header)
 
 		response.RequireStatus(http.StatusNotModified)
 		assert.Equal(t, etag, response.Header.Get("ETag"))
 	}
 }
 
-func TestUnchangedPollDoesNotReadTheEventsTable(t *testing.T) {
+func TestUnchangedPollDoesNotReadEventsTable(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter)
-	etag := fetchETag(f.reporter, ticket)
-	require.NoError(t, f.DB.Exec("ALTER TABLE ticket_events RENAME TO unreadable_events").Error)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter)
+	etag := fetchETag(fixture.reporter, ticket)
+	require.NoError(t, fixture.DB.Exec("ALTER TABLE ticket_events RENAME TO unreadable_events").Error)
 
-	pollTicket(f.reporter, ticket, etag).RequireStatus(http.StatusNotModified)
+	pollTicket(fixture.reporter, ticket, etag).RequireStatus(http.StatusNotModified)
 }
 
-func TestEveryEventChangesTheETag(t *testing.T) {
+func TestEveryEventChangesETag(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.supervisor)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.supervisor)
 
 	for _, event := range []jsonObject{
 		buildComment("Hello"), buildEdit("Burst pipe"), buildPriorityChange("high"),
-		buildAssignment(f.technician), buildStatusChange("open", "in_progress"),
+		buildAssignment(fixture.technician), buildStatusChange("open", "in_progress"),
 	} {
-		etag := fetchETag(f.supervisor, ticket)
-		addEvent(f.supervisor, ticket, event)
+		etag := fetchETag(fixture.supervisor, ticket)
+		addEvent(fixture.supervisor, ticket, event)
 
-		pollTicket(f.supervisor, ticket, etag).RequireStatus(http.StatusOK)
+		pollTicket(fixture.supervisor, ticket, etag).RequireStatus(http.StatusOK)
 	}
 }
 
-func TestRenamingAnActorChangesTheETag(t *testing.T) {
+func TestRenamingActorChangesETag(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, reportTicket(f.reporter), buildComment("Hello"))
-	etag := fetchETag(f.reporter, ticket)
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, reportTicket(fixture.reporter), buildComment("Hello"))
+	etag := fetchETag(fixture.reporter, ticket)
 
-	f.supervisor.Patch("/me", api.UserUpdate{DisplayName: new("Samira")}).RequireStatus(http.StatusOK)
+	fixture.supervisor.Patch("/me", api.UserUpdate{DisplayName: new("Samira")}).RequireStatus(http.StatusOK)
 
-	ticket = servertest.Decode[api.Ticket](pollTicket(f.reporter, ticket, etag), http.StatusOK)
+	ticket = servertest.Decode[api.Ticket](pollTicket(fixture.reporter, ticket, etag), http.StatusOK)
 	assert.Equal(t, "Samira", getLastEvent(ticket).Actor.DisplayName)
 }

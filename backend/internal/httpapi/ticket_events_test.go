@@ -12,9 +12,9 @@ import (
 	"snagline/internal/server/servertest"
 )
 
-func TestEventNamesTheInvalidFieldBeforeLookingForTheTicket(t *testing.T) {
+func TestEventNamesInvalidFieldBeforeLoadingTicket(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, testCase := range []struct {
 		name  string
 		event jsonObject
@@ -26,28 +26,28 @@ func TestEventNamesTheInvalidFieldBeforeLookingForTheTicket(t *testing.T) {
 		{"no previous status", buildStatusChange("", "closed"), "fromValue"},
 		{"unknown status", buildStatusChange("open", "done"), "toValue"},
 		{"unknown priority", buildPriorityChange("critical"), "toValue"},
-		{"malformed assignee ID", buildAssignment(f.technician).withField("toValue", "Tess"), "toValue"},
+		{"malformed assignee ID", buildAssignment(fixture.technician).withField("toValue", "Tess"), "toValue"},
 		{"edit without fields", buildEdit("").withField("title", nil), "title"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
 			absentTicket := api.Ticket{ID: uuid.New()}
 
-			sendEvent(f.supervisor.ForTest(t), absentTicket, testCase.event).RequireFieldError(testCase.field)
+			sendEvent(fixture.supervisor.ForTest(t), absentTicket, testCase.event).RequireFieldError(testCase.field)
 		})
 	}
 }
 
 func TestStatusChangeIsRecordedUnderItsClientID(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	clientID := uuid.New()
 	input := buildStatusChange("open", "closed").withField("clientId", clientID).withField("text", " Duplicate ")
 
-	ticket := addEvent(f.supervisor, reportTicket(f.reporter), input)
+	ticket := addEvent(fixture.supervisor, reportTicket(fixture.reporter), input)
 
 	assert.Equal(t, api.TicketEvent{
 		ID: clientID, TicketID: ticket.ID, Type: "status_changed",
-		ActorID: f.supervisor.User.ID, Actor: api.Person{ID: f.supervisor.User.ID, DisplayName: "Sam"},
+		ActorID: fixture.supervisor.User.ID, Actor: api.Person{ID: fixture.supervisor.User.ID, DisplayName: "Sam"},
 		FromValue: new("open"), ToValue: new("closed"), Text: new("Duplicate"),
 		OccurredAt: ticket.UpdatedAt, CreatedAt: ticket.UpdatedAt,
 	}, getLastEvent(ticket))
@@ -55,103 +55,103 @@ func TestStatusChangeIsRecordedUnderItsClientID(t *testing.T) {
 
 func TestResolvingAndClosingSetTheirTimes(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	resolved := f.prepareAssignedTicket("resolved")
+	fixture := startOrganisation(t)
+	resolved := fixture.prepareAssignedTicket("resolved")
 
-	closed := addEvent(f.reporter, resolved, buildStatusChange("resolved", "closed"))
+	closed := addEvent(fixture.reporter, resolved, buildStatusChange("resolved", "closed"))
 
 	assert.Equal(t, &resolved.UpdatedAt, closed.ResolvedAt)
 	assert.Equal(t, &closed.UpdatedAt, closed.ClosedAt)
 }
 
-func TestReopeningClearsTheResolutionTime(t *testing.T) {
+func TestReopeningClearsResolutionTime(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	ticket := addEvent(f.reporter, f.prepareAssignedTicket("resolved"), buildReopening())
+	ticket := addEvent(fixture.reporter, fixture.prepareAssignedTicket("resolved"), buildReopening())
 
 	assert.Nil(t, ticket.ResolvedAt)
 }
 
 func TestStaleStatusIsReportedBeforeTransitionAndRole(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("in_progress")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("in_progress")
 
-	body := sendEvent(f.reporter, ticket, buildStatusChange("open", "resolved")).RequireError(http.StatusConflict)
+	body := sendEvent(fixture.reporter, ticket, buildStatusChange("open", "resolved")).RequireError(http.StatusConflict)
 
 	assert.Equal(t, api.ErrorBody{Code: "ticket_changed", Message: "Ticket was changed by someone else"}, body)
 }
 
 func TestOneOfParallelStatusChangesSucceeds(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("in_progress")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("in_progress")
 
-	statuses := countParallelStatuses(10, func(int) *servertest.Response {
-		return sendEvent(f.technician, ticket, buildStatusChange("in_progress", "resolved"))
+	statusCounts := countParallelStatuses(10, func(int) *servertest.Response {
+		return sendEvent(fixture.technician, ticket, buildStatusChange("in_progress", "resolved"))
 	})
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 9}, statuses)
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 9}, statusCounts)
 }
 
 func TestPriorityChangeRecordsBothPriorities(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	ticket := addEvent(f.supervisor, reportTicket(f.reporter), buildPriorityChange("high"))
+	ticket := addEvent(fixture.supervisor, reportTicket(fixture.reporter), buildPriorityChange("high"))
 
 	assert.Equal(t, api.PriorityHigh, ticket.Priority)
 	assert.Equal(t, new("medium"), getLastEvent(ticket).FromValue)
 	assert.Equal(t, new("high"), getLastEvent(ticket).ToValue)
 }
 
-func TestEditKeepsAnOmittedDescription(t *testing.T) {
+func TestEditKeepsOmittedDescription(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter, jsonObject{"description": "Since Monday"})
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter, jsonObject{"description": "Since Monday"})
 
-	ticket = addEvent(f.reporter, ticket, buildEdit("Burst pipe"))
+	ticket = addEvent(fixture.reporter, ticket, buildEdit("Burst pipe"))
 
 	assert.Equal(t, "Burst pipe", ticket.Title)
 	assert.Equal(t, "Since Monday", ticket.Description)
 }
 
-func TestEditCanClearTheDescription(t *testing.T) {
+func TestEditCanClearDescription(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter, jsonObject{"description": "Since Monday"})
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter, jsonObject{"description": "Since Monday"})
 
-	ticket = addEvent(f.reporter, ticket, buildEdit(ticket.Title).withField("description", ""))
+	ticket = addEvent(fixture.reporter, ticket, buildEdit(ticket.Title).withField("description", ""))
 
 	assert.Empty(t, ticket.Description)
 }
 
-func TestEventKeepsThePhonesTimeButFollowsTheOrderOfReceipt(t *testing.T) {
+func TestEventKeepsClientTimeButFollowsOrderOfReceipt(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("in_progress")
-	phoneTime := f.Clock.Now()
-	f.Clock.Advance(4 * time.Hour)
-	addEvent(f.reporter, ticket, buildComment("Any news?"))
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("in_progress")
+	phoneTime := fixture.Clock.Now()
+	fixture.Clock.Advance(4 * time.Hour)
+	addEvent(fixture.reporter, ticket, buildComment("Any news?"))
 
-	ticket = addEvent(f.technician, ticket, buildStatusChange("in_progress", "resolved").withField("occurredAt", phoneTime))
+	ticket = addEvent(fixture.technician, ticket, buildStatusChange("in_progress", "resolved").withField("occurredAt", phoneTime))
 
 	assert.Equal(t, phoneTime, getLastEvent(ticket).OccurredAt)
-	assert.WithinRange(t, getLastEvent(ticket).CreatedAt, phoneTime.Add(4*time.Hour), f.Clock.Now())
+	assert.WithinRange(t, getLastEvent(ticket).CreatedAt, phoneTime.Add(4*time.Hour), fixture.Clock.Now())
 }
 
-func TestImplausiblePhoneTimeBecomesTheTimeOfReceipt(t *testing.T) {
+func TestImplausiblePhoneTimeBecomesTimeOfReceipt(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for name, phoneTime := range map[string]any{
-		"a day ahead":     f.Clock.Now().AddDate(0, 0, 1),
-		"over a year old": f.Clock.Now().AddDate(-1, 0, -1),
+		"a day ahead":     fixture.Clock.Now().AddDate(0, 0, 1),
+		"over a year old": fixture.Clock.Now().AddDate(-1, 0, -1),
 		"earliest time":   "0000-01-01T00:00:00+23:00",
 		"latest time":     "9999-12-31T23:59:59-23:00",
 	} {
 		t.Run(name, func(t *testing.T) {
-			reporter := f.reporter.ForTest(t)
+			reporter := fixture.reporter.ForTest(t)
 			ticket := reportTicket(reporter, jsonObject{"occurredAt": phoneTime})
 
 			ticket = addEvent(reporter, ticket, buildComment("Hello").withField("occurredAt", phoneTime))
@@ -162,13 +162,13 @@ func TestImplausiblePhoneTimeBecomesTheTimeOfReceipt(t *testing.T) {
 	}
 }
 
-func TestChangeStaysLatestWhenTheServerClockIsBehind(t *testing.T) {
+func TestChangeStaysLatestWhenServerClockIsBehind(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	original := reportTicket(f.reporter)
-	f.Clock.Advance(-time.Minute)
+	fixture := startOrganisation(t)
+	original := reportTicket(fixture.reporter)
+	fixture.Clock.Advance(-time.Minute)
 
-	ticket := addEvent(f.reporter, original, buildComment("Hello"))
+	ticket := addEvent(fixture.reporter, original, buildComment("Hello"))
 
 	assert.Greater(t, ticket.UpdatedAt, original.UpdatedAt)
 	assert.Equal(t, api.TicketEventTypeComment, getLastEvent(ticket).Type)

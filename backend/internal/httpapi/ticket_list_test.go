@@ -11,60 +11,60 @@ import (
 	"snagline/api"
 )
 
-func TestEmptyTicketListHasAnItemsArrayAndNoCursor(t *testing.T) {
+func TestEmptyTicketListHasItemsArrayAndNoCursor(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	assert.JSONEq(t, `{"items": []}`, string(f.reporter.Get("/tickets").Body))
+	assert.JSONEq(t, `{"items": []}`, string(fixture.reporter.Get("/tickets").Body))
 }
 
 func TestTicketListShowsSummaries(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("in_progress")
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("in_progress")
 
 	assert.Equal(t, []api.TicketSummary{{
 		ID: ticket.ID, Number: 1, Title: ticket.Title, Location: ticket.Location, Category: ticket.Category,
 		Priority: ticket.Priority, Status: ticket.Status, Assignee: ticket.Assignee, IsReporter: true,
 		UpdatedAt: ticket.UpdatedAt, DueAt: ticket.DueAt,
-	}}, fetchTicketPage(f.reporter, "").Items)
+	}}, fetchTicketPage(fixture.reporter, "").Items)
 }
 
 func TestTicketListSelectsByScope(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	f.prepareAssignedTicket("open")
-	reportTicket(f.technician)
-	reportTicket(f.supervisor)
+	fixture := startOrganisation(t)
+	fixture.prepareAssignedTicket("open")
+	reportTicket(fixture.technician)
+	reportTicket(fixture.supervisor)
 
-	assert.Equal(t, []int{1}, listTicketNumbers(f.technician, "scope=assigned"))
-	assert.Equal(t, []int{2}, listTicketNumbers(f.technician, "scope=reported"))
-	assert.Equal(t, []int{3}, listTicketNumbers(f.supervisor, ""))
-	assert.Equal(t, []int{3, 2, 1}, listTicketNumbers(f.supervisor, "scope=all"))
+	assert.Equal(t, []int{1}, listTicketNumbers(fixture.technician, "scope=assigned"))
+	assert.Equal(t, []int{2}, listTicketNumbers(fixture.technician, "scope=reported"))
+	assert.Equal(t, []int{3}, listTicketNumbers(fixture.supervisor, ""))
+	assert.Equal(t, []int{3, 2, 1}, listTicketNumbers(fixture.supervisor, "scope=all"))
 }
 
-func TestTicketListStartsWithTheLastUpdatedTicket(t *testing.T) {
+func TestTicketListStartsWithLastUpdatedTicket(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	first := reportTicket(f.reporter)
-	reportTicket(f.reporter)
+	fixture := startOrganisation(t)
+	first := reportTicket(fixture.reporter)
+	reportTicket(fixture.reporter)
 
-	addEvent(f.supervisor, first, buildComment("Hello"))
+	addEvent(fixture.supervisor, first, buildComment("Hello"))
 
-	assert.Equal(t, []int{1, 2}, listTicketNumbers(f.reporter, ""))
+	assert.Equal(t, []int{1, 2}, listTicketNumbers(fixture.reporter, ""))
 }
 
 func TestTicketListCombinesFilters(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	reportTicket(f.reporter, jsonObject{"priority": "urgent", "category": "electrical", "title": "Sparks"})
-	reportTicket(f.reporter, jsonObject{"priority": "low"})
-	f.prepareAssignedTicket("open")
-	f.prepareAssignedTicket("in_progress")
-	f.prepareAssignedTicket("resolved")
-	addEvent(f.supervisor, reportTicket(f.reporter), buildStatusChange("open", "closed").withField("text", "Duplicate"))
-	f.Clock.Advance(4 * 24 * time.Hour)
-	assigneeFilter := "assigneeId=" + f.technician.User.ID.String()
+	fixture := startOrganisation(t)
+	reportTicket(fixture.reporter, jsonObject{"priority": "urgent", "category": "electrical", "title": "Sparks"})
+	reportTicket(fixture.reporter, jsonObject{"priority": "low"})
+	fixture.prepareAssignedTicket("open")
+	fixture.prepareAssignedTicket("in_progress")
+	fixture.prepareAssignedTicket("resolved")
+	addEvent(fixture.supervisor, reportTicket(fixture.reporter), buildStatusChange("open", "closed").withField("text", "Duplicate"))
+	fixture.Clock.Advance(4 * 24 * time.Hour)
+	assigneeFilter := "assigneeId=" + fixture.technician.User.ID.String()
 
 	for query, expected := range map[string][]int{
 		"status=open":                    {3, 2, 1},
@@ -79,47 +79,47 @@ func TestTicketListCombinesFilters(t *testing.T) {
 		"overdue=false&unassigned=false": {6, 5, 4, 3, 2, 1},
 		"status=&q=":                     {6, 5, 4, 3, 2, 1},
 	} {
-		assert.Equal(t, expected, listTicketNumbers(f.supervisor, "scope=all&"+query), query)
+		assert.Equal(t, expected, listTicketNumbers(fixture.supervisor, "scope=all&"+query), query)
 	}
 }
 
-func TestTicketListNamesTheInvalidParameter(t *testing.T) {
+func TestTicketListNamesInvalidParameter(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for _, query := range []string{
 		"scope=mine", "status=done", "priority=critical", "category=gardening", "assigneeId=7", "overdue=maybe",
 		"cursor=abc", "q=%00", "q=%FF", "q=" + strings.Repeat("a", 201),
 	} {
 		parameter, _, _ := strings.Cut(query, "=")
 		t.Run(parameter, func(t *testing.T) {
-			f.supervisor.ForTest(t).Get("/tickets?" + query).RequireFieldError(parameter)
+			fixture.supervisor.ForTest(t).Get("/tickets?" + query).RequireFieldError(parameter)
 		})
 	}
 }
 
 func TestTicketPagesListEachTicketOnceWhenTimesAreEqual(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	var expected []int
 	for range 51 {
-		expected = append(expected, reportTicket(f.reporter).Number)
+		expected = append(expected, reportTicket(fixture.reporter).Number)
 	}
-	require.NoError(t, f.DB.Exec("UPDATE tickets SET updated_at = now()").Error)
+	require.NoError(t, fixture.DB.Exec("UPDATE tickets SET updated_at = now()").Error)
 
-	assert.ElementsMatch(t, expected, listTicketNumbers(f.reporter, ""))
+	assert.ElementsMatch(t, expected, listTicketNumbers(fixture.reporter, ""))
 }
 
-func TestNewTicketDoesNotShiftTheNextPage(t *testing.T) {
+func TestNewTicketDoesNotShiftNextPage(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	for range 26 {
-		reportTicket(f.reporter)
+		reportTicket(fixture.reporter)
 	}
-	cursor := fetchTicketPage(f.reporter, "").NextCursor
+	cursor := fetchTicketPage(fixture.reporter, "").NextCursor
 	require.NotNil(t, cursor)
-	reportTicket(f.reporter)
+	reportTicket(fixture.reporter)
 
-	page := fetchTicketPage(f.reporter, "cursor="+*cursor)
+	page := fetchTicketPage(fixture.reporter, "cursor="+*cursor)
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, 1, page.Items[0].Number)

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func (f ticketFixture) countRemindersAfter(delay time.Duration) int {
+func (f organisationFixture) countRemindersAfter(delay time.Duration) int {
 	f.Clock.Advance(delay)
 	f.RunDueJobs()
 	return countNotifications(f.supervisor, "reminder")
@@ -16,58 +16,58 @@ func (f ticketFixture) countRemindersAfter(delay time.Duration) int {
 
 func TestUnassignedUrgentTicketRemindsSupervisorsAfter15Minutes(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
-	reportTicket(f.supervisor, jsonObject{"priority": "urgent"})
+	reportTicket(fixture.supervisor, jsonObject{"priority": "urgent"})
 
-	assert.Equal(t, 0, f.countRemindersAfter(14*time.Minute))
-	assert.Equal(t, 1, f.countRemindersAfter(time.Minute))
+	assert.Equal(t, 0, fixture.countRemindersAfter(14*time.Minute))
+	assert.Equal(t, 1, fixture.countRemindersAfter(time.Minute))
 }
 
 func TestReminderHasNoActor(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	reportTicket(f.reporter, jsonObject{"priority": "urgent"})
+	fixture := startOrganisation(t)
+	reportTicket(fixture.reporter, jsonObject{"priority": "urgent"})
 
-	require.Equal(t, 1, f.countRemindersAfter(time.Hour))
+	require.Equal(t, 1, fixture.countRemindersAfter(time.Hour))
 
-	assert.Nil(t, fetchNotifications(f.supervisor).Items[0].Actor)
+	assert.Nil(t, fetchNotifications(fixture.supervisor).Items[0].Actor)
 }
 
-func TestReminderCountsFromTheChangeToUrgent(t *testing.T) {
+func TestReminderCountsFromChangeToUrgent(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter, jsonObject{"priority": "high"})
-	f.Clock.Advance(time.Hour)
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter, jsonObject{"priority": "high"})
+	fixture.Clock.Advance(time.Hour)
 
-	addEvent(f.supervisor, ticket, buildPriorityChange("urgent"))
+	addEvent(fixture.supervisor, ticket, buildPriorityChange("urgent"))
 
-	assert.Equal(t, 0, f.countRemindersAfter(14*time.Minute))
-	assert.Equal(t, 1, f.countRemindersAfter(time.Minute))
+	assert.Equal(t, 0, fixture.countRemindersAfter(14*time.Minute))
+	assert.Equal(t, 1, fixture.countRemindersAfter(time.Minute))
 }
 
 func TestTicketThatBecomesUrgentTwiceRemindsOnce(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := reportTicket(f.reporter, jsonObject{"priority": "urgent"})
+	fixture := startOrganisation(t)
+	ticket := reportTicket(fixture.reporter, jsonObject{"priority": "urgent"})
 
-	addEvent(f.supervisor, ticket, buildPriorityChange("low"))
-	addEvent(f.supervisor, ticket, buildPriorityChange("urgent"))
+	addEvent(fixture.supervisor, ticket, buildPriorityChange("low"))
+	addEvent(fixture.supervisor, ticket, buildPriorityChange("urgent"))
 
-	assert.Equal(t, 1, f.countRemindersAfter(time.Hour))
+	assert.Equal(t, 1, fixture.countRemindersAfter(time.Hour))
 }
 
 func TestTriagedTicketSendsNoReminder(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 
 	for _, event := range []jsonObject{
-		buildAssignment(f.technician),
+		buildAssignment(fixture.technician),
 		buildPriorityChange("high"),
 		buildStatusChange("open", "closed").withField("text", "Duplicate"),
 	} {
-		addEvent(f.supervisor, reportTicket(f.reporter, jsonObject{"priority": "urgent"}), event)
+		addEvent(fixture.supervisor, reportTicket(fixture.reporter, jsonObject{"priority": "urgent"}), event)
 	}
 
-	assert.Equal(t, 0, f.countRemindersAfter(time.Hour))
+	assert.Equal(t, 0, fixture.countRemindersAfter(time.Hour))
 }

@@ -12,90 +12,89 @@ import (
 
 func TestReplayedEventsChangeNothing(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	comment, resolution := buildComment("Valve replaced"), buildStatusChange("in_progress", "resolved")
-	ticket := addEvent(f.technician, f.prepareAssignedTicket("in_progress"), comment)
-	ticket = addEvent(f.technician, ticket, resolution)
+	ticket := addEvent(fixture.technician, fixture.prepareAssignedTicket("in_progress"), comment)
+	ticket = addEvent(fixture.technician, ticket, resolution)
 
 	for _, event := range []jsonObject{comment, resolution} {
-		assert.Equal(t, ticket, servertest.Decode[api.Ticket](sendEvent(f.technician, ticket, event), http.StatusOK))
+		assert.Equal(t, ticket, servertest.Decode[api.Ticket](sendEvent(fixture.technician, ticket, event), http.StatusOK))
 	}
 }
 
-func TestParallelCopiesOfAnEventSendOnePush(t *testing.T) {
+func TestParallelCopiesOfEventSendOnePush(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := f.prepareAssignedTicket("in_progress")
-	f.reporter.Put("/me/push-token", api.PushTokenInput{Token: "reporter-phone", Platform: "android"}).
-		RequireStatus(http.StatusNoContent)
+	fixture := startOrganisation(t)
+	ticket := fixture.prepareAssignedTicket("in_progress")
+	registerPushToken(fixture.reporter, "phone")
 	resolution := buildStatusChange("in_progress", "resolved")
 
-	statuses := countParallelStatuses(10, func(int) *servertest.Response {
-		return sendEvent(f.technician, ticket, resolution)
+	statusCounts := countParallelStatuses(10, func(int) *servertest.Response {
+		return sendEvent(fixture.technician, ticket, resolution)
 	})
-	f.RunDueJobs()
+	fixture.RunDueJobs()
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusOK: 9}, statuses)
-	assert.Len(t, f.Pushes.ListRecords(f.reporter.User.ID), 1)
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusOK: 9}, statusCounts)
+	assert.Len(t, fixture.Pushes.ListRecords(fixture.reporter.User.ID), 1)
 }
 
 func TestEventRejectsAnotherUsersClientID(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	comment := buildComment("Hello")
-	ticket := addEvent(f.reporter, reportTicket(f.reporter), comment)
+	ticket := addEvent(fixture.reporter, reportTicket(fixture.reporter), comment)
 
-	body := sendEvent(f.supervisor, ticket, comment).RequireError(http.StatusConflict)
+	body := sendEvent(fixture.supervisor, ticket, comment).RequireError(http.StatusConflict)
 
 	assert.Equal(t, "client_id_conflict", body.Code)
 }
 
 func TestEventRejectsAnotherTicketsClientID(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	comment := buildComment("Hello")
-	addEvent(f.reporter, reportTicket(f.reporter), comment)
+	addEvent(fixture.reporter, reportTicket(fixture.reporter), comment)
 
-	body := sendEvent(f.reporter, reportTicket(f.reporter), comment).RequireError(http.StatusConflict)
+	body := sendEvent(fixture.reporter, reportTicket(fixture.reporter), comment).RequireError(http.StatusConflict)
 
 	assert.Equal(t, "client_id_conflict", body.Code)
 }
 
 func TestClientIDSentToSeveralTicketsInParallelIsAppliedOnce(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	comment := buildComment("Hello")
 	var tickets []api.Ticket
 	for range 10 {
-		tickets = append(tickets, reportTicket(f.reporter))
+		tickets = append(tickets, reportTicket(fixture.reporter))
 	}
 
-	statuses := countParallelStatuses(len(tickets), func(index int) *servertest.Response {
-		return sendEvent(f.reporter, tickets[index], comment)
+	statusCounts := countParallelStatuses(len(tickets), func(index int) *servertest.Response {
+		return sendEvent(fixture.reporter, tickets[index], comment)
 	})
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 9}, statuses)
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 9}, statusCounts)
 }
 
 func TestFormerAssigneesQueuedCommentArrivesButTheirStatusChangeDoesNot(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
-	ticket := addEvent(f.supervisor, f.prepareAssignedTicket("in_progress"), buildAssignment(f.supervisor))
+	fixture := startOrganisation(t)
+	ticket := addEvent(fixture.supervisor, fixture.prepareAssignedTicket("in_progress"), buildAssignment(fixture.supervisor))
 
-	sendEvent(f.technician, ticket, buildComment("Valve replaced")).RequireStatus(http.StatusNoContent)
-	sendEvent(f.technician, ticket, buildStatusChange("in_progress", "resolved")).RequireError(http.StatusNotFound)
+	sendEvent(fixture.technician, ticket, buildComment("Valve replaced")).RequireStatus(http.StatusNoContent)
+	sendEvent(fixture.technician, ticket, buildStatusChange("in_progress", "resolved")).RequireError(http.StatusNotFound)
 
-	ticket = fetchTicket(f.reporter, ticket)
+	ticket = fetchTicket(fixture.reporter, ticket)
 	assert.Equal(t, new("Valve replaced"), getLastEvent(ticket).Text)
 	assert.Equal(t, api.TicketStatusInProgress, ticket.Status)
 }
 
-func TestFormerAssigneeMayReplayAStatusChange(t *testing.T) {
+func TestFormerAssigneeMayReplayStatusChange(t *testing.T) {
 	t.Parallel()
-	f := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	start := buildStatusChange("open", "in_progress")
-	ticket := addEvent(f.technician, f.prepareAssignedTicket("open"), start)
-	addEvent(f.supervisor, ticket, buildAssignment(f.supervisor))
+	ticket := addEvent(fixture.technician, fixture.prepareAssignedTicket("open"), start)
+	addEvent(fixture.supervisor, ticket, buildAssignment(fixture.supervisor))
 
-	sendEvent(f.technician, ticket, start).RequireStatus(http.StatusNoContent)
+	sendEvent(fixture.technician, ticket, start).RequireStatus(http.StatusNoContent)
 }

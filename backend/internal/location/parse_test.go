@@ -41,7 +41,7 @@ func TestParseNamesReadsPastedText(t *testing.T) {
 	}
 }
 
-func TestParseNamesReportsTheCauseAndLine(t *testing.T) {
+func TestParseNamesReportsCauseAndLine(t *testing.T) {
 	for text, expectedMessage := range map[string]string{
 		" \n\t\n":         "Enter at least one location",
 		"Gym\r\nPo\x00ol": "Line 2 contains a character that can't be saved",

@@ -14,14 +14,14 @@ import (
 	"snagline/internal/pagination"
 )
 
-func TestNewPageHasNoCursorWhenTheRowsFitExactly(t *testing.T) {
+func TestNewPageHasNoCursorWhenRowsFitExactly(t *testing.T) {
 	page := pagination.NewPage(make([]int, pagination.PageSize), strconv.Itoa)
 
 	assert.Len(t, page.Items, pagination.PageSize)
 	assert.Nil(t, page.NextCursor)
 }
 
-func TestNewPageTakesTheCursorFromItsLastItem(t *testing.T) {
+func TestNewPageTakesCursorFromItsLastItem(t *testing.T) {
 	rows := make([]int, pagination.FetchLimit)
 	rows[pagination.PageSize-1] = 7
 
@@ -40,7 +40,7 @@ func TestParseCursorKeepsMicroseconds(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func FuzzParseCursorReturnsAStorableTimeOrAFieldError(f *testing.F) {
+func FuzzParseCursorReturnsStorableTimeOrFieldError(f *testing.F) {
 	f.Add(pagination.Cursor{Time: time.Unix(1_800_000_000, 0), ID: uuid.Max}.Encode())
 	f.Add(strings.Repeat("_", 32))
 	f.Add(strings.Repeat("f", 32))

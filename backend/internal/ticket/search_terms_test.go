@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestHasTrigramAcceptsOnlyTermsThatTheIndexCanNarrow(t *testing.T) {
+func TestHasTrigramAcceptsOnlyTermsThatIndexCanNarrow(t *testing.T) {
 	for text, expected := range map[string]bool{
 		"tap": true, "142": true, "#14": true, "50%": true, "b-1": true, "кух": true,
 		"a": false, "ab": false, "#1": false, "%%%": false, "a--": false, "🔥🔥🔥": false,
@@ -17,7 +17,7 @@ func TestHasTrigramAcceptsOnlyTermsThatTheIndexCanNarrow(t *testing.T) {
 	}
 }
 
-func TestParseTicketNumberAcceptsOnlyAHashAndDigits(t *testing.T) {
+func TestParseTicketNumberAcceptsOnlyHashAndDigits(t *testing.T) {
 	for word, expected := range map[string]int{
 		"#142": 142, "#2147483647": math.MaxInt32,
 		"142": 0, "#": 0, "#007": 0, "#14a": 0, "#-1": 0, "#+1": 0, "#2147483648": 0,
@@ -26,7 +26,7 @@ func TestParseTicketNumberAcceptsOnlyAHashAndDigits(t *testing.T) {
 	}
 }
 
-func FuzzSearchFindsATicketByItsOwnDescription(f *testing.F) {
+func FuzzSearchFindsTicketByItsOwnDescription(f *testing.F) {
 	f.Add("Café  Süd #142")
 	f.Add("ΟΔΟΣ won´t ﬁt \u0301")
 	f.Fuzz(func(t *testing.T, input string) {

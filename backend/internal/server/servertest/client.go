@@ -21,6 +21,7 @@ type Client struct {
 	t          testing.TB
 	baseURL    string
 	httpClient *http.Client
+	header     http.Header
 }
 
 // ForTest returns a copy of the client that reports failures to the subtest t.
@@ -34,6 +35,14 @@ func (c *Client) ForTest(t testing.TB) *Client {
 func (c *Client) ConnectTo(replica *Server) *Client {
 	client := *replica.Anonymous
 	client.User, client.Token = c.User, c.Token
+	return &client
+}
+
+// WithHeader returns a copy of the client that adds one header to its requests.
+func (c *Client) WithHeader(name, value string) *Client {
+	client := *c
+	client.header = c.header.Clone()
+	client.header.Set(name, value)
 	return &client
 }
 
@@ -91,6 +100,7 @@ func (c *Client) NewRequest(method, path string, body io.Reader) *http.Request {
 	c.t.Helper()
 	request, err := http.NewRequestWithContext(c.t.Context(), method, c.baseURL+path, body)
 	require.NoError(c.t, err)
+	request.Header = c.header.Clone()
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}

@@ -19,3 +19,8 @@ func (c *Clock) Now() time.Time {
 func (c *Clock) Advance(duration time.Duration) {
 	c.offsetNanoseconds.Add(int64(duration))
 }
+
+// SetTime changes the offset so that the clock continues from target.
+func (c *Clock) SetTime(target time.Time) {
+	c.offsetNanoseconds.Store(int64(time.Until(target)))
+}

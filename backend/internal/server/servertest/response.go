@@ -3,7 +3,9 @@ package servertest
 import (
 	"encoding/json"
 	"net/http"
+	"strconv"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -50,4 +52,13 @@ func (r *Response) RequireFieldError(field string) string {
 	require.NotNil(r.t, fields, "body: %s", r.Body)
 	require.Contains(r.t, *fields, field)
 	return (*fields)[field]
+}
+
+// RequireRetryAfter requires a 429 response, and returns the delay in its Retry-After header.
+func (r *Response) RequireRetryAfter() time.Duration {
+	r.t.Helper()
+	r.RequireError(http.StatusTooManyRequests)
+	seconds, err := strconv.Atoi(r.Header.Get("Retry-After"))
+	require.NoError(r.t, err)
+	return time.Duration(seconds) * time.Second
 }

@@ -3,6 +3,7 @@
 package servertest
 
 import (
+	"net/http"
 	"net/http/httptest"
 	"testing"
 
@@ -58,6 +59,6 @@ func (s *Server) StartReplica(overrides ...func(*server.Options)) *Server {
 		assert.NoError(s.t, replica.Close())
 	})
 	replica.URL = httpServer.URL
-	replica.Anonymous = &Client{t: s.t, baseURL: httpServer.URL, httpClient: httpServer.Client()}
+	replica.Anonymous = &Client{t: s.t, baseURL: httpServer.URL, httpClient: httpServer.Client(), header: http.Header{}}
 	return &replica
 }

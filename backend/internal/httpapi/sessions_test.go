@@ -60,7 +60,7 @@ func TestAuthenticationDoesNotWriteToRecentlyUsedSession(t *testing.T) {
 
 func TestSecretsAreNotStoredInPlainText(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	resetCode := issueResetCode(fixture.supervisor, fixture.reporter)
 
 	for _, secret := range []string{servertest.Password, fixture.supervisor.Token, resetCode} {
@@ -71,7 +71,7 @@ func TestSecretsAreNotStoredInPlainText(t *testing.T) {
 
 func TestCleanupJobDeletesOnlyExpiredRows(t *testing.T) {
 	t.Parallel()
-	fixture := startTicketFixture(t)
+	fixture := startOrganisation(t)
 	issueResetCode(fixture.supervisor, fixture.reporter)
 	sendSignIn(fixture.Server, "nobody@example.com", "wrong password")
 	fixture.Clock.Advance(account.SessionLifetime)

@@ -8,12 +8,12 @@ import (
 	"snagline/internal/deletion"
 )
 
-type authHandlers struct {
+type sessionHandlers struct {
 	accounts  *account.Service
 	deletions *deletion.Service
 }
 
-func (h authHandlers) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
+func (h sessionHandlers) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
 	clientIP := getClientIP(ctx)
 	ctx, _ = unwrapContext(ctx)
 	login, err := h.accounts.SignUp(ctx, account.SignUpInput{
@@ -30,7 +30,7 @@ func (h authHandlers) SignUp(ctx context.Context, request api.SignUpRequestObjec
 	return api.SignUp201JSONResponse{Token: login.Token, User: buildUserResponse(login.User, nil)}, nil
 }
 
-func (h authHandlers) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
+func (h sessionHandlers) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
 	clientIP := getClientIP(ctx)
 	ctx, _ = unwrapContext(ctx)
 	login, err := h.accounts.SignIn(ctx, account.SignInInput{
@@ -48,7 +48,7 @@ func (h authHandlers) SignIn(ctx context.Context, request api.SignInRequestObjec
 	return api.SignIn200JSONResponse{Token: login.Token, User: user}, nil
 }
 
-func (h authHandlers) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
+func (h sessionHandlers) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	if err := h.accounts.SignOut(ctx, actor); err != nil {
 		return nil, err
@@ -56,7 +56,7 @@ func (h authHandlers) SignOut(ctx context.Context, _ api.SignOutRequestObject) (
 	return api.SignOut204Response{}, nil
 }
 
-func (h authHandlers) ResetPassword(ctx context.Context, request api.ResetPasswordRequestObject) (api.ResetPasswordResponseObject, error) {
+func (h sessionHandlers) ResetPassword(ctx context.Context, request api.ResetPasswordRequestObject) (api.ResetPasswordResponseObject, error) {
 	clientIP := getClientIP(ctx)
 	ctx, _ = unwrapContext(ctx)
 	err := h.accounts.ResetPassword(ctx, account.PasswordReset{
