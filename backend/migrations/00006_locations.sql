@@ -10,6 +10,3 @@ CREATE TABLE locations (
     sort_key  text COLLATE "C" NOT NULL,
     UNIQUE (org_id, match_key)
 );
-
--- +goose Down
-DROP TABLE locations;

@@ -12,6 +12,6 @@ func (s *seeder) addLocations(ctx context.Context) error {
 		names = append(names, sample.Location)
 	}
 	creator := s.actorsByLogin[s.organisation.Members[0].Login]
-	_, err := s.services.Locations.Import(ctx, creator, strings.Join(names, "\n"))
+	_, err := s.services.Locations.ImportLocations(ctx, creator, strings.Join(names, "\n"))
 	return err
 }

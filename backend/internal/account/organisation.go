@@ -53,14 +53,8 @@ func LockMembership(tx *gorm.DB, actor Actor) (Organisation, User, error) {
 	if err != nil {
 		return Organisation{}, User{}, err
 	}
-	user, err := LoadUser(tx, actor.UserID)
-	if err != nil {
-		return Organisation{}, User{}, err
-	}
-	if user.State != StateActive {
-		return Organisation{}, User{}, errInvalidSession
-	}
-	return organisation, user, nil
+	user, err := loadActiveUser(tx, actor.UserID)
+	return organisation, user, err
 }
 
 // IncrementNamesVersion changes the ETag of every ticket in the organisation.

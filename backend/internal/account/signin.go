@@ -51,7 +51,7 @@ func (s *Service) SignIn(ctx context.Context, input SignInInput) (Login, error) 
 
 func (s *Service) verifyCredentials(ctx context.Context, email, password string) (User, error) {
 	var user User
-	err := queryActiveUsers(s.db.WithContext(ctx)).Take(&user, "email = ?", email).Error
+	err := selectActiveUsers(s.db.WithContext(ctx)).Take(&user, "email = ?", email).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		// Hashing takes as long as comparing, so the response time does not reveal the absence.
 		if _, err := s.hashPassword(""); err != nil {

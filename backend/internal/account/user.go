@@ -6,9 +6,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"snagline/internal/database"
 )
 
-// State is the stage of an account's life. Only an active user can sign in.
+// State is an account's lifecycle state. Only an active user can sign in.
 type State string
 
 // The states.
@@ -48,16 +50,23 @@ func LoadUser(db *gorm.DB, userID uuid.UUID) (User, error) {
 	return user, nil
 }
 
-// QueryMembers starts a query over the organisation's active users.
-func QueryMembers(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
-	return queryActiveUsers(db).Where("users.org_id = ?", orgID)
+// LockActiveUser blocks the user's removal and deletion until tx ends. It returns a
+// KindUnauthenticated error if either has already happened.
+func LockActiveUser(tx *gorm.DB, userID uuid.UUID) error {
+	_, err := loadActiveUser(tx.Clauses(database.ForShare), userID)
+	return err
+}
+
+// SelectMembers starts a query over the organisation's active users.
+func SelectMembers(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
+	return selectActiveUsers(db).Where("users.org_id = ?", orgID)
 }
 
 // CountSupervisors counts the organisation's supervisors other than excludedUserID, which may be
 // uuid.Nil. A supervisor who has requested deletion does not count.
 func CountSupervisors(db *gorm.DB, orgID, excludedUserID uuid.UUID) (int64, error) {
 	var supervisorCount int64
-	err := QueryMembers(db, orgID).
+	err := SelectMembers(db, orgID).
 		Where("role = ? AND id <> ?", RoleSupervisor, excludedUserID).
 		Where("NOT EXISTS (SELECT FROM deletion_requests WHERE user_id = users.id)").
 		Count(&supervisorCount).Error
@@ -76,7 +85,15 @@ func RevokeAccess(tx *gorm.DB, userID uuid.UUID) error {
 	return RevokeIssuedResetCodes(tx, userID)
 }
 
-// queryActiveUsers names the state as a literal, so that generic plans use the partial indexes.
-func queryActiveUsers(db *gorm.DB) *gorm.DB {
+// selectActiveUsers names the state as a literal, so that generic plans use the partial indexes.
+func selectActiveUsers(db *gorm.DB) *gorm.DB {
 	return db.Model(&User{}).Where("users.state = 'active'")
+}
+
+func loadActiveUser(db *gorm.DB, userID uuid.UUID) (User, error) {
+	user, err := LoadUser(db, userID)
+	if err == nil && user.State != StateActive {
+		return User{}, errInvalidSession
+	}
+	return user, err
 }

@@ -7,9 +7,6 @@ import (
 	"time"
 
 	"github.com/riverqueue/river"
-	"gorm.io/gorm"
-
-	"snagline/internal/media"
 )
 
 const (
@@ -17,62 +14,55 @@ const (
 	lowestJobPriority   = 4
 )
 
-// FileDeletion is the job that deletes a file and its thumbnail unless an attachment refers to them.
-type FileDeletion struct {
+// FileDeletionArgs is the job that deletes a file and its thumbnail unless an attachment refers to them.
+type FileDeletionArgs struct {
 	StorageKey string `json:"storageKey"`
 }
 
 // Kind implements river.JobArgs.
-func (FileDeletion) Kind() string {
-	return "delete_unreferenced_file"
+func (FileDeletionArgs) Kind() string {
+	return "file_deletion"
 }
 
 // InsertOpts implements river.JobArgsWithInsertOpts. A backlog must not delay urgent reminders.
-func (FileDeletion) InsertOpts() river.InsertOpts {
+func (FileDeletionArgs) InsertOpts() river.InsertOpts {
 	return river.InsertOpts{Priority: lowestJobPriority}
 }
 
-// FileDeletionWorker executes FileDeletion jobs.
-type FileDeletionWorker struct {
-	river.WorkerDefaults[FileDeletion]
-	db    *gorm.DB
-	store media.Store
+// NewFileDeletionWorker returns the worker of FileDeletionArgs.
+func NewFileDeletionWorker(service *Service) river.Worker[FileDeletionArgs] {
+	return river.WorkFunc(func(ctx context.Context, job *river.Job[FileDeletionArgs]) error {
+		return service.deleteUnreferencedFiles(ctx, job.Args.StorageKey)
+	})
 }
 
-// NewFileDeletionWorker returns a worker that deletes from store.
-func NewFileDeletionWorker(db *gorm.DB, store media.Store) *FileDeletionWorker {
-	return &FileDeletionWorker{db: db, store: store}
-}
-
-// Work implements river.Worker.
-func (w *FileDeletionWorker) Work(ctx context.Context, job *river.Job[FileDeletion]) error {
-	storageKey := job.Args.StorageKey
+func (s *Service) deleteUnreferencedFiles(ctx context.Context, storageKey string) error {
 	var referenceCount int64
-	err := w.db.WithContext(ctx).Model(&Attachment{}).Where("storage_key = ?", storageKey).Count(&referenceCount).Error
+	err := s.db.WithContext(ctx).Model(&Attachment{}).Where("storage_key = ?", storageKey).Count(&referenceCount).Error
 	if err != nil {
 		return fmt.Errorf("count attachments storageKey=%s: %w", storageKey, err)
 	}
 	if referenceCount > 0 {
 		return nil
 	}
-	return deleteFiles(ctx, w.store, storageKey)
+	return s.deleteFiles(ctx, storageKey)
 }
 
 // scheduleOrphanDeletion runs before the files are stored, so that a crash leaves none behind.
 func (s *Service) scheduleOrphanDeletion(ctx context.Context, storageKey string) error {
 	return s.queue.Enqueue(ctx, s.db, river.InsertManyParams{
-		Args:       FileDeletion{StorageKey: storageKey},
+		Args:       FileDeletionArgs{StorageKey: storageKey},
 		InsertOpts: &river.InsertOpts{ScheduledAt: s.now().Add(orphanDeletionDelay)},
 	})
 }
 
 // discardFiles only logs a failure, because the scheduled job repeats the deletion.
 func (s *Service) discardFiles(ctx context.Context, storageKey string) {
-	if err := deleteFiles(ctx, s.store, storageKey); err != nil {
+	if err := s.deleteFiles(ctx, storageKey); err != nil {
 		s.logger.WarnContext(ctx, "deleting the files of a refused upload failed", "error", err)
 	}
 }
 
-func deleteFiles(ctx context.Context, store media.Store, storageKey string) error {
-	return errors.Join(store.Delete(ctx, storageKey), store.Delete(ctx, getThumbnailKey(storageKey)))
+func (s *Service) deleteFiles(ctx context.Context, storageKey string) error {
+	return errors.Join(s.store.Delete(ctx, storageKey), s.store.Delete(ctx, getThumbnailKey(storageKey)))
 }

@@ -26,7 +26,7 @@ func DeleteByUploader(tx *gorm.DB, queue *jobs.Queue, userID uuid.UUID) error {
 	deletions := make([]river.InsertManyParams, len(deleted))
 	for index, row := range deleted {
 		ticketIDs[index] = row.TicketID
-		deletions[index].Args = FileDeletion{StorageKey: row.StorageKey}
+		deletions[index].Args = FileDeletionArgs{StorageKey: row.StorageKey}
 	}
 	for batch := range slices.Chunk(ticketIDs, ticketBatchSize) {
 		if err := ticket.IncrementVersions(tx, batch); err != nil {

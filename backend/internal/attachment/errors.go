@@ -21,7 +21,6 @@ var (
 	errTooManyPixels     = apperror.NewTooLarge("The image is larger than 16 megapixels")
 	errVideoTooLong      = apperror.NewTooLarge("The video is longer than 60 seconds")
 	errLimitReached      = apperror.NewConflict("attachment_limit", "A ticket can have at most 5 attachments")
-	errUploaderInactive  = apperror.NewUnauthenticated("Your session has ended. Sign in again.")
 )
 
 // mapProcessingError converts an error of package photo or video to the error that the API reports.

@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"slices"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"snagline/internal/account"
@@ -17,7 +16,8 @@ import (
 // concurrent uploads. isInserted is true once the commit was attempted, even if it failed.
 func (s *Service) insertAttachment(ctx context.Context, actor account.Actor, candidate Attachment) (result UploadResult, isInserted bool, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockActiveUser(tx, actor.UserID); err != nil {
+		// An upload can outlast the removal or deletion of its user.
+		if err := account.LockActiveUser(tx, actor.UserID); err != nil {
 			return err
 		}
 		if err := ticket.LockForContribution(tx, actor, candidate.TicketID); err != nil {
@@ -36,19 +36,7 @@ func (s *Service) insertAttachment(ctx context.Context, actor account.Actor, can
 	return result, isInserted, err
 }
 
-// lockActiveUser stops an upload that outlasts the removal or deletion of its user.
-func lockActiveUser(tx *gorm.DB, userID uuid.UUID) error {
-	result := tx.Exec("SELECT FROM users WHERE id = ? AND state = 'active' FOR SHARE", userID)
-	if result.Error != nil {
-		return fmt.Errorf("lock user id=%s: %w", userID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return errUploaderInactive
-	}
-	return nil
-}
-
-// checkReplayAndLimit returns the zero UploadResult if candidate is new and its ticket has room.
+// checkReplayAndLimit returns the zero UploadResult if candidate is new and its ticket is below the limit.
 func checkReplayAndLimit(db *gorm.DB, candidate Attachment) (UploadResult, error) {
 	var stored []Attachment
 	if err := db.Where("id = ? OR ticket_id = ?", candidate.ID, candidate.TicketID).Find(&stored).Error; err != nil {

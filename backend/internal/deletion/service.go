@@ -29,7 +29,7 @@ func NewService(db *gorm.DB, queue *jobs.Queue, team *team.Service, now func() t
 // checkDeletable applies the last-supervisor rule, from which a sole member is exempt.
 func checkDeletable(tx *gorm.DB, user account.User) error {
 	var otherMemberCount int64
-	err := account.QueryMembers(tx, user.OrgID).Where("id <> ?", user.ID).Count(&otherMemberCount).Error
+	err := account.SelectMembers(tx, user.OrgID).Where("id <> ?", user.ID).Count(&otherMemberCount).Error
 	if err != nil {
 		return fmt.Errorf("count members orgID=%s: %w", user.OrgID, err)
 	}

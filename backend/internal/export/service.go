@@ -44,8 +44,8 @@ type Export struct {
 	now time.Time
 }
 
-// Prepare checks the request and reads no tickets.
-func (s *Service) Prepare(actor account.Actor, filter ticket.Filter, zoneName string) (Export, error) {
+// PrepareExport checks the request and reads no tickets.
+func (s *Service) PrepareExport(actor account.Actor, filter ticket.Filter, zoneName string) (Export, error) {
 	if err := actor.RequireSupervisor(); err != nil {
 		return Export{}, err
 	}

@@ -21,9 +21,9 @@ func (h attachmentHandlers) UploadAttachment(ctx context.Context, request api.Up
 		return nil, cmp.Or(drainBody(getGinContext(ctx).Request.Body), err)
 	}
 	if result.IsReplay {
-		return api.UploadAttachment200JSONResponse(toAPIAttachment(result.Attachment)), nil
+		return api.UploadAttachment200JSONResponse(buildAttachmentResponse(result.Attachment)), nil
 	}
-	return api.UploadAttachment201JSONResponse(toAPIAttachment(result.Attachment)), nil
+	return api.UploadAttachment201JSONResponse(buildAttachmentResponse(result.Attachment)), nil
 }
 
 func (h attachmentHandlers) createAttachment(ctx context.Context, request api.UploadAttachmentRequestObject) (attachment.UploadResult, error) {
@@ -76,7 +76,7 @@ func (r fileResponse) VisitDownloadThumbnailResponse(writer http.ResponseWriter)
 	return r.VisitDownloadAttachmentResponse(writer)
 }
 
-func toAPIAttachment(row attachment.Attachment) api.Attachment {
+func buildAttachmentResponse(row attachment.Attachment) api.Attachment {
 	return api.Attachment{
 		ID:           row.ID,
 		TicketID:     row.TicketID,

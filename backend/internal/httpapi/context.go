@@ -32,12 +32,3 @@ func getClientIP(ctx context.Context) netip.Addr {
 	address, _ := netip.AddrFromSlice(net.ParseIP(getGinContext(ctx).ClientIP()))
 	return address
 }
-
-// getValue returns the value of an optional field, or the zero value if it is absent.
-func getValue[T any](pointer *T) T {
-	if pointer == nil {
-		var zero T
-		return zero
-	}
-	return *pointer
-}

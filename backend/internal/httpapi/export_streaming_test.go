@@ -32,7 +32,7 @@ func (b *observedBuffer) Write(chunk []byte) (int, error) {
 	return b.content.Write(chunk)
 }
 
-func startLargeExportFixture(t *testing.T) (f organisationFixture, oldestTicket api.Ticket) {
+func startLargeExportFixture(t *testing.T) (fixture organisationFixture, oldestTicket api.Ticket) {
 	t.Helper()
 	fixture = startOrganisation(t)
 	oldestTicket = reportTicket(fixture.reporter)
@@ -44,7 +44,7 @@ func (f organisationFixture) writeExport(t *testing.T, onWrite func()) []byte {
 	t.Helper()
 	actor, err := f.Services.Accounts.Authenticate(t.Context(), f.supervisor.Token)
 	require.NoError(t, err)
-	export, err := f.Services.Exports.Prepare(actor, ticket.Filter{Scope: ticket.ScopeAll}, "")
+	export, err := f.Services.Exports.PrepareExport(actor, ticket.Filter{Scope: ticket.ScopeAll}, "")
 	require.NoError(t, err)
 	output := &observedBuffer{onWrite: onWrite}
 	require.NoError(t, export.WriteCSV(t.Context(), output))

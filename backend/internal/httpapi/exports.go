@@ -15,10 +15,7 @@ type exportHandlers struct {
 	exports *export.Service
 }
 
-// ExportTickets handles GET /exports/tickets.csv.
-func (h exportHandlers) ExportTickets(
-	ctx context.Context, request api.ExportTicketsRequestObject,
-) (api.ExportTicketsResponseObject, error) {
+func (h exportHandlers) ExportTickets(ctx context.Context, request api.ExportTicketsRequestObject) (api.ExportTicketsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	params := request.Params
 	filter := toTicketFilter(api.ListTicketsParams{
@@ -31,7 +28,7 @@ func (h exportHandlers) ExportTickets(
 		Unassigned: params.Unassigned,
 		Overdue:    params.Overdue,
 	})
-	ticketExport, err := h.exports.Prepare(actor, filter, getValue(params.TimeZone))
+	ticketExport, err := h.exports.PrepareExport(actor, filter, getValue(params.TimeZone))
 	if err != nil {
 		return nil, err
 	}

@@ -36,7 +36,6 @@ type Services struct {
 type handlers struct {
 	assistantHandlers
 	attachmentHandlers
-	sessionHandlers
 	deletionHandlers
 	exportHandlers
 	healthHandlers
@@ -46,6 +45,7 @@ type handlers struct {
 	organisationHandlers
 	profileHandlers
 	pushTokenHandlers
+	sessionHandlers
 	statisticsHandlers
 	ticketHandlers
 }
@@ -54,7 +54,6 @@ func newHandlers(services Services) *handlers {
 	return &handlers{
 		assistantHandlers:    assistantHandlers{assistant: services.Assistant},
 		attachmentHandlers:   attachmentHandlers{attachments: services.Attachments},
-		sessionHandlers:      sessionHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		deletionHandlers:     deletionHandlers{deletions: services.Deletions},
 		exportHandlers:       exportHandlers{exports: services.Exports},
 		healthHandlers:       healthHandlers{pingDatabase: services.PingDatabase},
@@ -64,6 +63,7 @@ func newHandlers(services Services) *handlers {
 		organisationHandlers: organisationHandlers{team: services.Team},
 		profileHandlers:      profileHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		pushTokenHandlers:    pushTokenHandlers{push: services.Push},
+		sessionHandlers:      sessionHandlers{accounts: services.Accounts, deletions: services.Deletions},
 		statisticsHandlers:   statisticsHandlers{statistics: services.Statistics},
 		ticketHandlers:       ticketHandlers{tickets: services.Tickets},
 	}

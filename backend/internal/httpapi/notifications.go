@@ -11,26 +11,20 @@ type notificationHandlers struct {
 	notifications *notification.Service
 }
 
-// ListNotifications handles GET /notifications.
-func (h notificationHandlers) ListNotifications(
-	ctx context.Context, request api.ListNotificationsRequestObject,
-) (api.ListNotificationsResponseObject, error) {
+func (h notificationHandlers) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	page, err := h.notifications.List(ctx, actor, getValue(request.Params.Cursor))
 	if err != nil {
 		return nil, err
 	}
 	return api.ListNotifications200JSONResponse{
-		Items:       mapSlice(page.Items, toAPINotification),
+		Items:       mapSlice(page.Items, buildNotificationResponse),
 		NextCursor:  page.NextCursor,
 		UnreadCount: int(page.UnreadCount),
 	}, nil
 }
 
-// MarkNotificationsRead handles POST /notifications/read.
-func (h notificationHandlers) MarkNotificationsRead(
-	ctx context.Context, request api.MarkNotificationsReadRequestObject,
-) (api.MarkNotificationsReadResponseObject, error) {
+func (h notificationHandlers) MarkNotificationsRead(ctx context.Context, request api.MarkNotificationsReadRequestObject) (api.MarkNotificationsReadResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	var err error
 	if notificationIDs := getValue(request.Body).NotificationIds; notificationIDs != nil {
@@ -44,7 +38,7 @@ func (h notificationHandlers) MarkNotificationsRead(
 	return api.MarkNotificationsRead204Response{}, nil
 }
 
-func toAPINotification(record notification.Notification) api.Notification {
+func buildNotificationResponse(record notification.Notification) api.Notification {
 	return api.Notification{
 		ID:           record.ID,
 		TicketID:     record.TicketID,

@@ -14,13 +14,10 @@ type statisticsHandlers struct {
 	statistics *statistics.Service
 }
 
-// GetStatistics handles GET /statistics.
-func (h statisticsHandlers) GetStatistics(
-	ctx context.Context, request api.GetStatisticsRequestObject,
-) (api.GetStatisticsResponseObject, error) {
+func (h statisticsHandlers) GetStatistics(ctx context.Context, request api.GetStatisticsRequestObject) (api.GetStatisticsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	dayCount := cmp.Or(request.Params.DayCount, new(statistics.DefaultDayCount))
-	result, err := h.statistics.Get(ctx, actor, *dayCount, getValue(request.Params.TimeZone))
+	result, err := h.statistics.GetStatistics(ctx, actor, *dayCount, getValue(request.Params.TimeZone))
 	if err != nil {
 		return nil, err
 	}
@@ -29,15 +26,15 @@ func (h statisticsHandlers) GetStatistics(
 		OverdueCount:            result.Counts.Overdue,
 		InProgressCount:         result.Counts.InProgress,
 		ResolvedCount:           result.Counts.Resolved,
-		Days:                    mapSlice(result.Days, toAPIDayStatistics),
+		Days:                    mapSlice(result.Days, buildDayStatisticsResponse),
 		MedianResolutionSeconds: result.MedianResolutionSeconds,
-		Workloads:               mapSlice(result.Workloads, toAPIWorkload),
-		TopCategories:           mapSlice(result.TopCategories, toAPICategoryCount),
-		TopLocations:            mapSlice(result.TopLocations, toAPILocationCount),
+		Workloads:               mapSlice(result.Workloads, buildWorkloadResponse),
+		TopCategories:           mapSlice(result.TopCategories, buildCategoryCountResponse),
+		TopLocations:            mapSlice(result.TopLocations, buildLocationCountResponse),
 	}, nil
 }
 
-func toAPIDayStatistics(day statistics.Day) api.DayStatistics {
+func buildDayStatisticsResponse(day statistics.Day) api.DayStatistics {
 	return api.DayStatistics{
 		Date:          types.Date{Time: day.Start},
 		ReportedCount: day.ReportedCount,
@@ -45,7 +42,7 @@ func toAPIDayStatistics(day statistics.Day) api.DayStatistics {
 	}
 }
 
-func toAPIWorkload(workload statistics.Workload) api.Workload {
+func buildWorkloadResponse(workload statistics.Workload) api.Workload {
 	return api.Workload{
 		Assignee:      api.Person{ID: workload.AssigneeID, DisplayName: workload.AssigneeName},
 		ActiveCount:   workload.ActiveCount,
@@ -53,10 +50,10 @@ func toAPIWorkload(workload statistics.Workload) api.Workload {
 	}
 }
 
-func toAPICategoryCount(count statistics.CategoryCount) api.CategoryCount {
+func buildCategoryCountResponse(count statistics.CategoryCount) api.CategoryCount {
 	return api.CategoryCount{Category: api.Category(count.Category), TicketCount: count.TicketCount}
 }
 
-func toAPILocationCount(count statistics.LocationCount) api.LocationCount {
+func buildLocationCountResponse(count statistics.LocationCount) api.LocationCount {
 	return api.LocationCount{Location: count.Location, TicketCount: count.TicketCount}
 }

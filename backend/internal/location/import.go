@@ -25,9 +25,9 @@ type ImportResult struct {
 	DuplicateCount int
 }
 
-// Import adds the locations in text, which is typed or copied from a spreadsheet. If it returns an
+// ImportLocations adds the locations in text, which is typed or copied from a spreadsheet. If it returns an
 // error, it has added none.
-func (s *Service) Import(ctx context.Context, actor account.Actor, text string) (ImportResult, error) {
+func (s *Service) ImportLocations(ctx context.Context, actor account.Actor, text string) (ImportResult, error) {
 	if err := actor.RequireSupervisor(); err != nil {
 		return ImportResult{}, err
 	}

@@ -32,8 +32,8 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// List returns the ID and name of every location of the actor's organisation, ordered by name.
-func (s *Service) List(ctx context.Context, actor account.Actor) ([]Location, error) {
+// ListLocations returns the ID and name of every location of the actor's organisation, ordered by name.
+func (s *Service) ListLocations(ctx context.Context, actor account.Actor) ([]Location, error) {
 	var locations []Location
 	err := s.db.WithContext(ctx).Select("id", "name").Where("org_id = ?", actor.OrgID).
 		Order("sort_key, match_key").Find(&locations).Error
@@ -43,8 +43,8 @@ func (s *Service) List(ctx context.Context, actor account.Actor) ([]Location, er
 	return locations, nil
 }
 
-// Delete deletes those of locationIDs that belong to the actor's organisation.
-func (s *Service) Delete(ctx context.Context, actor account.Actor, locationIDs []uuid.UUID) error {
+// DeleteLocations deletes those of locationIDs that belong to the actor's organisation.
+func (s *Service) DeleteLocations(ctx context.Context, actor account.Actor, locationIDs []uuid.UUID) error {
 	if err := actor.RequireSupervisor(); err != nil {
 		return err
 	}

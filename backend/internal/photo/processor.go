@@ -50,7 +50,7 @@ func NewProcessor() *Processor {
 }
 
 // Process re-encodes content, which discards every kind of metadata. It waits until the budget
-// has room for the image.
+// has capacity for the image.
 func (p *Processor) Process(ctx context.Context, content io.ReaderAt, sizeBytes int64) (Result, error) {
 	pixelCount, err := readPixelCount(io.NewSectionReader(content, 0, sizeBytes))
 	if err != nil {

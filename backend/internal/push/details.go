@@ -27,7 +27,7 @@ type deliveryDetails struct {
 	Text              string
 }
 
-const deliveryDetailsQuery = `
+const deliveryDetailsSQL = `
 SELECT push_tokens.user_id, push_tokens.token, push_tokens.platform,
 	notifications.id AS notification_id, notifications.kind, notifications.priority,
 	notifications.created_at,
@@ -51,7 +51,7 @@ WHERE notifications.id = ? AND sessions.id = ? AND sessions.last_used_at > ?`
 
 func loadDeliveryDetails(db *gorm.DB, delivery Delivery, now time.Time) (deliveryDetails, error) {
 	var details deliveryDetails
-	query := db.Raw(deliveryDetailsQuery, delivery.NotificationID, delivery.SessionID, now.Add(-account.SessionLifetime))
+	query := db.Raw(deliveryDetailsSQL, delivery.NotificationID, delivery.SessionID, now.Add(-account.SessionLifetime))
 	if err := query.Take(&details).Error; err != nil {
 		return deliveryDetails{}, fmt.Errorf("load push delivery notificationID=%s: %w", delivery.NotificationID, err)
 	}

@@ -35,7 +35,7 @@ func NewService(db *gorm.DB) *Service {
 
 // RegisterToken makes token the one token of the actor's session, and takes it from any other.
 func (s *Service) RegisterToken(ctx context.Context, actor account.Actor, token string, platform Platform) error {
-	registration, err := validateToken(actor.SessionID, token, platform)
+	registration, err := cleanToken(actor.SessionID, token, platform)
 	if err != nil {
 		return err
 	}
@@ -55,11 +55,11 @@ func (s *Service) RegisterToken(ctx context.Context, actor account.Actor, token 
 	return nil
 }
 
-func validateToken(sessionID uuid.UUID, token string, platform Platform) (pushToken, error) {
+func cleanToken(sessionID uuid.UUID, token string, platform Platform) (pushToken, error) {
 	fieldErrors := apperror.FieldErrors{}
 	token = strings.TrimSpace(token)
 	if !tokenPattern.MatchString(token) {
-		fieldErrors.Add("token", "This is not an Android or iOS push token.")
+		fieldErrors.Add("token", "This isn't an Android or iOS push token")
 	}
 	switch platform {
 	case PlatformAndroid:
@@ -67,7 +67,7 @@ func validateToken(sessionID uuid.UUID, token string, platform Platform) (pushTo
 		// An APNs token is hexadecimal, so both cases name one device.
 		token = strings.ToLower(token)
 	default:
-		fieldErrors.Add("platform", "Platform must be android or ios.")
+		fieldErrors.Add("platform", "Platform must be android or ios")
 	}
 	return pushToken{SessionID: sessionID, Token: token, Platform: platform}, fieldErrors.Err()
 }

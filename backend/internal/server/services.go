@@ -47,7 +47,7 @@ func newRunnerConfig(db *gorm.DB, services httpapi.Services, options Options) jo
 	now := options.readClock
 	workers := river.NewWorkers()
 	river.AddWorker(workers, account.NewCleanupWorker(db, now))
-	river.AddWorker(workers, attachment.NewFileDeletionWorker(db, options.MediaStore))
+	river.AddWorker(workers, attachment.NewFileDeletionWorker(services.Attachments))
 	river.AddWorker(workers, deletion.NewWorker(services.Deletions))
 	river.AddWorker(workers, push.NewWorker(db, options.PushSender, now, options.Logger))
 	river.AddWorker(workers, ticket.NewReminderWorker(services.Tickets))

@@ -10,7 +10,7 @@ type Counts struct {
 	Resolved   int
 }
 
-func (q query) loadCounts() (Counts, error) {
+func (q periodQuery) loadCounts() (Counts, error) {
 	var counts Counts
 	err := q.db.Raw(
 		"SELECT (?) AS unassigned, (?) AS overdue, (?) AS in_progress, (?) AS resolved",

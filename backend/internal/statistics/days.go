@@ -15,7 +15,7 @@ type Day struct {
 	ResolvedCount int
 }
 
-func (q query) loadDays() ([]Day, error) {
+func (q periodQuery) loadDays() ([]Day, error) {
 	reportedCounts, err := q.countByDay(q.selectReported(), "created_at")
 	if err != nil {
 		return nil, err
@@ -32,7 +32,7 @@ func (q query) loadDays() ([]Day, error) {
 }
 
 // countByDay takes its boundaries from Go, because PostgreSQL may not know the zone's name.
-func (q query) countByDay(tickets *gorm.DB, timeColumn string) ([]int, error) {
+func (q periodQuery) countByDay(tickets *gorm.DB, timeColumn string) ([]int, error) {
 	var rows []struct{ DayIndex, TicketCount int }
 	// GORM expands a slice into a list of parameters, and binds a pointer to one as an array.
 	err := tickets.Select(
@@ -46,7 +46,7 @@ func (q query) countByDay(tickets *gorm.DB, timeColumn string) ([]int, error) {
 	return counts, err
 }
 
-func (q query) loadMedianResolutionSeconds() (*int64, error) {
+func (q periodQuery) loadMedianResolutionSeconds() (*int64, error) {
 	var median struct{ Seconds *int64 }
 	err := q.selectResolved().Select(`
 		extract(epoch FROM percentile_cont(0.5) WITHIN GROUP (ORDER BY resolved_at - created_at))::bigint AS seconds`,

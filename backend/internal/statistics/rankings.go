@@ -23,7 +23,7 @@ type LocationCount struct {
 	TicketCount int
 }
 
-func (q query) loadTopCategories() ([]CategoryCount, error) {
+func (q periodQuery) loadTopCategories() ([]CategoryCount, error) {
 	var counts []CategoryCount
 	err := q.selectReported().Select("category, count(*) AS ticket_count").Group("category").
 		Order("ticket_count DESC, category").Limit(rankingLength).Find(&counts).Error
@@ -31,7 +31,7 @@ func (q query) loadTopCategories() ([]CategoryCount, error) {
 }
 
 // loadTopLocations names each location as the organisation lists it, or by its most used spelling.
-func (q query) loadTopLocations() ([]LocationCount, error) {
+func (q periodQuery) loadTopLocations() ([]LocationCount, error) {
 	var spellings []LocationCount
 	err := q.selectReported().Select("location, count(*) AS ticket_count").Group("location").
 		Order(`ticket_count DESC, location COLLATE "C"`).Find(&spellings).Error

@@ -34,8 +34,8 @@ func NewService(db *gorm.DB, now func() time.Time) *Service {
 	return &Service{db: db, now: now}
 }
 
-// Get returns the statistics for the dayCount calendar days in zoneName that end today.
-func (s *Service) Get(ctx context.Context, actor account.Actor, dayCount int, zoneName string) (Statistics, error) {
+// GetStatistics returns the statistics for the dayCount calendar days in zoneName that end today.
+func (s *Service) GetStatistics(ctx context.Context, actor account.Actor, dayCount int, zoneName string) (Statistics, error) {
 	if err := actor.RequireSupervisor(); err != nil {
 		return Statistics{}, err
 	}
@@ -44,22 +44,22 @@ func (s *Service) Get(ctx context.Context, actor account.Actor, dayCount int, zo
 	if err != nil {
 		return Statistics{}, err
 	}
-	statistics, err := query{db: s.db.WithContext(ctx), actor: actor, now: now, dayStarts: dayStarts}.loadStatistics()
+	statistics, err := periodQuery{db: s.db.WithContext(ctx), actor: actor, now: now, dayStarts: dayStarts}.loadStatistics()
 	if err != nil {
 		return Statistics{}, fmt.Errorf("load statistics orgID=%s dayCount=%d: %w", actor.OrgID, dayCount, err)
 	}
 	return statistics, nil
 }
 
-// query builds the statements of one request.
-type query struct {
+// periodQuery builds the statements of one request.
+type periodQuery struct {
 	db        *gorm.DB
 	actor     account.Actor
 	now       time.Time
 	dayStarts []time.Time
 }
 
-func (q query) loadStatistics() (result Statistics, err error) {
+func (q periodQuery) loadStatistics() (result Statistics, err error) {
 	if result.Counts, err = q.loadCounts(); err != nil {
 		return result, err
 	}
@@ -80,22 +80,22 @@ func (q query) loadStatistics() (result Statistics, err error) {
 }
 
 // selectMatching applies the list's own conditions, so that a count equals the length of its list.
-func (q query) selectMatching(filter ticket.Filter) *gorm.DB {
+func (q periodQuery) selectMatching(filter ticket.Filter) *gorm.DB {
 	filter.Scope = ticket.ScopeAll
 	return q.db.Table("tickets").Scopes(ticket.Matching(q.actor, filter, q.now))
 }
 
 // selectUpdated contains every ticket that was reported or resolved in the period. It lets those
 // queries use the list's index, which spares each ticket write two more.
-func (q query) selectUpdated() *gorm.DB {
+func (q periodQuery) selectUpdated() *gorm.DB {
 	// Without the upper bound, a generic plan expects a third of all tickets and scans the table.
 	return q.selectMatching(ticket.Filter{}).Where("updated_at BETWEEN ? AND 'infinity'", q.dayStarts[0])
 }
 
-func (q query) selectReported() *gorm.DB {
+func (q periodQuery) selectReported() *gorm.DB {
 	return q.selectUpdated().Where("created_at >= ?", q.dayStarts[0])
 }
 
-func (q query) selectResolved() *gorm.DB {
+func (q periodQuery) selectResolved() *gorm.DB {
 	return q.selectUpdated().Where("resolved_at >= ?", q.dayStarts[0])
 }

@@ -24,7 +24,7 @@ const workloadsSQL = `
 	WHERE org_id = ? AND state = 'active' AND (role = 'technician' OR active.count > 0 OR resolved.count > 0)
 	ORDER BY active_count DESC, resolved_count DESC, folded_name, users.id`
 
-func (q query) loadWorkloads() ([]Workload, error) {
+func (q periodQuery) loadWorkloads() ([]Workload, error) {
 	active := q.selectMatching(ticket.Filter{}).Scopes(ticket.Active).Select("assignee_id, count(*)").Group("assignee_id")
 	resolved := q.selectResolved().Select("assignee_id, count(*)").Group("assignee_id")
 	var workloads []Workload

@@ -48,7 +48,7 @@ func lockMember(tx *gorm.DB, actor account.Actor, memberID uuid.UUID) (account.O
 		return account.Organisation{}, Member{}, err
 	}
 	var member Member
-	err = account.QueryMembers(tx, actor.OrgID).Scopes(selectMemberColumns).Take(&member, "users.id = ?", memberID).Error
+	err = account.SelectMembers(tx, actor.OrgID).Scopes(selectMemberColumns).Take(&member, "users.id = ?", memberID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return account.Organisation{}, Member{}, errMemberNotFound
 	}

@@ -47,11 +47,11 @@ func (s *Service) ListMembers(ctx context.Context, actor account.Actor, query Me
 	}
 
 	var totalCount int64
-	if err := s.queryMatches(ctx, actor.OrgID, query).Count(&totalCount).Error; err != nil {
+	if err := s.selectMatching(ctx, actor.OrgID, query).Count(&totalCount).Error; err != nil {
 		return MemberPage{}, fmt.Errorf("count members orgID=%s: %w", actor.OrgID, err)
 	}
 	var members []Member
-	err = s.queryMatches(ctx, actor.OrgID, query).Scopes(selectMemberColumns).
+	err = s.selectMatching(ctx, actor.OrgID, query).Scopes(selectMemberColumns).
 		Where("(folded_name, id) > (?, ?)", lastName, lastID).
 		Order("folded_name, id").Limit(pagination.FetchLimit).Find(&members).Error
 	if err != nil {
@@ -60,8 +60,8 @@ func (s *Service) ListMembers(ctx context.Context, actor account.Actor, query Me
 	return MemberPage{Page: pagination.NewPage(members, encodeMemberCursor), TotalCount: int(totalCount)}, nil
 }
 
-func (s *Service) queryMatches(ctx context.Context, orgID uuid.UUID, query MemberQuery) *gorm.DB {
-	matches := account.QueryMembers(s.db.WithContext(ctx), orgID)
+func (s *Service) selectMatching(ctx context.Context, orgID uuid.UUID, query MemberQuery) *gorm.DB {
+	matches := account.SelectMembers(s.db.WithContext(ctx), orgID)
 	if query.AssignableOnly {
 		matches = matches.Where("role IN ?", []account.Role{account.RoleTechnician, account.RoleSupervisor})
 	}

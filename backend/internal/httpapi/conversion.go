@@ -8,3 +8,12 @@ func mapSlice[From, To any](items []From, convert func(From) To) []To {
 	}
 	return converted
 }
+
+// getValue returns the value of an optional field, or the zero value if it is absent.
+func getValue[T any](pointer *T) T {
+	if pointer == nil {
+		var zero T
+		return zero
+	}
+	return *pointer
+}
