@@ -137,9 +137,3 @@ CREATE TABLE notifications (
 
 CREATE INDEX notifications_user_idx ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread_idx ON notifications (user_id, kind) WHERE NOT read;
-
--- +goose Down
-DROP TABLE notifications, attachments, ticket_events, tickets, ticket_counters;
-DROP FUNCTION get_resolution_target;
-DROP TYPE notification_kind, attachment_kind, ticket_event_type, ticket_source, ticket_status,
-    ticket_priority, ticket_category;

@@ -9,15 +9,15 @@ import (
 	"snagline/internal/account"
 	"snagline/internal/apperror"
 	"snagline/internal/httpapi"
-	"snagline/internal/push"
+	"snagline/internal/ticket"
 )
 
 type listItem struct {
-	ID       int           `json:"id"`
-	Title    string        `json:"title"`
-	Body     string        `json:"body"`
-	TicketID uuid.UUID     `json:"ticketId"`
-	Priority push.Priority `json:"priority"`
+	ID       int             `json:"id"`
+	Title    string          `json:"title"`
+	Body     string          `json:"body"`
+	TicketID uuid.UUID       `json:"ticketId"`
+	Priority ticket.Priority `json:"priority"`
 }
 
 // NewListHandler serves GET /dev/pushes, which the browser preview polls for its user's pushes.

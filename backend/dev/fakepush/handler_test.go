@@ -13,6 +13,7 @@ import (
 	"snagline/dev/fakepush"
 	"snagline/internal/push"
 	"snagline/internal/server/servertest"
+	"snagline/internal/ticket"
 )
 
 func requestPushes(t *testing.T, server *servertest.Server, token string) *httptest.ResponseRecorder {
@@ -30,7 +31,7 @@ func TestListHandlerReturnsOnlyCallersPushes(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	caller := server.SignUpSupervisor("Sam")
-	message := push.Message{TicketID: uuid.New(), Title: "#1 Leak", Body: "Dana: Done", Priority: push.PriorityHigh}
+	message := push.Message{TicketID: uuid.New(), Title: "#1 Leak", Body: "Dana: Done", Priority: ticket.PriorityHigh}
 	for _, userID := range []uuid.UUID{uuid.New(), caller.User.ID} {
 		require.NoError(t, server.Pushes.Send(t.Context(), push.Device{UserID: userID}, message))
 	}

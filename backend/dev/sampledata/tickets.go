@@ -46,7 +46,7 @@ func (s *seeder) planTicketSteps(sample sampleTicket, endTime time.Time) []step 
 }
 
 func (s *seeder) createTicket(ctx context.Context, ticketID uuid.UUID, sample sampleTicket) error {
-	_, err := s.services.Tickets.Create(ctx, s.actorsByLogin[sample.Reporter], ticket.CreateInput{
+	_, err := s.services.Tickets.CreateTicket(ctx, s.actorsByLogin[sample.Reporter], ticket.CreateInput{
 		ClientID:    ticketID,
 		Title:       sample.Title,
 		Description: sample.Description,

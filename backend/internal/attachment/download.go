@@ -47,7 +47,7 @@ func (s *Service) findVisibleAttachment(ctx context.Context, actor account.Actor
 	var row Attachment
 	err := s.db.WithContext(ctx).
 		Joins("JOIN tickets ON tickets.id = attachments.ticket_id").
-		Scopes(ticket.VisibleTo(actor)).
+		Scopes(ticket.FilterVisible(actor)).
 		Take(&row, "attachments.id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Attachment{}, errNotFound

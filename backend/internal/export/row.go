@@ -40,9 +40,9 @@ func (r ticketRow) formatCells(zone *time.Location) []string {
 	return []string{
 		strconv.Itoa(r.Number),
 		escapeFormulas(r.Title),
-		statusLabels[r.Status],
-		priorityLabels[r.Priority],
-		categoryLabels[r.Category],
+		r.Status.GetLabel(),
+		r.Priority.GetLabel(),
+		r.Category.GetLabel(),
 		escapeFormulas(r.Location),
 		escapeFormulas(r.ReporterName),
 		escapeFormulas(r.AssigneeName),
@@ -52,7 +52,7 @@ func (r ticketRow) formatCells(zone *time.Location) []string {
 		formatTime(r.ClosedAt, zone),
 		formatTime(r.UpdatedAt, zone),
 		zone.String(),
-		sourceLabels[r.Source],
+		r.Source.GetLabel(),
 		escapeFormulas(r.Description),
 	}
 }

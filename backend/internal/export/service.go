@@ -96,7 +96,7 @@ func (e Export) loadBatch(ctx context.Context, beforeNumber int) ([]ticketRow, e
 	err := e.db.WithContext(ctx).Table("tickets").Select(rowColumns).
 		Joins("JOIN users AS reporter ON reporter.id = tickets.reporter_id").
 		Joins("LEFT JOIN users AS assignee ON assignee.id = tickets.assignee_id").
-		Scopes(ticket.Matching(e.actor, e.filter, e.now)).Where("number < ?", beforeNumber).
+		Scopes(ticket.FilterMatching(e.actor, e.filter, e.now)).Where("number < ?", beforeNumber).
 		Order("number DESC").Limit(batchSize).Find(&rows).Error
 	return rows, err
 }

@@ -18,7 +18,7 @@ type exportHandlers struct {
 func (h exportHandlers) ExportTickets(ctx context.Context, request api.ExportTicketsRequestObject) (api.ExportTicketsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	params := request.Params
-	filter := toTicketFilter(api.ListTicketsParams{
+	filter := buildTicketFilter(api.ListTicketsParams{
 		Scope:      cmp.Or(params.Scope, new(api.Scope(ticket.ScopeAll))),
 		Status:     params.Status,
 		Q:          params.Q,

@@ -13,7 +13,7 @@ type notificationHandlers struct {
 
 func (h notificationHandlers) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
-	page, err := h.notifications.List(ctx, actor, getValue(request.Params.Cursor))
+	page, err := h.notifications.ListNotifications(ctx, actor, getValue(request.Params.Cursor))
 	if err != nil {
 		return nil, err
 	}
@@ -44,7 +44,7 @@ func buildNotificationResponse(record notification.Notification) api.Notificatio
 		TicketID:     record.TicketID,
 		TicketNumber: record.TicketNumber,
 		TicketTitle:  record.TicketTitle,
-		Actor:        toOptionalAPIPerson(record.ActorID, record.ActorName),
+		Actor:        buildOptionalPersonResponse(record.ActorID, record.ActorName),
 		Kind:         api.NotificationKind(record.Kind),
 		FromValue:    record.FromValue,
 		ToValue:      record.ToValue,

@@ -9,13 +9,15 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"snagline/api"
+	"snagline/internal/notification"
 	"snagline/internal/push"
+	"snagline/internal/ticket"
 )
 
 func (f organisationFixture) listPushJobValues(t *testing.T, column string) []string {
 	t.Helper()
 	var values []string
-	require.NoError(t, f.DB.Table("river_job").Where("kind = ?", push.Delivery{}.Kind()).Pluck(column, &values).Error)
+	require.NoError(t, f.DB.Table("river_job").Where("kind = ?", notification.PushArgs{}.Kind()).Pluck(column, &values).Error)
 	return values
 }
 
@@ -23,7 +25,7 @@ func TestAssignmentIsPushedToAssignee(t *testing.T) {
 	t.Parallel()
 	fixture := startOrganisation(t)
 	registerPushToken(fixture.technician, "phone")
-	ticket := fixture.prepareAssignedTicket(api.TicketStatusOpen)
+	ticketID := fixture.prepareAssignedTicket(api.TicketStatusOpen).ID
 
 	fixture.RunDueJobs()
 
@@ -32,10 +34,10 @@ func TestAssignmentIsPushedToAssignee(t *testing.T) {
 	assert.Equal(t, push.PlatformAndroid, records[0].Device.Platform)
 	assert.Equal(t, push.Message{
 		NotificationID: fetchNotifications(fixture.technician).Items[0].ID,
-		TicketID:       ticket.ID,
+		TicketID:       ticketID,
 		Title:          "#1 Dripping tap",
 		Body:           "Sam assigned this to you · Kitchen",
-		Priority:       push.PriorityMedium,
+		Priority:       ticket.PriorityMedium,
 	}, records[0].Message)
 }
 
@@ -54,11 +56,11 @@ func TestPreferencesSuppressPushesOfTheirPriorityOnly(t *testing.T) {
 	t.Parallel()
 	cases := map[string]struct {
 		preferences jsonObject
-		expected    []push.Priority
+		expected    []ticket.Priority
 	}{
-		"low off":    {jsonObject{"low": false}, []push.Priority{"medium", "high", "urgent"}},
-		"medium off": {jsonObject{"medium": false}, []push.Priority{"low", "high", "urgent"}},
-		"all off":    {jsonObject{"low": false, "medium": false, "high": false}, []push.Priority{"urgent"}},
+		"low off":    {jsonObject{"low": false}, []ticket.Priority{"medium", "high", "urgent"}},
+		"medium off": {jsonObject{"medium": false}, []ticket.Priority{"low", "high", "urgent"}},
+		"all off":    {jsonObject{"low": false, "medium": false, "high": false}, []ticket.Priority{"urgent"}},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -72,7 +74,7 @@ func TestPreferencesSuppressPushesOfTheirPriorityOnly(t *testing.T) {
 
 			fixture.RunDueJobs()
 
-			var actual []push.Priority
+			var actual []ticket.Priority
 			for _, record := range fixture.Pushes.ListRecords(fixture.supervisor.User.ID) {
 				actual = append(actual, record.Message.Priority)
 			}

@@ -51,3 +51,9 @@ func NewHandler(services Services, trustedProxies []string, logger *slog.Logger)
 	}
 	return compress(router), nil
 }
+
+// setDefaultHeaders keeps responses out of the phone's HTTP cache, which outlives a sign-out.
+func setDefaultHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Content-Type-Options", "nosniff")
+}

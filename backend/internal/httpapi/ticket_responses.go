@@ -7,7 +7,7 @@ import (
 	"snagline/internal/ticket"
 )
 
-func toAPITicketSummary(summary ticket.Summary) api.TicketSummary {
+func buildTicketSummaryResponse(summary ticket.Summary) api.TicketSummary {
 	return api.TicketSummary{
 		ID:         summary.ID,
 		Number:     summary.Number,
@@ -16,14 +16,14 @@ func toAPITicketSummary(summary ticket.Summary) api.TicketSummary {
 		Category:   api.Category(summary.Category),
 		Priority:   api.Priority(summary.Priority),
 		Status:     api.TicketStatus(summary.Status),
-		Assignee:   toOptionalAPIPerson(summary.AssigneeID, summary.AssigneeName),
+		Assignee:   buildOptionalPersonResponse(summary.AssigneeID, summary.AssigneeName),
 		IsReporter: summary.IsReporter,
 		UpdatedAt:  summary.UpdatedAt,
 		DueAt:      summary.DueAt,
 	}
 }
 
-func toAPITicket(detail *ticket.Detail) api.Ticket {
+func buildTicketResponse(detail *ticket.Detail) api.Ticket {
 	return api.Ticket{
 		ID:          detail.ID,
 		ClientID:    detail.ID,
@@ -39,25 +39,25 @@ func toAPITicket(detail *ticket.Detail) api.Ticket {
 		ReporterID:  detail.ReporterID,
 		Reporter:    api.Person{ID: detail.ReporterID, DisplayName: detail.ReporterName},
 		AssigneeID:  detail.AssigneeID,
-		Assignee:    toOptionalAPIPerson(detail.AssigneeID, detail.AssigneeName),
+		Assignee:    buildOptionalPersonResponse(detail.AssigneeID, detail.AssigneeName),
 		CreatedAt:   detail.CreatedAt,
 		UpdatedAt:   detail.UpdatedAt,
 		DueAt:       detail.DueAt,
 		ResolvedAt:  detail.ResolvedAt,
 		ClosedAt:    detail.ClosedAt,
-		Events:      mapSlice(detail.Events, toAPITicketEvent),
-		Attachments: mapSlice(detail.Attachments, toAPITicketAttachment),
+		Events:      mapSlice(detail.Events, buildTicketEventResponse),
+		Attachments: mapSlice(detail.Attachments, buildTicketAttachmentResponse),
 	}
 }
 
-func toAPITicketEvent(event ticket.EventDetail) api.TicketEvent {
+func buildTicketEventResponse(event ticket.EventDetail) api.TicketEvent {
 	return api.TicketEvent{
 		ID:         event.ID,
 		TicketID:   event.TicketID,
 		Type:       api.TicketEventType(event.Type),
 		ActorID:    event.ActorID,
 		Actor:      api.Person{ID: event.ActorID, DisplayName: event.ActorName},
-		Assignee:   toOptionalAPIPerson(event.AssigneeID, event.AssigneeName),
+		Assignee:   buildOptionalPersonResponse(event.AssigneeID, event.AssigneeName),
 		FromValue:  event.FromValue,
 		ToValue:    event.ToValue,
 		Text:       event.Text,
@@ -66,7 +66,7 @@ func toAPITicketEvent(event ticket.EventDetail) api.TicketEvent {
 	}
 }
 
-func toAPITicketAttachment(attachment ticket.AttachmentDetail) api.Attachment {
+func buildTicketAttachmentResponse(attachment ticket.AttachmentDetail) api.Attachment {
 	return api.Attachment{
 		ID:           attachment.ID,
 		TicketID:     attachment.TicketID,
@@ -79,7 +79,7 @@ func toAPITicketAttachment(attachment ticket.AttachmentDetail) api.Attachment {
 	}
 }
 
-func toOptionalAPIPerson(userID *uuid.UUID, displayName string) *api.Person {
+func buildOptionalPersonResponse(userID *uuid.UUID, displayName string) *api.Person {
 	if userID == nil {
 		return nil
 	}

@@ -12,23 +12,20 @@ type ticketHandlers struct {
 	tickets *ticket.Service
 }
 
-// ListTickets handles GET /tickets.
-func (h ticketHandlers) ListTickets(
-	ctx context.Context, request api.ListTicketsRequestObject,
-) (api.ListTicketsResponseObject, error) {
+func (h ticketHandlers) ListTickets(ctx context.Context, request api.ListTicketsRequestObject) (api.ListTicketsResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	params := request.Params
-	page, err := h.tickets.List(ctx, actor, toTicketFilter(params), getValue(params.Cursor))
+	page, err := h.tickets.ListTickets(ctx, actor, buildTicketFilter(params), getValue(params.Cursor))
 	if err != nil {
 		return nil, err
 	}
 	return api.ListTickets200JSONResponse{
-		Items:      mapSlice(page.Items, toAPITicketSummary),
+		Items:      mapSlice(page.Items, buildTicketSummaryResponse),
 		NextCursor: page.NextCursor,
 	}, nil
 }
 
-func toTicketFilter(params api.ListTicketsParams) ticket.Filter {
+func buildTicketFilter(params api.ListTicketsParams) ticket.Filter {
 	return ticket.Filter{
 		Scope:        cmp.Or(ticket.Scope(getValue(params.Scope)), ticket.ScopeReported),
 		Status:       ticket.Status(getValue(params.Status)),
@@ -41,12 +38,9 @@ func toTicketFilter(params api.ListTicketsParams) ticket.Filter {
 	}
 }
 
-// CreateTicket handles POST /tickets.
-func (h ticketHandlers) CreateTicket(
-	ctx context.Context, request api.CreateTicketRequestObject,
-) (api.CreateTicketResponseObject, error) {
+func (h ticketHandlers) CreateTicket(ctx context.Context, request api.CreateTicketRequestObject) (api.CreateTicketResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
-	result, err := h.tickets.Create(ctx, actor, ticket.CreateInput{
+	result, err := h.tickets.CreateTicket(ctx, actor, ticket.CreateInput{
 		ClientID:    request.Body.ClientID,
 		Title:       request.Body.Title,
 		Description: getValue(request.Body.Description),
@@ -60,15 +54,12 @@ func (h ticketHandlers) CreateTicket(
 		return nil, err
 	}
 	if result.IsReplay {
-		return api.CreateTicket200JSONResponse(toAPITicket(result.Detail)), nil
+		return api.CreateTicket200JSONResponse(buildTicketResponse(result.Detail)), nil
 	}
-	return api.CreateTicket201JSONResponse(toAPITicket(result.Detail)), nil
+	return api.CreateTicket201JSONResponse(buildTicketResponse(result.Detail)), nil
 }
 
-// GetTicket handles GET /tickets/{id}.
-func (h ticketHandlers) GetTicket(
-	ctx context.Context, request api.GetTicketRequestObject,
-) (api.GetTicketResponseObject, error) {
+func (h ticketHandlers) GetTicket(ctx context.Context, request api.GetTicketRequestObject) (api.GetTicketResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	if request.Params.IfNoneMatch != nil {
 		version, err := h.tickets.GetVersion(ctx, actor, request.ID)
@@ -84,15 +75,12 @@ func (h ticketHandlers) GetTicket(
 		return nil, err
 	}
 	return api.GetTicket200JSONResponse{
-		Body:    toAPITicket(detail),
+		Body:    buildTicketResponse(detail),
 		Headers: api.GetTicket200ResponseHeaders{ETag: formatTicketETag(detail.Version, actor)},
 	}, nil
 }
 
-// AddTicketEvent handles POST /tickets/{id}/events.
-func (h ticketHandlers) AddTicketEvent(
-	ctx context.Context, request api.AddTicketEventRequestObject,
-) (api.AddTicketEventResponseObject, error) {
+func (h ticketHandlers) AddTicketEvent(ctx context.Context, request api.AddTicketEventRequestObject) (api.AddTicketEventResponseObject, error) {
 	ctx, actor := unwrapContext(ctx)
 	result, err := h.tickets.AddEvent(ctx, actor, request.ID, ticket.EventInput{
 		ClientID:    request.Body.ClientID,
@@ -110,8 +98,8 @@ func (h ticketHandlers) AddTicketEvent(
 	case result.Detail == nil:
 		return api.AddTicketEvent204Response{}, nil
 	case result.IsReplay:
-		return api.AddTicketEvent200JSONResponse(toAPITicket(result.Detail)), nil
+		return api.AddTicketEvent200JSONResponse(buildTicketResponse(result.Detail)), nil
 	default:
-		return api.AddTicketEvent201JSONResponse(toAPITicket(result.Detail)), nil
+		return api.AddTicketEvent201JSONResponse(buildTicketResponse(result.Detail)), nil
 	}
 }

@@ -13,6 +13,8 @@ import (
 	"snagline/internal/attachment"
 )
 
+const uploadRoute = "/attachments"
+
 // maxUploadBodyBytes exceeds attachment.MaxFileBytes, so that a file somewhat over the limit is
 // still drained and its sender receives the 413.
 const maxUploadBodyBytes = 64 << 20

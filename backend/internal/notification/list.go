@@ -41,8 +41,8 @@ const listColumns = `
 	ticket_events.actor_id, ticket_events.from_value, ticket_events.to_value,
 	users.display_name AS actor_name`
 
-// List returns the page of the actor's notifications after encodedCursor, newest first.
-func (s *Service) List(ctx context.Context, actor account.Actor, encodedCursor string) (Page, error) {
+// ListNotifications returns the page of the actor's notifications after encodedCursor, newest first.
+func (s *Service) ListNotifications(ctx context.Context, actor account.Actor, encodedCursor string) (Page, error) {
 	cursor, err := pagination.ParseCursor(encodedCursor)
 	if err != nil {
 		return Page{}, err

@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"snagline/internal/push"
+	"snagline/internal/account"
 )
 
 // Cause describes the ticket change that recipients are notified of.
@@ -34,26 +34,25 @@ const insertSQL = `
 
 // NotifyUsers notifies each active user among userIDs once, except the actor.
 func (s *Service) NotifyUsers(tx *gorm.DB, cause Cause, userIDs []uuid.UUID) error {
-	return s.notifyRecipients(tx, cause, selectMembers(tx, cause).Where("id IN ?", userIDs))
+	return s.notifyRecipients(tx, cause, selectOtherMembers(tx, cause).Where("id IN ?", userIDs))
 }
 
 // NotifySupervisors notifies the organisation's active supervisors, except the actor.
 func (s *Service) NotifySupervisors(tx *gorm.DB, cause Cause) error {
-	return s.notifyRecipients(tx, cause, selectMembers(tx, cause).Where("role = 'supervisor'"))
+	return s.notifyRecipients(tx, cause, selectOtherMembers(tx, cause).Where("role = 'supervisor'"))
 }
 
-func selectMembers(tx *gorm.DB, cause Cause) *gorm.DB {
-	return tx.Table("users").Select("id").
-		Where("org_id = ? AND state = 'active' AND id <> ?", cause.OrgID, cause.ActorID)
+func selectOtherMembers(tx *gorm.DB, cause Cause) *gorm.DB {
+	return account.SelectMembers(tx, cause.OrgID).Select("id").Where("id <> ?", cause.ActorID)
 }
 
 func (s *Service) notifyRecipients(tx *gorm.DB, cause Cause, recipients *gorm.DB) error {
-	var deliveries []push.Delivery
+	var deliveries []PushArgs
 	err := tx.Raw(insertSQL,
 		cause.TicketID, cause.EventID, cause.Kind, cause.Priority, cause.CreatedAt, recipients,
 	).Scan(&deliveries).Error
 	if err != nil {
 		return fmt.Errorf("insert notifications ticketID=%s kind=%s: %w", cause.TicketID, cause.Kind, err)
 	}
-	return push.Enqueue(tx, s.queue, deliveries)
+	return s.enqueuePushes(tx, deliveries)
 }

@@ -11,9 +11,7 @@ import (
 )
 
 // MarkRead marks the actor's notifications among notificationIDs as read, and ignores other IDs.
-func (s *Service) MarkRead(
-	ctx context.Context, actor account.Actor, notificationIDs []uuid.UUID,
-) error {
+func (s *Service) MarkRead(ctx context.Context, actor account.Actor, notificationIDs []uuid.UUID) error {
 	return markRead(s.selectVisible(ctx, actor).Where("id IN ?", notificationIDs), actor)
 }
 

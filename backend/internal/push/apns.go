@@ -11,6 +11,8 @@ import (
 	"github.com/sideshow/apns2"
 	"github.com/sideshow/apns2/payload"
 	"github.com/sideshow/apns2/token"
+
+	"snagline/internal/ticket"
 )
 
 const (
@@ -63,11 +65,11 @@ func (s *apnsSender) buildNotification(device Device, message Message) *apns2.No
 
 	deliveryPriority := apns2.PriorityHigh
 	switch message.Priority {
-	case PriorityUrgent:
+	case ticket.PriorityUrgent:
 		content.Sound("default").InterruptionLevel(payload.InterruptionLevelTimeSensitive)
-	case PriorityHigh, PriorityMedium:
+	case ticket.PriorityHigh, ticket.PriorityMedium:
 		content.Sound("default").InterruptionLevel(payload.InterruptionLevelActive)
-	case PriorityLow:
+	case ticket.PriorityLow:
 		content.InterruptionLevel(payload.InterruptionLevelPassive)
 		deliveryPriority = apns2.PriorityLow
 	}

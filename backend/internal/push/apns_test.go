@@ -15,6 +15,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/ticket"
 )
 
 var iosDevice = Device{Token: "00fc13adff785122", Platform: PlatformIOS}
@@ -53,7 +55,7 @@ func TestAPNsSendsDocumentedHeaders(t *testing.T) {
 	t.Parallel()
 	apns := startAPNs(t, providerResponse{status: 200})
 
-	require.NoError(t, apns.sender.Send(t.Context(), iosDevice, buildMessage(PriorityHigh)))
+	require.NoError(t, apns.sender.Send(t.Context(), iosDevice, buildMessage(ticket.PriorityHigh)))
 
 	request := <-apns.requests
 	assert.Equal(t, "POST /3/device/00fc13adff785122", request.Method+" "+request.URL.Path)
@@ -67,11 +69,11 @@ func TestAPNsSendsDocumentedHeaders(t *testing.T) {
 
 func TestAPNsSendsDocumentedPayloadForEachPriority(t *testing.T) {
 	t.Parallel()
-	cases := map[Priority]struct{ expectedDeliveryPriority, expectedFields string }{
-		PriorityUrgent: {"10", `"interruption-level": "time-sensitive", "sound": "default"`},
-		PriorityHigh:   {"10", `"interruption-level": "active", "sound": "default"`},
-		PriorityMedium: {"10", `"interruption-level": "active", "sound": "default"`},
-		PriorityLow:    {"5", `"interruption-level": "passive"`},
+	cases := map[ticket.Priority]struct{ expectedDeliveryPriority, expectedFields string }{
+		ticket.PriorityUrgent: {"10", `"interruption-level": "time-sensitive", "sound": "default"`},
+		ticket.PriorityHigh:   {"10", `"interruption-level": "active", "sound": "default"`},
+		ticket.PriorityMedium: {"10", `"interruption-level": "active", "sound": "default"`},
+		ticket.PriorityLow:    {"5", `"interruption-level": "passive"`},
 	}
 	apns := startAPNs(t, providerResponse{status: 200})
 	for priority, testCase := range cases {
@@ -94,7 +96,7 @@ func TestAPNsAuthenticatesWithSignedProviderToken(t *testing.T) {
 	t.Parallel()
 	apns := startAPNs(t, providerResponse{status: 200})
 
-	require.NoError(t, apns.sender.Send(t.Context(), iosDevice, buildMessage(PriorityHigh)))
+	require.NoError(t, apns.sender.Send(t.Context(), iosDevice, buildMessage(ticket.PriorityHigh)))
 
 	jwt := decodeJWT(t, strings.TrimPrefix((<-apns.requests).Header.Get("Authorization"), "bearer "))
 	digest := sha256.Sum256(jwt.signingInput)
@@ -126,7 +128,7 @@ func TestAPNsClassifiesErrorResponse(t *testing.T) {
 			t.Parallel()
 			apns := startAPNs(t, providerResponse{status: testCase.status, body: fmt.Sprintf(`{"reason": %q}`, reason)})
 
-			err := apns.sender.Send(t.Context(), iosDevice, buildMessage(PriorityHigh))
+			err := apns.sender.Send(t.Context(), iosDevice, buildMessage(ticket.PriorityHigh))
 
 			assert.Equal(t, testCase.expected, getCause(t, err))
 		})
@@ -138,7 +140,7 @@ func TestAPNsConnectionErrorOmitsDeviceToken(t *testing.T) {
 	apns := startAPNs(t, providerResponse{status: 200})
 	apns.server.Close()
 
-	err := apns.sender.Send(t.Context(), iosDevice, buildMessage(PriorityHigh))
+	err := apns.sender.Send(t.Context(), iosDevice, buildMessage(ticket.PriorityHigh))
 
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), iosDevice.Token)

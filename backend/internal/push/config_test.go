@@ -9,6 +9,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/ticket"
 )
 
 func TestSenderWithoutCredentialsLogsOnceThatPushIsOff(t *testing.T) {
@@ -17,7 +19,7 @@ func TestSenderWithoutCredentialsLogsOnceThatPushIsOff(t *testing.T) {
 	sender, err := NewSender(Config{}, slog.New(slog.NewTextHandler(&logOutput, nil)))
 	require.NoError(t, err)
 
-	require.NoError(t, sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh)))
+	require.NoError(t, sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh)))
 
 	assert.Equal(t, 1, strings.Count(logOutput.String(), "push is off"))
 }
@@ -27,7 +29,7 @@ func TestSenderSelectsProviderByPlatform(t *testing.T) {
 	fcm, apns := startFCM(t, accessTokenResponse, fcmAccepted), startAPNs(t, providerResponse{status: 200})
 	sender := platformSenders{PlatformAndroid: fcm.sender, PlatformIOS: apns.sender}
 
-	require.NoError(t, sender.Send(t.Context(), iosDevice, buildMessage(PriorityHigh)))
+	require.NoError(t, sender.Send(t.Context(), iosDevice, buildMessage(ticket.PriorityHigh)))
 
 	assert.Len(t, apns.requests, 1)
 	assert.Empty(t, fcm.sendRequests)

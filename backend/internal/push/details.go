@@ -8,14 +8,16 @@ import (
 	"gorm.io/gorm"
 
 	"snagline/internal/account"
+	"snagline/internal/notification"
+	"snagline/internal/ticket"
 )
 
 // deliveryDetails is read when a job runs, so it reflects the current token, preferences and names.
 type deliveryDetails struct {
 	Device
 	NotificationID    uuid.UUID
-	Kind              string
-	Priority          Priority
+	Kind              notification.Kind
+	Priority          ticket.Priority
 	CreatedAt         time.Time
 	IsPriorityEnabled bool
 	TicketID          uuid.UUID
@@ -49,7 +51,7 @@ LEFT JOIN ticket_events ON ticket_events.id = notifications.event_id
 LEFT JOIN users actors ON actors.id = ticket_events.actor_id
 WHERE notifications.id = ? AND sessions.id = ? AND sessions.last_used_at > ?`
 
-func loadDeliveryDetails(db *gorm.DB, delivery Delivery, now time.Time) (deliveryDetails, error) {
+func loadDeliveryDetails(db *gorm.DB, delivery notification.PushArgs, now time.Time) (deliveryDetails, error) {
 	var details deliveryDetails
 	query := db.Raw(deliveryDetailsSQL, delivery.NotificationID, delivery.SessionID, now.Add(-account.SessionLifetime))
 	if err := query.Take(&details).Error; err != nil {

@@ -13,6 +13,8 @@ import (
 
 	"golang.org/x/oauth2"
 	"golang.org/x/oauth2/google"
+
+	"snagline/internal/ticket"
 )
 
 const (
@@ -100,7 +102,7 @@ func (s *fcmSender) Send(ctx context.Context, device Device, message Message) er
 func buildFCMRequest(device Device, message Message) fcmRequest {
 	// Doze delays messages of normal priority, which only a low-priority ticket tolerates.
 	deliveryPriority, sound := "high", "default"
-	if message.Priority == PriorityLow {
+	if message.Priority == ticket.PriorityLow {
 		deliveryPriority, sound = "normal", ""
 	}
 	return fcmRequest{Message: fcmMessage{

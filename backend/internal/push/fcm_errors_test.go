@@ -9,6 +9,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/ticket"
 )
 
 func buildFCMError(status int, errorCode, retryAfter string) providerResponse {
@@ -41,7 +43,7 @@ func TestFCMClassifiesErrorResponse(t *testing.T) {
 			t.Parallel()
 			fcm := startFCM(t, accessTokenResponse, testCase.response)
 
-			err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh))
+			err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh))
 
 			assert.Equal(t, testCase.expected, getCause(t, err))
 		})
@@ -52,7 +54,7 @@ func TestFCMDoesNotRetryRefusedCredentials(t *testing.T) {
 	t.Parallel()
 	fcm := startFCM(t, providerResponse{status: 400, body: `{"error": "invalid_grant"}`}, fcmAccepted)
 
-	err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh))
+	err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh))
 
 	require.ErrorIs(t, err, ErrRejected)
 }
@@ -61,7 +63,7 @@ func TestFCMRetriesOutageOfTokenEndpoint(t *testing.T) {
 	t.Parallel()
 	fcm := startFCM(t, providerResponse{status: 503}, fcmAccepted)
 
-	err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh))
+	err := fcm.sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh))
 
 	require.Error(t, err)
 	require.NotErrorIs(t, err, ErrRejected)

@@ -15,6 +15,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/ticket"
 )
 
 var (
@@ -58,11 +60,11 @@ func startFCM(t *testing.T, tokenResponse, sendResponse providerResponse) fcmFix
 
 func TestFCMSendsDocumentedMessageForEachPriority(t *testing.T) {
 	t.Parallel()
-	cases := map[Priority]struct{ expectedDeliveryPriority, expectedSoundField string }{
-		PriorityUrgent: {"high", `, "sound": "default"`},
-		PriorityHigh:   {"high", `, "sound": "default"`},
-		PriorityMedium: {"high", `, "sound": "default"`},
-		PriorityLow:    {"normal", ""},
+	cases := map[ticket.Priority]struct{ expectedDeliveryPriority, expectedSoundField string }{
+		ticket.PriorityUrgent: {"high", `, "sound": "default"`},
+		ticket.PriorityHigh:   {"high", `, "sound": "default"`},
+		ticket.PriorityMedium: {"high", `, "sound": "default"`},
+		ticket.PriorityLow:    {"normal", ""},
 	}
 	fcm := startFCM(t, accessTokenResponse, fcmAccepted)
 	for priority, testCase := range cases {
@@ -87,7 +89,7 @@ func TestFCMExchangesSignedAssertionForAccessToken(t *testing.T) {
 	t.Parallel()
 	fcm := startFCM(t, accessTokenResponse, fcmAccepted)
 
-	require.NoError(t, fcm.sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh)))
+	require.NoError(t, fcm.sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh)))
 
 	form, err := url.ParseQuery((<-fcm.tokenRequests).body)
 	require.NoError(t, err)
@@ -104,7 +106,7 @@ func TestFCMReusesAccessToken(t *testing.T) {
 	fcm := startFCM(t, accessTokenResponse, fcmAccepted)
 
 	for range 2 {
-		require.NoError(t, fcm.sender.Send(t.Context(), androidDevice, buildMessage(PriorityHigh)))
+		require.NoError(t, fcm.sender.Send(t.Context(), androidDevice, buildMessage(ticket.PriorityHigh)))
 	}
 
 	assert.Len(t, fcm.tokenRequests, 1)

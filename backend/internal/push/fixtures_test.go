@@ -17,9 +17,11 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/ticket"
 )
 
-func buildMessage(priority Priority) Message {
+func buildMessage(priority ticket.Priority) Message {
 	return Message{
 		NotificationID: uuid.MustParse("11111111-1111-4111-8111-111111111111"),
 		TicketID:       uuid.MustParse("22222222-2222-4222-8222-222222222222"),

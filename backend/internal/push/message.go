@@ -3,19 +3,17 @@ package push
 import (
 	"fmt"
 	"strings"
+
+	"snagline/internal/notification"
+	"snagline/internal/ticket"
 )
 
 // maxExcerptLength, in code points, keeps every payload under the providers' 4,096 bytes.
 const maxExcerptLength = 140
 
-var (
-	statusLabels   = map[string]string{"in_progress": "In-Progress", "resolved": "Resolved", "closed": "Closed"}
-	priorityLabels = map[string]string{"low": "Low", "medium": "Medium", "high": "High", "urgent": "Urgent"}
-)
-
 func composeMessage(details deliveryDetails) Message {
 	title := fmt.Sprintf("#%d %s", details.TicketNumber, details.TicketTitle)
-	if details.Priority == PriorityUrgent {
+	if details.Priority == ticket.PriorityUrgent {
 		title = "Urgent: " + title
 	}
 	return Message{
@@ -29,17 +27,17 @@ func composeMessage(details deliveryDetails) Message {
 
 func composeBody(details deliveryDetails) string {
 	switch details.Kind {
-	case "created":
+	case notification.KindCreated:
 		return fmt.Sprintf("%s reported this · %s", details.ActorName, details.TicketLocation)
-	case "assignment":
+	case notification.KindAssignment:
 		return fmt.Sprintf("%s assigned this to you · %s", details.ActorName, details.TicketLocation)
-	case "status":
-		return fmt.Sprintf("%s changed the status to %s", details.ActorName, statusLabels[details.ToValue])
-	case "priority":
-		return fmt.Sprintf("%s changed the priority to %s", details.ActorName, priorityLabels[details.ToValue])
-	case "comment":
+	case notification.KindStatus:
+		return fmt.Sprintf("%s changed the status to %s", details.ActorName, ticket.Status(details.ToValue).GetLabel())
+	case notification.KindPriority:
+		return fmt.Sprintf("%s changed the priority to %s", details.ActorName, ticket.Priority(details.ToValue).GetLabel())
+	case notification.KindComment:
 		return fmt.Sprintf("%s: %s", details.ActorName, createExcerpt(details.Text))
-	case "reminder":
+	case notification.KindReminder:
 		return "Nobody is assigned yet · " + details.TicketLocation
 	default:
 		return "This ticket was updated"

@@ -8,11 +8,17 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"snagline/internal/notification"
+	"snagline/internal/ticket"
 )
 
 func TestComposeMessageDescribesEachKind(t *testing.T) {
 	t.Parallel()
-	cases := []struct{ kind, toValue, text, expectedBody string }{
+	cases := []struct {
+		kind                        notification.Kind
+		toValue, text, expectedBody string
+	}{
 		{"created", "", "", "Sam reported this · Room 204"},
 		{"assignment", "", "", "Sam assigned this to you · Room 204"},
 		{"status", "in_progress", "", "Sam changed the status to In-Progress"},
@@ -32,7 +38,7 @@ func TestComposeMessageDescribesEachKind(t *testing.T) {
 func TestComposeMessagePrefixesUrgentTitle(t *testing.T) {
 	t.Parallel()
 
-	message := composeMessage(deliveryDetails{Priority: PriorityUrgent, TicketNumber: 7, TicketTitle: "Gas smell"})
+	message := composeMessage(deliveryDetails{Priority: ticket.PriorityUrgent, TicketNumber: 7, TicketTitle: "Gas smell"})
 
 	assert.Equal(t, "Urgent: #7 Gas smell", message.Title)
 }
@@ -49,7 +55,7 @@ func TestLongestMessageFitsPayloadLimit(t *testing.T) {
 	t.Parallel()
 	// JSON encodes "<" in 6 bytes, the most for any code point.
 	message := composeMessage(deliveryDetails{
-		Kind: "comment", Priority: PriorityUrgent, TicketNumber: math.MaxInt32,
+		Kind: "comment", Priority: ticket.PriorityUrgent, TicketNumber: math.MaxInt32,
 		TicketTitle: strings.Repeat("<", 80), ActorName: strings.Repeat("<", 80), Text: strings.Repeat("<", 2000),
 	})
 

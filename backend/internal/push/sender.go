@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"snagline/internal/ticket"
 )
 
 // Platform selects the provider that reaches a device.
@@ -16,17 +18,6 @@ type Platform string
 const (
 	PlatformAndroid Platform = "android"
 	PlatformIOS     Platform = "ios"
-)
-
-// Priority is a ticket's priority. Its value is also the ID of the Android notification channel.
-type Priority string
-
-// The priorities of messages.
-const (
-	PriorityLow    Priority = "low"
-	PriorityMedium Priority = "medium"
-	PriorityHigh   Priority = "high"
-	PriorityUrgent Priority = "urgent"
 )
 
 const (
@@ -49,7 +40,8 @@ type Message struct {
 	TicketID       uuid.UUID
 	Title          string
 	Body           string
-	Priority       Priority
+	// Priority is also the ID of the Android notification channel.
+	Priority ticket.Priority
 }
 
 // Sender delivers messages. An error is retried unless it wraps ErrUnregistered or ErrRejected.

@@ -9,6 +9,8 @@ import (
 
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
+
+	"snagline/internal/notification"
 )
 
 const (
@@ -17,9 +19,9 @@ const (
 	retryPeriod = time.Hour
 )
 
-// Worker executes Delivery jobs.
+// Worker executes notification.PushArgs jobs.
 type Worker struct {
-	river.WorkerDefaults[Delivery]
+	river.WorkerDefaults[notification.PushArgs]
 	db     *gorm.DB
 	sender Sender
 	now    func() time.Time
@@ -32,7 +34,7 @@ func NewWorker(db *gorm.DB, sender Sender, now func() time.Time, logger *slog.Lo
 }
 
 // Work implements river.Worker.
-func (w *Worker) Work(ctx context.Context, job *river.Job[Delivery]) error {
+func (w *Worker) Work(ctx context.Context, job *river.Job[notification.PushArgs]) error {
 	details, err := loadDeliveryDetails(w.db.WithContext(ctx), job.Args, w.now())
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		// The session has ended, or its token has moved to another session.

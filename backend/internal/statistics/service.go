@@ -82,7 +82,7 @@ func (q periodQuery) loadStatistics() (result Statistics, err error) {
 // selectMatching applies the list's own conditions, so that a count equals the length of its list.
 func (q periodQuery) selectMatching(filter ticket.Filter) *gorm.DB {
 	filter.Scope = ticket.ScopeAll
-	return q.db.Table("tickets").Scopes(ticket.Matching(q.actor, filter, q.now))
+	return q.db.Table("tickets").Scopes(ticket.FilterMatching(q.actor, filter, q.now))
 }
 
 // selectUpdated contains every ticket that was reported or resolved in the period. It lets those

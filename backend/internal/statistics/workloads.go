@@ -25,7 +25,7 @@ const workloadsSQL = `
 	ORDER BY active_count DESC, resolved_count DESC, folded_name, users.id`
 
 func (q periodQuery) loadWorkloads() ([]Workload, error) {
-	active := q.selectMatching(ticket.Filter{}).Scopes(ticket.Active).Select("assignee_id, count(*)").Group("assignee_id")
+	active := q.selectMatching(ticket.Filter{}).Scopes(ticket.FilterActive).Select("assignee_id, count(*)").Group("assignee_id")
 	resolved := q.selectResolved().Select("assignee_id, count(*)").Group("assignee_id")
 	var workloads []Workload
 	err := q.db.Raw(workloadsSQL, active, resolved, q.actor.OrgID).Scan(&workloads).Error

@@ -60,6 +60,6 @@ func lockMember(tx *gorm.DB, actor account.Actor, memberID uuid.UUID) (account.O
 
 func selectMemberColumns(db *gorm.DB) *gorm.DB {
 	ticketCount := db.Session(&gorm.Session{NewDB: true}).Table("tickets").Select("count(*)").
-		Scopes(ticket.Active).Where("tickets.org_id = users.org_id AND tickets.assignee_id = users.id")
+		Scopes(ticket.FilterActive).Where("tickets.org_id = users.org_id AND tickets.assignee_id = users.id")
 	return db.Select("users.*, (?) AS active_ticket_count", ticketCount)
 }

@@ -16,8 +16,6 @@ import (
 	"snagline/internal/textinput"
 )
 
-var searchRule = textinput.Rule{Field: "q", Label: "Search", MaxLength: 200}
-
 // MemberQuery selects a page of members. Every term of Search must occur in the name or e-mail.
 type MemberQuery struct {
 	Search         string
@@ -37,7 +35,7 @@ func (s *Service) ListMembers(ctx context.Context, actor account.Actor, query Me
 		return MemberPage{}, err
 	}
 	fieldErrors := apperror.FieldErrors{}
-	query.Search = searchRule.CleanText(query.Search, fieldErrors)
+	query.Search = textinput.SearchRule.CleanText(query.Search, fieldErrors)
 	if err := fieldErrors.Err(); err != nil {
 		return MemberPage{}, err
 	}

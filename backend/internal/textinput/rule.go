@@ -20,6 +20,9 @@ type Rule struct {
 	MaxLength int
 }
 
+// SearchRule limits the q parameter of every list.
+var SearchRule = Rule{Field: "q", Label: "Search", MaxLength: 200}
+
 // CleanText returns value trimmed, and adds any violation of the rule to fieldErrors.
 func (r Rule) CleanText(value string, fieldErrors apperror.FieldErrors) string {
 	text := TrimSpace(value)

@@ -12,9 +12,9 @@ import (
 	"snagline/internal/database"
 )
 
-// VisibleTo is the GORM scope that limits the tickets table to what actor may read. Every read of
+// FilterVisible is the GORM scope that limits the tickets table to what actor may read. Every read of
 // tickets on a user's behalf starts from it.
-func VisibleTo(actor account.Actor) func(*gorm.DB) *gorm.DB {
+func FilterVisible(actor account.Actor) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		db = db.Where("tickets.org_id = ?", actor.OrgID)
 		if actor.IsSupervisor() {
@@ -40,11 +40,9 @@ func LockForContribution(tx *gorm.DB, actor account.Actor, ticketID uuid.UUID) e
 
 // findForContribution loads a ticket that is visible to actor, or that was once assigned to them:
 // their phone may hold comments and attachments from before the reassignment.
-func findForContribution(
-	db *gorm.DB, actor account.Actor, ticketID uuid.UUID, clauses ...clause.Expression,
-) (ticket *Ticket, isVisible bool, err error) {
+func findForContribution(db *gorm.DB, actor account.Actor, ticketID uuid.UUID, clauses ...clause.Expression) (ticket *Ticket, isVisible bool, err error) {
 	ticket = &Ticket{}
-	err = db.Clauses(clauses...).Scopes(VisibleTo(actor)).Take(ticket, "id = ?", ticketID).Error
+	err = db.Clauses(clauses...).Scopes(FilterVisible(actor)).Take(ticket, "id = ?", ticketID).Error
 	isVisible = err == nil
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		assignments := db.Model(&Event{}).Where("ticket_id = ? AND assignee_id = ?", ticketID, actor.UserID)

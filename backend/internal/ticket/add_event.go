@@ -13,9 +13,7 @@ import (
 )
 
 // AddEvent applies a comment or a change to a ticket. A replay changes nothing.
-func (s *Service) AddEvent(
-	ctx context.Context, actor account.Actor, ticketID uuid.UUID, input EventInput,
-) (WriteResult, error) {
+func (s *Service) AddEvent(ctx context.Context, actor account.Actor, ticketID uuid.UUID, input EventInput) (WriteResult, error) {
 	if err := input.cleanFields(); err != nil {
 		return WriteResult{}, err
 	}
@@ -28,9 +26,7 @@ func (s *Service) AddEvent(
 	return result, nil
 }
 
-func (s *Service) addEventOnce(
-	tx *gorm.DB, actor account.Actor, ticketID uuid.UUID, input EventInput,
-) (WriteResult, error) {
+func (s *Service) addEventOnce(tx *gorm.DB, actor account.Actor, ticketID uuid.UUID, input EventInput) (WriteResult, error) {
 	if input.dependsOnOrganisation() {
 		if err := lockOrganisation(tx, actor.OrgID); err != nil {
 			return WriteResult{}, err
@@ -75,9 +71,7 @@ func findEvent(tx *gorm.DB, eventID uuid.UUID) (event Event, isStored bool, err 
 	return event, true, nil
 }
 
-func (s *Service) applyEvent(
-	tx *gorm.DB, actor account.Actor, ticket *Ticket, input EventInput,
-) error {
+func (s *Service) applyEvent(tx *gorm.DB, actor account.Actor, ticket *Ticket, input EventInput) error {
 	if err := checkRules(actor, ticket, input); err != nil {
 		return err
 	}

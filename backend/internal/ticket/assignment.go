@@ -22,7 +22,7 @@ const successorOrder = `
 // by actorID. tx must have locked the organisation, and marked the member as removed or deleted.
 func (s *Service) ReassignActive(tx *gorm.DB, orgID, memberID, actorID uuid.UUID) error {
 	var tickets []*Ticket
-	err := tx.Clauses(database.ForNoKeyUpdate).Scopes(Active).Order("updated_at, id").
+	err := tx.Clauses(database.ForNoKeyUpdate).Scopes(FilterActive).Order("updated_at, id").
 		Find(&tickets, "org_id = ? AND assignee_id = ?", orgID, memberID).Error
 	if err != nil {
 		return fmt.Errorf("lock active tickets assigneeID=%s: %w", memberID, err)
@@ -32,7 +32,7 @@ func (s *Service) ReassignActive(tx *gorm.DB, orgID, memberID, actorID uuid.UUID
 
 func (s *Service) replaceInactiveAssignee(tx *gorm.DB, actorID uuid.UUID, ticket *Ticket) error {
 	var memberCount int64
-	err := selectMembers(tx, ticket.OrgID).Where("id = ?", ticket.AssigneeID).Count(&memberCount).Error
+	err := account.SelectMembers(tx, ticket.OrgID).Where("id = ?", ticket.AssigneeID).Count(&memberCount).Error
 	if err != nil {
 		return fmt.Errorf("load assignee ticketID=%s: %w", ticket.ID, err)
 	}
@@ -42,11 +42,9 @@ func (s *Service) replaceInactiveAssignee(tx *gorm.DB, actorID uuid.UUID, ticket
 	return s.assignToSupervisor(tx, ticket.OrgID, actorID, ticket)
 }
 
-func (s *Service) assignToSupervisor(
-	tx *gorm.DB, orgID, actorID uuid.UUID, tickets ...*Ticket,
-) error {
+func (s *Service) assignToSupervisor(tx *gorm.DB, orgID, actorID uuid.UUID, tickets ...*Ticket) error {
 	var supervisor struct{ ID uuid.UUID }
-	err := selectMembers(tx, orgID).Select("id").Where("role = ?", account.RoleSupervisor).
+	err := account.SelectMembers(tx, orgID).Select("id").Where("role = ?", account.RoleSupervisor).
 		Order(clause.OrderBy{Expression: gorm.Expr(successorOrder, actorID)}).Take(&supervisor).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		// The organisation's sole member was deleted.
@@ -67,7 +65,7 @@ func (s *Service) assignToSupervisor(
 
 func checkAssignee(tx *gorm.DB, orgID, userID uuid.UUID) error {
 	var memberCount int64
-	err := selectMembers(tx, orgID).Where("id = ? AND role <> ?", userID, account.RoleReporter).
+	err := account.SelectMembers(tx, orgID).Where("id = ? AND role <> ?", userID, account.RoleReporter).
 		Count(&memberCount).Error
 	if err != nil {
 		return fmt.Errorf("load assignee id=%s: %w", userID, err)
@@ -76,8 +74,4 @@ func checkAssignee(tx *gorm.DB, orgID, userID uuid.UUID) error {
 		return apperror.NewInvalid("toValue", invalidAssigneeMessage)
 	}
 	return nil
-}
-
-func selectMembers(tx *gorm.DB, orgID uuid.UUID) *gorm.DB {
-	return tx.Table("users").Where("org_id = ? AND state = 'active'", orgID)
 }

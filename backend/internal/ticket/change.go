@@ -10,9 +10,7 @@ import (
 )
 
 // saveChange applies an authorised input to a locked ticket, and stores the ticket and the event.
-func (s *Service) saveChange(
-	tx *gorm.DB, actorID uuid.UUID, ticket *Ticket, input EventInput,
-) error {
+func (s *Service) saveChange(tx *gorm.DB, actorID uuid.UUID, ticket *Ticket, input EventInput) error {
 	now := s.now()
 	event := Event{
 		ID:         input.ClientID,

@@ -32,10 +32,8 @@ const insertSQL = `
 	FOR SHARE OF organisations
 	RETURNING number, version, due_at`
 
-// Create stores a ticket and notifies the supervisors. A replay returns the stored ticket.
-func (s *Service) Create(
-	ctx context.Context, actor account.Actor, input CreateInput,
-) (WriteResult, error) {
+// CreateTicket stores a ticket and notifies the supervisors. A replay returns the stored ticket.
+func (s *Service) CreateTicket(ctx context.Context, actor account.Actor, input CreateInput) (WriteResult, error) {
 	if err := input.cleanFields(); err != nil {
 		return WriteResult{}, err
 	}
@@ -91,9 +89,7 @@ func (s *Service) buildTicket(actor account.Actor, input CreateInput) (Ticket, E
 	}
 }
 
-func (s *Service) replayCreate(
-	ctx context.Context, actor account.Actor, ticketID uuid.UUID,
-) (WriteResult, error) {
+func (s *Service) replayCreate(ctx context.Context, actor account.Actor, ticketID uuid.UUID) (WriteResult, error) {
 	reported := s.db.WithContext(ctx).Where("tickets.reporter_id = ?", actor.UserID)
 	detail, err := loadDetail(reported, actor, ticketID)
 	if errors.Is(err, errNotFound) {

@@ -59,16 +59,14 @@ const detailColumns = `
 	) AS attachments`
 
 // GetDetail returns a ticket that is visible to actor.
-func (s *Service) GetDetail(
-	ctx context.Context, actor account.Actor, ticketID uuid.UUID,
-) (*Detail, error) {
+func (s *Service) GetDetail(ctx context.Context, actor account.Actor, ticketID uuid.UUID) (*Detail, error) {
 	return loadDetail(s.db.WithContext(ctx), actor, ticketID)
 }
 
 func loadDetail(db *gorm.DB, actor account.Actor, ticketID uuid.UUID) (*Detail, error) {
 	var detail Detail
 	// Given a plain string, GORM would convert all of it to snake case to look for a field.
-	err := db.Table("tickets").Scopes(VisibleTo(actor)).Select("?", clause.Column{Name: detailColumns, Raw: true}).
+	err := db.Table("tickets").Scopes(FilterVisible(actor)).Select("?", clause.Column{Name: detailColumns, Raw: true}).
 		Take(&detail, "id = ?", ticketID).Error
 	if err != nil {
 		return nil, wrapLoadError(err, ticketID)

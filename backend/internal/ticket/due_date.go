@@ -15,7 +15,7 @@ var currentDueAt = gorm.Expr(`tickets.created_at + (
 // RecalculateDueDates applies the resolution targets that tx has just stored to the organisation's
 // open and in-progress tickets. Their order in lists does not change.
 func RecalculateDueDates(tx *gorm.DB, orgID uuid.UUID) error {
-	if err := updateDueDates(tx.Scopes(Active).Where("org_id = ?", orgID)); err != nil {
+	if err := updateDueDates(tx.Scopes(FilterActive).Where("org_id = ?", orgID)); err != nil {
 		return fmt.Errorf("recalculate due dates orgID=%s: %w", orgID, err)
 	}
 	return nil

@@ -8,6 +8,7 @@ import (
 
 	"snagline/internal/account"
 	"snagline/internal/apperror"
+	"snagline/internal/textinput"
 )
 
 // Scope selects tickets by their relation to the actor.
@@ -33,28 +34,28 @@ type Filter struct {
 	Query        string
 }
 
-// Active is the GORM scope of open and in-progress tickets. Unlike IN, a range is a condition of an
-// ordered index scan. The statuses here and in Unassigned are literals, to match partial indexes.
-func Active(db *gorm.DB) *gorm.DB {
+// FilterActive is the GORM scope of open and in-progress tickets. Unlike IN, a range is a condition of an
+// ordered index scan. The statuses here and in filterUnassigned are literals, to match partial indexes.
+func FilterActive(db *gorm.DB) *gorm.DB {
 	return db.Where("tickets.status <= 'in_progress'")
 }
 
-// Unassigned is the GORM scope of open tickets without an assignee.
-func Unassigned(db *gorm.DB) *gorm.DB {
+// filterUnassigned is the GORM scope of open tickets without an assignee.
+func filterUnassigned(db *gorm.DB) *gorm.DB {
 	return db.Where("tickets.status = 'open' AND tickets.assignee_id IS NULL")
 }
 
-// OverdueAt is the GORM scope of active tickets that were due before now.
-func OverdueAt(now time.Time) func(*gorm.DB) *gorm.DB {
+// filterOverdue is the GORM scope of active tickets that were due before now.
+func filterOverdue(now time.Time) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
-		return Active(db).Where("tickets.due_at < ?", now)
+		return FilterActive(db).Where("tickets.due_at < ?", now)
 	}
 }
 
 // Validate reports invalid fields, and a scope that actor may not use.
 func (f Filter) Validate(actor account.Actor) error {
 	fieldErrors := apperror.FieldErrors{}
-	queryRule.CleanText(f.Query, fieldErrors)
+	textinput.SearchRule.CleanText(f.Query, fieldErrors)
 	if f.Scope != ScopeReported && f.Scope != ScopeAssigned && f.Scope != ScopeAll {
 		fieldErrors.Add("scope", "Choose My tickets, Assigned to me or All")
 	}
@@ -76,10 +77,10 @@ func (f Filter) Validate(actor account.Actor) error {
 	return nil
 }
 
-// Matching is the GORM scope of the tickets that are visible to actor and match a valid filter.
-func Matching(actor account.Actor, filter Filter, now time.Time) func(*gorm.DB) *gorm.DB {
+// FilterMatching is the GORM scope of the tickets that are visible to actor and match a valid filter.
+func FilterMatching(actor account.Actor, filter Filter, now time.Time) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
-		db = db.Scopes(VisibleTo(actor))
+		db = db.Scopes(FilterVisible(actor))
 		switch filter.Scope {
 		case ScopeReported:
 			db = db.Where("tickets.reporter_id = ?", actor.UserID)
@@ -100,11 +101,11 @@ func Matching(actor account.Actor, filter Filter, now time.Time) func(*gorm.DB) 
 			db = db.Where("tickets.assignee_id = ?", filter.AssigneeID)
 		}
 		if filter.IsUnassigned {
-			db = db.Scopes(Unassigned)
+			db = db.Scopes(filterUnassigned)
 		}
 		if filter.IsOverdue {
-			db = db.Scopes(OverdueAt(now))
+			db = db.Scopes(filterOverdue(now))
 		}
-		return db.Scopes(containing(parseSearchTerms(filter.Query)))
+		return db.Scopes(filterByTerms(parseSearchTerms(filter.Query)))
 	}
 }

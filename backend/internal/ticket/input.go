@@ -19,7 +19,6 @@ var (
 var (
 	descriptionRule = textinput.Rule{Field: "description", Label: "Description", MaxLength: 2000}
 	commentRule     = textinput.Rule{Field: "text", Label: "Comment", MaxLength: 2000}
-	queryRule       = textinput.Rule{Field: "q", Label: "Search", MaxLength: 200}
 )
 
 const (

@@ -29,8 +29,8 @@ type Summary struct {
 	DueAt        time.Time
 }
 
-// ListOrder is the ORDER BY clause of every ticket list, which the list indexes follow.
-const ListOrder = "tickets.updated_at DESC, tickets.id DESC"
+// listOrder is the ORDER BY clause of every ticket list, which the list indexes follow.
+const listOrder = "tickets.updated_at DESC, tickets.id DESC"
 
 const summaryColumns = `
 	id, number, title, location, category, priority, status, assignee_id, updated_at, due_at,
@@ -45,10 +45,8 @@ type listQuery struct {
 	now    time.Time
 }
 
-// List returns the page of matching tickets after encodedCursor, last updated first.
-func (s *Service) List(
-	ctx context.Context, actor account.Actor, filter Filter, encodedCursor string,
-) (pagination.Page[Summary], error) {
+// ListTickets returns the page of matching tickets after encodedCursor, last updated first.
+func (s *Service) ListTickets(ctx context.Context, actor account.Actor, filter Filter, encodedCursor string) (pagination.Page[Summary], error) {
 	cursor, err := pagination.ParseCursor(encodedCursor)
 	if err != nil {
 		return pagination.Page[Summary]{}, err
@@ -76,7 +74,7 @@ func (q listQuery) selectMatching(filter Filter) *gorm.DB {
 
 // applyFilter limits tickets to those that are visible, match filter and follow the cursor.
 func (q listQuery) applyFilter(tickets *gorm.DB, filter Filter) *gorm.DB {
-	tickets = tickets.Scopes(Matching(q.actor, filter, q.now))
+	tickets = tickets.Scopes(FilterMatching(q.actor, filter, q.now))
 	if q.cursor.IsZero() {
 		return tickets
 	}
@@ -87,7 +85,7 @@ func (q listQuery) applyFilter(tickets *gorm.DB, filter Filter) *gorm.DB {
 func (q listQuery) fetchPage(tickets *gorm.DB) ([]Summary, error) {
 	summaries := make([]Summary, 0, pagination.FetchLimit)
 	err := tickets.Select(summaryColumns, q.actor.UserID).
-		Order(ListOrder).Limit(pagination.FetchLimit).Find(&summaries).Error
+		Order(listOrder).Limit(pagination.FetchLimit).Find(&summaries).Error
 	return summaries, err
 }
 

@@ -50,7 +50,7 @@ type Event struct {
 	CreatedAt  time.Time  `json:"created_at"`
 }
 
-// TableName implements GORM's schema.Tabler.
+// TableName implements schema.Tabler.
 func (Event) TableName() string {
 	return "ticket_events"
 }

@@ -40,22 +40,14 @@ func (s *Service) scheduleReminder(tx *gorm.DB, ticket *Ticket) error {
 	})
 }
 
-// ReminderWorker notifies supervisors, once per ticket, that an urgent ticket is still unassigned.
-type ReminderWorker struct {
-	river.WorkerDefaults[ReminderArgs]
-	tickets *Service
+// NewReminderWorker returns the worker of ReminderArgs.
+func NewReminderWorker(service *Service) river.Worker[ReminderArgs] {
+	return river.WorkFunc(func(ctx context.Context, job *river.Job[ReminderArgs]) error {
+		return service.sendReminder(ctx, job.Args.TicketID)
+	})
 }
 
-// NewReminderWorker returns the worker for ReminderArgs.
-func NewReminderWorker(tickets *Service) *ReminderWorker {
-	return &ReminderWorker{tickets: tickets}
-}
-
-// Work implements river.Worker.
-func (w *ReminderWorker) Work(ctx context.Context, job *river.Job[ReminderArgs]) error {
-	return w.tickets.sendReminder(ctx, job.Args.TicketID)
-}
-
+// sendReminder notifies supervisors, once per ticket, that an urgent ticket is still unassigned.
 func (s *Service) sendReminder(ctx context.Context, ticketID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var ticket Ticket

@@ -14,7 +14,7 @@ func (q listQuery) searchPage(filter Filter) ([]Summary, error) {
 	terms := parseSearchTerms(filter.Query)
 	filter.Query = ""
 
-	summaries, err := q.fetchPage(q.selectRecent(filter).Scopes(containing(terms)))
+	summaries, err := q.fetchPage(q.selectRecent(filter).Scopes(filterByTerms(terms)))
 	if err != nil || len(summaries) == pagination.FetchLimit {
 		return summaries, err
 	}
@@ -23,11 +23,11 @@ func (q listQuery) searchPage(filter Filter) ([]Summary, error) {
 	if err != nil || recentCount < recentTicketLimit {
 		return summaries, err
 	}
-	return q.fetchPage(q.applyFilter(q.selectIndexed(terms), filter).Scopes(containing(terms)))
+	return q.fetchPage(q.applyFilter(q.selectIndexed(terms), filter).Scopes(filterByTerms(terms)))
 }
 
 func (q listQuery) selectRecent(filter Filter) *gorm.DB {
-	return q.db.Table("(?) AS tickets", q.selectMatching(filter).Order(ListOrder).Limit(recentTicketLimit))
+	return q.db.Table("(?) AS tickets", q.selectMatching(filter).Order(listOrder).Limit(recentTicketLimit))
 }
 
 // selectIndexed returns the organisation's candidates, to which the caller must apply the filter.
@@ -42,8 +42,8 @@ func (q listQuery) selectIndexed(terms []searchTerm) *gorm.DB {
 	return q.db.Table("(? OFFSET 0) AS tickets", tickets)
 }
 
-// containing is the GORM scope of the tickets that contain every term.
-func containing(terms []searchTerm) func(*gorm.DB) *gorm.DB {
+// filterByTerms is the GORM scope of the tickets that contain every term.
+func filterByTerms(terms []searchTerm) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		for _, term := range terms {
 			db = db.Where(term.buildScanCondition())

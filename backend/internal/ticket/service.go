@@ -20,9 +20,7 @@ type Service struct {
 }
 
 // NewService returns a Service. The times from now must be in UTC and whole microseconds.
-func NewService(
-	db *gorm.DB, queue *jobs.Queue, notifications *notification.Service, now func() time.Time,
-) *Service {
+func NewService(db *gorm.DB, queue *jobs.Queue, notifications *notification.Service, now func() time.Time) *Service {
 	return &Service{db: db, queue: queue, notifications: notifications, now: now}
 }
 

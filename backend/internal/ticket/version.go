@@ -15,11 +15,9 @@ import (
 var nextVersion = gorm.Expr("version + 1")
 
 // GetVersion returns the Version of a ticket that is visible to actor, without reading its events.
-func (s *Service) GetVersion(
-	ctx context.Context, actor account.Actor, ticketID uuid.UUID,
-) (int, error) {
+func (s *Service) GetVersion(ctx context.Context, actor account.Actor, ticketID uuid.UUID) (int, error) {
 	var ticket Ticket
-	err := s.db.WithContext(ctx).Scopes(VisibleTo(actor)).Select("version").
+	err := s.db.WithContext(ctx).Scopes(FilterVisible(actor)).Select("version").
 		Take(&ticket, "id = ?", ticketID).Error
 	if err != nil {
 		return 0, wrapLoadError(err, ticketID)
