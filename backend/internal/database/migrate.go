@@ -25,6 +25,9 @@ const (
 
 // Migrate applies the pending migrations under an advisory lock, so replicas can start together.
 func Migrate(ctx context.Context, db *gorm.DB) error {
+	if err := checkEncoding(ctx, db); err != nil {
+		return err
+	}
 	pool, err := db.DB()
 	if err != nil {
 		return fmt.Errorf("get connection pool: %w", err)
@@ -41,6 +44,20 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 	}
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// checkEncoding requires UTF8. In any other encoding the schema's length limits would count bytes,
+// and reject valid text.
+func checkEncoding(ctx context.Context, db *gorm.DB) error {
+	var encoding string
+	if err := db.WithContext(ctx).Raw("SHOW server_encoding").Scan(&encoding).Error; err != nil {
+		return fmt.Errorf("read database encoding: %w", err)
+	}
+	if encoding != "UTF8" {
+		return fmt.Errorf("database encoding=%s is not supported: create the database with "+
+			"`createdb --template template0 --encoding UTF8 --locale C.UTF-8`", encoding)
 	}
 	return nil
 }

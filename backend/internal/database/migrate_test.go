@@ -1,12 +1,16 @@
 package database_test
 
 import (
+	"context"
+	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
+	"snagline/dev/devdatabase"
 	"snagline/internal/database"
 	"snagline/internal/database/databasetest"
 )
@@ -32,4 +36,18 @@ func TestMigrateAcceptsMigratedDatabase(t *testing.T) {
 	db := databasetest.Open(t)
 
 	assert.NoError(t, database.Migrate(t.Context(), db))
+}
+
+func TestMigrateRejectsEncodingOtherThanUTF8(t *testing.T) {
+	t.Parallel()
+	serverURL, err := url.Parse(databasetest.CreateEmpty(t))
+	require.NoError(t, err)
+	asciiURL := devdatabase.GenerateTemporaryURL(serverURL)
+	t.Cleanup(func() { assert.NoError(t, devdatabase.Drop(context.Background(), asciiURL)) })
+	statement := "CREATE DATABASE " + strings.TrimPrefix(asciiURL.Path, "/") + " TEMPLATE template0 ENCODING SQL_ASCII LOCALE 'C'"
+	require.NoError(t, databasetest.Connect(t, serverURL.String()).Exec(statement).Error)
+
+	err = database.Migrate(t.Context(), databasetest.Connect(t, asciiURL.String()))
+
+	assert.ErrorContains(t, err, "encoding=SQL_ASCII is not supported")
 }
