@@ -27,6 +27,7 @@ func TestEventNamesInvalidFieldBeforeLoadingTicket(t *testing.T) {
 		{"unknown status", buildStatusChange("open", "done"), "toValue"},
 		{"unknown priority", buildPriorityChange("critical"), "toValue"},
 		{"malformed assignee ID", buildAssignment(fixture.technician).withField("toValue", "Tess"), "toValue"},
+		{"NUL in an unused field", buildComment("Hello").withField("toValue", "\x00"), "toValue"},
 		{"edit without fields", buildEdit("").withField("title", nil), "title"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

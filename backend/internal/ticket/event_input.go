@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"snagline/internal/apperror"
+	"snagline/internal/textinput"
 )
 
 // EventInput holds a requested change. Type decides which other fields apply.
@@ -32,6 +33,7 @@ func (i *EventInput) cleanFields() error {
 		fieldErrors.Add("clientId", missingClientIDMessage)
 	}
 
+	i.checkStorable(fieldErrors)
 	switch i.Type {
 	case EventComment:
 		if i.Text == "" {
@@ -59,6 +61,16 @@ func (i *EventInput) cleanFields() error {
 		fieldErrors.Add("type", "This kind of change isn't supported")
 	}
 	return fieldErrors.Err()
+}
+
+// checkStorable applies the API's rule against NUL to the fields that Type may leave unused.
+func (i *EventInput) checkStorable(fieldErrors apperror.FieldErrors) {
+	values := map[string]*string{"fromValue": &i.FromValue, "toValue": &i.ToValue, "title": i.Title, "description": i.Description}
+	for field, value := range values {
+		if value != nil && !textinput.IsStorable(*value) {
+			fieldErrors.Add(field, "This contains a character that can't be saved")
+		}
+	}
 }
 
 func (i *EventInput) cleanEditedFields(fieldErrors apperror.FieldErrors) {
