@@ -50,11 +50,11 @@ export function useTicketPages(
   const isReloading = isFetching && !isFetchingNextPage;
   const loadMore = useCallback(async () => {
     // A list reports its end only once, and its cached rows can end before the server has answered.
-    const canLoadMore = isReloading ? (await refetch(JOIN_ACTIVE_FETCH)).hasNextPage : hasMore;
-    if (canLoadMore) {
+    const loaded = isReloading ? (await refetch(JOIN_ACTIVE_FETCH)).data : data;
+    if (isOnline && loaded?.pages.at(-1)?.nextPosition) {
       await fetchNextPage(JOIN_ACTIVE_FETCH);
     }
-  }, [fetchNextPage, hasMore, isReloading, refetch]);
+  }, [data, fetchNextPage, isOnline, isReloading, refetch]);
 
   const reloadFirstPage = useCallback(() => {
     void sender.flush();
