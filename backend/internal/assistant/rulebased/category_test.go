@@ -17,7 +17,7 @@ func TestCategoryFollowsTradeVocabulary(t *testing.T) {
 		ticket.CategorySecurity:   {"door won't lock", "smoke alarm beeping"},
 		ticket.CategoryStructural: {"ceiling tile fell", "fire door squeaks"},
 		ticket.CategoryIT:         {"account locked out", "Excel crashes", "laptop won't charge"},
-		ticket.CategoryOther:      {"the thingamajig is wonky", "wasps everywhere"},
+		ticket.CategoryOther:      {"the thingamajig is wonky", "wasps everywhere", "there is a mouse in the cupboard"},
 	} {
 		for _, text := range texts {
 			assert.Equal(t, expected, generateDraft(t, text).Category, "text=%q", text)

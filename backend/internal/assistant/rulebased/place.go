@@ -35,7 +35,7 @@ func (r *report) linkPlaces(places []place) []place {
 			continue
 		}
 		chain := &chains[len(chains)-1]
-		if chain.end == current.start && !current.head.isEmpty() {
+		if chain.end == current.start && !current.head.isEmpty() && (current.scales != floorNoun || chain.head.isEmpty()) {
 			chain.head = current.head
 		}
 		chain.end = current.end

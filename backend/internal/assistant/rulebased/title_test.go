@@ -33,9 +33,10 @@ func TestTitleOmitsLocation(t *testing.T) {
 
 func TestTitleKeepsPlaceNounThatSentenceNeeds(t *testing.T) {
 	assertTitles(t, map[string]string{
-		"staff toilet is blocked":        "Toilet is blocked",
-		"room 12 is too hot":             "Room is too hot",
-		"someone is trapped in the lift": "Someone is trapped in the lift",
+		"staff toilet is blocked":                "Toilet is blocked",
+		"the gate at block C level two is stuck": "Gate is stuck",
+		"room 12 is too hot":                     "Room is too hot",
+		"someone is trapped in the lift":         "Someone is trapped in the lift",
 	})
 }
 

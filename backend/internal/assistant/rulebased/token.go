@@ -26,7 +26,7 @@ var (
 	apostropheRemover = strings.NewReplacer("'", "", "’", "")
 
 	// distinctPlurals differ in meaning from their singulars.
-	distinctPlurals = []string{"goods", "grounds", "ladies", "leaves", "sharps", "teams"}
+	distinctPlurals = []string{"commons", "goods", "grounds", "ladies", "leaves", "sharps", "teams"}
 )
 
 type token struct {
