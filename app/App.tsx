@@ -7,8 +7,8 @@ import { ServicesProvider } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { useAppFonts } from '@/hooks/useAppFonts';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import { useAppFonts } from '@/hooks/ui/useAppFonts';
 import type { Services } from '@/services/Services';
 
 import { AppNavigation } from './navigation/AppNavigation';

@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { describeEvent } from '@/domain/tickets/eventDescriptions';
 import type { Notification, NotificationPage, TicketEvent } from '@/types/models';
 
-import { describeEvent } from './eventDescriptions';
 import { formatAge, formatClockTime, formatDay } from './timeFormats';
 
 export type NotificationListRow =

@@ -15,7 +15,7 @@ import { TicketDetailScreen } from '@/app/screens/TicketDetailScreen';
 import { TicketFormScreen } from '@/app/screens/TicketFormScreen';
 import { WelcomeScreen } from '@/app/screens/WelcomeScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';

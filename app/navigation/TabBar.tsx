@@ -10,7 +10,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { IconName } from '@/components/ui/Icon';
 import { applyAlpha, radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 
 import { NewTicketButton } from './NewTicketButton';
 import type { TabParamList } from './routes';

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TicketFilters } from '@/domain/ticketFilters';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 import type { TicketInput } from '@/types/models';
 
 export type TicketPrefill = Partial<

@@ -4,7 +4,7 @@ import { chooseMediaSource } from '@/dev/testing/attachments';
 import { buildTicket } from '@/dev/testing/fixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { TestDevice } from '@/dev/testing/testDevice';
-import type { PickedMedia } from '@/domain/media';
+import type { PickedMedia } from '@/domain/attachments/media';
 
 const photo: PickedMedia = { kind: 'photo', uri: 'file:///cache/pending.jpg' };
 

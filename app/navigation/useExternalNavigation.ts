@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { PICKER_TARGET_STORAGE_KEY, type PickerTarget } from '@/domain/pickerTarget';
-import { useDraftStorage } from '@/hooks/useDraftStorage';
-import { usePush } from '@/hooks/usePush';
+import { PICKER_TARGET_STORAGE_KEY, type PickerTarget } from '@/domain/attachments/pickerTarget';
+import { usePush } from '@/hooks/notifications/usePush';
+import { useDraftStorage } from '@/hooks/tickets/useDraftStorage';
 import { useServices } from '@/hooks/useServices';
 
 /**

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
 
-import { parseReportLink, type ReportLink } from '@/domain/reportLink';
+import { parseReportLink, type ReportLink } from '@/domain/locations/reportLink';
 
 /** Opens the ticket form for a report link, deferring it until sign-in while signed out. */
 export function useReportLinks(isSignedIn: boolean): void {

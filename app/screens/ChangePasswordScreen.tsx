@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useToast } from '@/contexts/ToastContext';
 import { validateNewPassword } from '@/domain/accountValidation';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 export function ChangePasswordScreen({
   navigation,

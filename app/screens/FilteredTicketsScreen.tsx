@@ -6,7 +6,7 @@ import { TicketList } from '@/components/tickets/list/TicketList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 /** The tickets behind one of the Overview's counts. */
 export function FilteredTicketsScreen({

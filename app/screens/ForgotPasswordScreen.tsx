@@ -17,8 +17,8 @@ import {
   validateEmail,
   validateNewPassword,
 } from '@/domain/accountValidation';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 export function ForgotPasswordScreen({
   navigation,

@@ -16,12 +16,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
-import { searchLocations } from '@/domain/locationSearch';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLocations } from '@/hooks/useLocations';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useSelection } from '@/hooks/useSelection';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { searchLocations } from '@/domain/locations/locationSearch';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useLocations } from '@/hooks/locations/useLocations';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useSelection } from '@/hooks/ui/useSelection';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import type { Location } from '@/types/models';
 
 /** Another supervisor may have changed the list since it was cached. */

@@ -7,10 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useToast } from '@/contexts/ToastContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMarkRead } from '@/hooks/useMarkRead';
-import { useNotifications } from '@/hooks/useNotifications';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useMarkRead } from '@/hooks/notifications/useMarkRead';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Notification } from '@/types/models';
 

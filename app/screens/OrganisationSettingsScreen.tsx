@@ -12,9 +12,9 @@ import { RefreshErrorBanner } from '@/components/ui/RefreshErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useOrganisation } from '@/hooks/useOrganisation';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useOrganisation } from '@/hooks/organisation/useOrganisation';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getErrorMessage } from '@/services/api/errors';
 
 export function OrganisationSettingsScreen({

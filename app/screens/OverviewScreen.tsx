@@ -14,9 +14,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { DAY_COUNTS, type DayCount } from '@/domain/overview';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useStatistics } from '@/hooks/useStatistics';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useStatistics } from '@/hooks/organisation/useStatistics';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getErrorMessage } from '@/services/api/errors';
 
 const DEFAULT_DAY_COUNT = 7;

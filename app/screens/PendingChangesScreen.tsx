@@ -12,14 +12,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
-import { describeDiscard } from '@/domain/outboxDescriptions';
-import { getDraftKey } from '@/domain/ticketDraft';
-import { useDraftStorage } from '@/hooks/useDraftStorage';
-import { useNow } from '@/hooks/useNow';
-import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { describeDiscard } from '@/domain/outbox/outboxDescriptions';
+import { getDraftKey } from '@/domain/tickets/ticketDraft';
+import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
+import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
+import { useDraftStorage } from '@/hooks/tickets/useDraftStorage';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 
 /** Keeps Back from returning to a discarded ticket. */
 function removeTicketDetail(state: NavigationState, ticketId: string): CommonActions.Action {

@@ -9,10 +9,10 @@ import { LeaveChatSheet } from '@/components/chat/LeaveChatSheet';
 import { Footer } from '@/components/ui/Footer';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { countExcessLength, joinMessages, type ChatDraft } from '@/domain/chat';
+import { countExcessLength, joinMessages, type ChatDraft } from '@/domain/chat/conversation';
 import { formatCount } from '@/domain/labels';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useQuickChat } from '@/hooks/useQuickChat';
+import { useQuickChat } from '@/hooks/chat/useQuickChat';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 export function QuickChatScreen({ navigation }: RootScreenProps<'QuickChat'>): ReactElement {
   const isOnline = useIsOnline();

@@ -6,7 +6,7 @@ import { fillFields, pressButton, pressControl } from '@/dev/testing/interaction
 import { renderApp } from '@/dev/testing/renderApp';
 import { renderHookWithServices } from '@/dev/testing/renderWithServices';
 import type { TestDeviceOptions } from '@/dev/testing/testDevice';
-import { useTicketActions } from '@/hooks/useTicketActions';
+import { useTicketActions } from '@/hooks/tickets/useTicketActions';
 
 jest.useFakeTimers();
 

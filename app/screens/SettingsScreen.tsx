@@ -13,8 +13,8 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 
 export function SettingsScreen(): ReactElement {
   const { role } = useCurrentUser();

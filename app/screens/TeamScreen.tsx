@@ -13,12 +13,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useMembers } from '@/hooks/useMembers';
-import { useOrganisation } from '@/hooks/useOrganisation';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useMembers } from '@/hooks/organisation/useMembers';
+import { useOrganisation } from '@/hooks/organisation/useOrganisation';
+import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import type { Member } from '@/types/models';
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -10,10 +10,10 @@ import { TicketPlaceholder } from '@/components/tickets/detail/TicketPlaceholder
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatTicketNumber } from '@/domain/labels';
-import { getPermittedActions, type TicketAction } from '@/domain/ticketActions';
-import { useActionRequest } from '@/hooks/useActionRequest';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useTicket } from '@/hooks/useTicket';
+import { getPermittedActions, type TicketAction } from '@/domain/tickets/ticketActions';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useActionRequest } from '@/hooks/tickets/useActionRequest';
+import { useTicket } from '@/hooks/tickets/useTicket';
 
 export function TicketDetailScreen({
   navigation,

@@ -4,7 +4,7 @@ import type { RootScreenProps } from '@/app/navigation/routes';
 import { TicketForm } from '@/components/tickets/form/TicketForm';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useInitialDraft } from '@/hooks/useInitialDraft';
+import { useInitialDraft } from '@/hooks/tickets/useInitialDraft';
 
 /** Leaving needs no confirmation, because the draft is stored on each change. */
 export function TicketFormScreen({

@@ -18,13 +18,17 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { SCOPE_LABELS } from '@/domain/labels';
-import type { TicketFilters } from '@/domain/ticketFilters';
-import { listActiveFilters, toTicketFilters, type TriageFilters } from '@/domain/triageFilters';
-import { usePrefetchAssignableMembers } from '@/hooks/useAssignableMembers';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useListScope } from '@/hooks/useListScope';
-import { usePrefetchLocations } from '@/hooks/useLocations';
-import { useOrganisation } from '@/hooks/useOrganisation';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
+import {
+  listActiveFilters,
+  toTicketFilters,
+  type TriageFilters,
+} from '@/domain/tickets/triageFilters';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { usePrefetchLocations } from '@/hooks/locations/useLocations';
+import { usePrefetchAssignableMembers } from '@/hooks/organisation/useAssignableMembers';
+import { useOrganisation } from '@/hooks/organisation/useOrganisation';
+import { useListScope } from '@/hooks/tickets/useListScope';
 import type { TicketStatus } from '@/types/models';
 
 const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 375;

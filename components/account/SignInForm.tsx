@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { validateEmail } from '@/domain/accountValidation';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { SignInInput } from '@/types/models';
 
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, getNextKeyProps } from './inputProps';

@@ -12,8 +12,8 @@ import {
   validateNewPassword,
   validateOrganisationName,
 } from '@/domain/accountValidation';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { SignUpInput } from '@/types/models';
 
 import { DISPLAY_NAME_INPUT, EMAIL_INPUT, getNextKeyProps, NEW_PASSWORD_INPUT } from './inputProps';

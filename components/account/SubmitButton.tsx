@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import type { FormSubmit } from '@/hooks/useFormSubmit';
+import type { FormSubmit } from '@/hooks/ui/useFormSubmit';
 
 /** A form's submit button, under the error of its last request. */
 export function SubmitButton({

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { chooseMediaSource } from '@/dev/testing/attachments';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
-import type { LocalMedia } from '@/domain/media';
+import type { LocalMedia } from '@/domain/attachments/media';
 
 import { AttachmentField } from './AttachmentField';
 

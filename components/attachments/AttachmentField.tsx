@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/media';
-import type { AttachmentView } from '@/domain/ticketViews';
+import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/attachments/media';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
 
 import { AttachmentGallery } from './AttachmentGallery';
 

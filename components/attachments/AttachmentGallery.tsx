@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { spacing } from '@/constants/theme';
-import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/media';
-import type { PickerTarget } from '@/domain/pickerTarget';
-import type { AttachmentView } from '@/domain/ticketViews';
-import { useMediaImport } from '@/hooks/useMediaImport';
+import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/attachments/media';
+import type { PickerTarget } from '@/domain/attachments/pickerTarget';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { useMediaImport } from '@/hooks/attachments/useMediaImport';
 
 import { AddAttachmentTile } from './AddAttachmentTile';
 import { AttachmentTile } from './AttachmentTile';

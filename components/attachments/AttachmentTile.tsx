@@ -7,10 +7,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing, themes } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { formatVideoDuration } from '@/domain/media';
-import type { AttachmentView } from '@/domain/ticketViews';
-import { useAttachmentSources } from '@/hooks/useAttachmentSources';
-import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { formatVideoDuration } from '@/domain/attachments/media';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { useAttachmentSources } from '@/hooks/attachments/useAttachmentSources';
+import { useUploadProgress } from '@/hooks/attachments/useUploadProgress';
 
 import { TILE_GAP, TILE_SIZE, TILE_TEXT_PROPS } from './tileLayout';
 import { getUploadIndicator, UploadOverlay } from './UploadOverlay';

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
-import { MAX_VIDEO_DURATION_SEC } from '@/domain/media';
-import type { PickMedia } from '@/hooks/useMediaImport';
-import { usePermission } from '@/hooks/usePermission';
-import { usePreferences } from '@/hooks/usePreferences';
+import { MAX_VIDEO_DURATION_SEC } from '@/domain/attachments/media';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import type { PickMedia } from '@/hooks/attachments/useMediaImport';
+import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
 
 import { MediaOverlay } from './MediaOverlay';

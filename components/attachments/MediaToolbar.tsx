@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAndroidBack } from '@/hooks/device/useAndroidBack';
 
 interface MediaToolbarProps {
   title: string;

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { chooseMediaSource } from '@/dev/testing/attachments';
 import { buildAttachment, buildTicket } from '@/dev/testing/fixtures';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useTicket } from '@/hooks/useTicket';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import { useTicket } from '@/hooks/tickets/useTicket';
 import type { Attachment } from '@/types/models';
 
 import { TicketAttachments } from './TicketAttachments';

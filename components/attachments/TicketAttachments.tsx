@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { KIND_LABELS, type LocalMedia } from '@/domain/media';
-import type { AttachmentView } from '@/domain/ticketViews';
-import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
-import { useTicketActions } from '@/hooks/useTicketActions';
+import { KIND_LABELS, type LocalMedia } from '@/domain/attachments/media';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
+import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
+import { useTicketActions } from '@/hooks/tickets/useTicketActions';
 
 import { AttachmentGallery } from './AttachmentGallery';
 

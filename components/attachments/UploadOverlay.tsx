@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { applyAlpha, themes } from '@/constants/theme';
-import type { SyncState } from '@/domain/outbox';
+import type { SyncState } from '@/domain/outbox/outboxItem';
 
 import { TILE_TEXT_PROPS } from './tileLayout';
 

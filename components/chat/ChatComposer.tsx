@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { fonts, sizes, spacing, typography } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/domain/labels';
-import { useDictation } from '@/hooks/useDictation';
+import { useDictation } from '@/hooks/chat/useDictation';
 
 interface ChatComposerProps {
   text: string;

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { getDraft, type ChatDraft, type ChatExchange } from '@/domain/chat';
+import { getDraft, type ChatDraft, type ChatExchange } from '@/domain/chat/conversation';
 
 import { AssistantBubble, UserBubble } from './ChatBubble';
 import { DraftCard } from './DraftCard';

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
-import type { ChatDraft } from '@/domain/chat';
+import type { ChatDraft } from '@/domain/chat/conversation';
 
 interface DraftCardProps {
   draft: ChatDraft;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
-import type { DictationControls } from '@/hooks/useDictation';
+import type { DictationControls } from '@/hooks/chat/useDictation';
 import { useServices } from '@/hooks/useServices';
 
 interface DictationButtonProps {

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
 import { setAppState } from '@/dev/testing/testDevice';
-import { SILENCE_TIMEOUT_MS } from '@/hooks/useDictation';
+import { SILENCE_TIMEOUT_MS } from '@/hooks/chat/useDictation';
 
 import { DictationField } from './DictationField';
 

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
-import { useDictation } from '@/hooks/useDictation';
+import { useDictation } from '@/hooks/chat/useDictation';
 
 import { DictationButton } from './DictationButton';
 import { DictationStatus } from './DictationStatus';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
-import type { DictationControls } from '@/hooks/useDictation';
+import type { DictationControls } from '@/hooks/chat/useDictation';
 import type { DictationError } from '@/services/device/dictation';
 
 const ERROR_MESSAGES: Record<Exclude<DictationError, 'denied'>, string> = {

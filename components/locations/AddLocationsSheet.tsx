@@ -6,8 +6,8 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useToast } from '@/contexts/ToastContext';
 import { formatCount } from '@/domain/labels';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useLocationActions } from '@/hooks/useLocationActions';
+import { useLocationActions } from '@/hooks/locations/useLocationActions';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { LocationImport } from '@/types/models';
 
 function describeImport({ addedCount, duplicateCount }: LocationImport): string {

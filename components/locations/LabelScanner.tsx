@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { parseReportLink } from '@/domain/reportLink';
+import { parseReportLink } from '@/domain/locations/reportLink';
 import { useServices } from '@/hooks/useServices';
 
 interface LabelScannerProps {

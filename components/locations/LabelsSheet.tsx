@@ -6,7 +6,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { formatCount } from '@/domain/labels';
-import { useLabelOutput } from '@/hooks/useLabelOutput';
+import { useLabelOutput } from '@/hooks/locations/useLabelOutput';
 import type { Location } from '@/types/models';
 
 interface LabelsSheetProps {

@@ -6,8 +6,8 @@ import { ConfirmRequestSheet } from '@/components/ui/ConfirmRequestSheet';
 import { Footer } from '@/components/ui/Footer';
 import { useToast } from '@/contexts/ToastContext';
 import { formatCount } from '@/domain/labels';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLocationActions } from '@/hooks/useLocationActions';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useLocationActions } from '@/hooks/locations/useLocationActions';
 import type { Location } from '@/types/models';
 
 import { LabelsSheet } from './LabelsSheet';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroupSkeleton } from '@/components/ui/ListGroupSkeleton';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { LocationList } from '@/types/models';
 

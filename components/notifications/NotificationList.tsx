@@ -11,11 +11,11 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { groupByDay, type NotificationListRow } from '@/domain/notifications';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useNotifications } from '@/hooks/useNotifications';
-import { useNow } from '@/hooks/useNow';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Notification } from '@/types/models';
 

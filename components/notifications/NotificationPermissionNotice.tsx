@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { usePermission } from '@/hooks/usePermission';
+import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
 
 /** Renders nothing while the phone allows the app's notifications. */

@@ -7,8 +7,8 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { spacing } from '@/constants/theme';
-import { usePermission } from '@/hooks/usePermission';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
 
 /** Gives the reason before the system prompt, which iOS shows only once. */

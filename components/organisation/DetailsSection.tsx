@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Organisation } from '@/types/models';
 
 import { SectionNote } from './SectionNote';

@@ -12,9 +12,9 @@ import {
   toTargetMinutes,
   validateTarget,
   type TargetUnit,
-} from '@/domain/resolutionTargets';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useUpdateOrganisation } from '@/hooks/useUpdateOrganisation';
+} from '@/domain/tickets/resolutionTargets';
+import { useUpdateOrganisation } from '@/hooks/organisation/useUpdateOrganisation';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { Priority } from '@/types/models';
 
 const UNIT_OPTIONS: SegmentOption<TargetUnit>[] = [

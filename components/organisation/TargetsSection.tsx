@@ -5,8 +5,8 @@ import { PRIORITY_ICONS } from '@/components/tickets/ticketIcons';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PRIORITIES, PRIORITY_LABELS } from '@/domain/labels';
-import { formatTarget } from '@/domain/resolutionTargets';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatTarget } from '@/domain/tickets/resolutionTargets';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Organisation, Priority } from '@/types/models';
 
 import { SectionNote } from './SectionNote';

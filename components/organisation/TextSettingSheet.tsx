@@ -6,8 +6,8 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useToast } from '@/contexts/ToastContext';
 import { validateOrganisationName } from '@/domain/accountValidation';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useUpdateOrganisation } from '@/hooks/useUpdateOrganisation';
+import { useUpdateOrganisation } from '@/hooks/organisation/useUpdateOrganisation';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 const TEXT_SETTINGS = {
   name: {

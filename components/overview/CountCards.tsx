@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { sizes, spacing, type ColorName } from '@/constants/theme';
-import type { TicketFilters } from '@/domain/ticketFilters';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 import type { Statistics } from '@/types/models';
 
 interface CountCard {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { RequestDeletionRow } from './RequestDeletionRow';

@@ -7,9 +7,9 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useToast } from '@/contexts/ToastContext';
 import { validateDisplayName } from '@/domain/accountValidation';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const user = useCurrentUser();

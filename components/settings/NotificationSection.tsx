@@ -7,9 +7,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useToast } from '@/contexts/ToastContext';
 import { PRIORITY_LABELS } from '@/domain/labels';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { NotifyPrefs } from '@/types/models';
 

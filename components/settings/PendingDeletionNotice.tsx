@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
 import { formatDate } from '@/domain/timeFormats';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { DeletionRequest } from '@/types/models';
 

@@ -5,8 +5,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 
 import { SettingsSection } from './SettingsSection';
 

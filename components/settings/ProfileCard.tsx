@@ -7,9 +7,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import { ROLE_LABELS } from '@/domain/labels';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOrganisation } from '@/hooks/useOrganisation';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOrganisation } from '@/hooks/organisation/useOrganisation';
 
 import { DisplayNameSheet } from './DisplayNameSheet';
 

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmRequestSheet } from '@/components/ui/ConfirmRequestSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { ApiError } from '@/services/api/errors';
 
 export function RequestDeletionRow(): ReactElement {

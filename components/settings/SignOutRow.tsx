@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmRequestSheet } from '@/components/ui/ConfirmRequestSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatCount } from '@/domain/labels';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 
 function getConfirmation(unsentCount: number): { title: string; message: string } {
   if (unsentCount === 0) {

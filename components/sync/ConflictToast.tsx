@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { useToast } from '@/contexts/ToastContext';
-import { CONFLICT_MESSAGE } from '@/domain/outbox';
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
+import { CONFLICT_MESSAGE } from '@/domain/outbox/outboxItem';
+import { useIsForeground } from '@/hooks/device/useIsForeground';
+import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 import { useServices } from '@/hooks/useServices';
 
 /** Tells the user that a change was reverted. A conflict in the background waits for their return. */

@@ -8,8 +8,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import type { OutboxEntry } from '@/domain/outbox';
-import { describeOutboxEntry, getTypedText } from '@/domain/outboxDescriptions';
+import { describeOutboxEntry, getTypedText } from '@/domain/outbox/outboxDescriptions';
+import type { OutboxEntry } from '@/domain/outbox/outboxItem';
 import { formatAge } from '@/domain/timeFormats';
 
 import { SyncLabel } from './SyncLabel';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatCount } from '@/domain/labels';
-import { needsAttention } from '@/domain/outboxDescriptions';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
+import { needsAttention } from '@/domain/outbox/outboxDescriptions';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 
 /** Reports a missing connection or delayed changes, and opens Pending changes when there are any. */
 export function SyncBanner(): ReactElement | null {

@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
-import type { SyncState } from '@/domain/outbox';
-import { SYNC_STATE_LABELS } from '@/domain/outboxDescriptions';
-import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
+import { SYNC_STATE_LABELS } from '@/domain/outbox/outboxDescriptions';
+import type { SyncState } from '@/domain/outbox/outboxItem';
+import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
+import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 
 interface SyncFailureProps {
   ticketId: string;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
-import type { SyncState } from '@/domain/outbox';
-import { needsAttention, SYNC_STATE_LABELS } from '@/domain/outboxDescriptions';
+import { needsAttention, SYNC_STATE_LABELS } from '@/domain/outbox/outboxDescriptions';
+import type { SyncState } from '@/domain/outbox/outboxItem';
 
 const ICONS: Record<SyncState, IconName> = {
   pending: 'cloud-upload-outline',

@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmRequestSheet } from '@/components/ui/ConfirmRequestSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/contexts/ToastContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTeamActions } from '@/hooks/useTeamActions';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useTeamActions } from '@/hooks/organisation/useTeamActions';
 
 import { CodeDisplay } from './CodeDisplay';
 

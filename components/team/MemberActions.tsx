@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ConfirmRequestSheet } from '@/components/ui/ConfirmRequestSheet';
 import { useToast } from '@/contexts/ToastContext';
 import { ROLE_LABELS } from '@/domain/labels';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useTeamActions } from '@/hooks/useTeamActions';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useTeamActions } from '@/hooks/organisation/useTeamActions';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Member, Role } from '@/types/models';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import type { MembersQuery } from '@/hooks/useMembers';
+import type { MembersQuery } from '@/hooks/organisation/useMembers';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { MemberSkeleton } from './MemberSkeleton';

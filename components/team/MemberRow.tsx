@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { ROLE_LABELS } from '@/domain/labels';
-import { useScaledWidth } from '@/hooks/useScaledWidth';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { Member } from '@/types/models';
 
 import { ROLE_OPTIONS } from './roleOptions';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Member, Role } from '@/types/models';
 
 import { ROLE_OPTIONS } from './roleOptions';

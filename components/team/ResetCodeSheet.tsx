@@ -6,7 +6,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatClockTime } from '@/domain/timeFormats';
-import { useApiClient } from '@/hooks/useApiClient';
+import { useApiClient } from '@/hooks/api/useApiClient';
 import { getErrorMessage } from '@/services/api/errors';
 import { createResetCode } from '@/services/api/members';
 import type { Member } from '@/types/models';

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Organisation } from '@/types/models';
 

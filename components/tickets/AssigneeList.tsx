@@ -12,8 +12,8 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { radius, spacing } from '@/constants/theme';
 import { formatCount, ROLE_LABELS } from '@/domain/labels';
 import { foldText, parseSearchTerms } from '@/domain/search';
-import { useAssignableMembers } from '@/hooks/useAssignableMembers';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useAssignableMembers } from '@/hooks/organisation/useAssignableMembers';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Member, Person } from '@/types/models';
 

@@ -9,7 +9,7 @@ import {
   TICKET_TEXT_RULES,
   validateTicketText,
   type TicketTextName,
-} from '@/domain/ticketValidation';
+} from '@/domain/tickets/ticketValidation';
 
 /** The fraction of the maximum length from which the counter shows. */
 const COUNTER_THRESHOLD = 0.75;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '@/constants/theme';
-import { useScaledWidth } from '@/hooks/useScaledWidth';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

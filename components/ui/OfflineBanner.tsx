@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 import { Banner } from './Banner';
 

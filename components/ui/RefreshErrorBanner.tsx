@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { Banner } from './Banner';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAndroidBack } from '@/hooks/device/useAndroidBack';
 
 import { AppText } from './AppText';
 import { useSheetDrag } from './useSheetDrag';

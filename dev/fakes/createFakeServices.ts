@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Services } from '@/services/Services';
 import { create as createHttpClient } from 'axios';
+
+import type { Services } from '@/services/Services';
 
 import { createFakeBackgroundSync, type FakeBackgroundSync } from './backgroundSync';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';

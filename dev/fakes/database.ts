@@ -1,6 +1,6 @@
-import type { Database, SqlValue } from '@/services/device/database';
 import initSqlJs, { type Database as Sqlite } from 'sql.js';
 
+import type { Database, SqlValue } from '@/services/device/database';
 
 export interface FakeDatabase extends Database {
   /** Rolls back any open transaction. Calls on existing connections never settle afterwards. */

@@ -1,4 +1,4 @@
-import type { JpegOptions } from '@/domain/media';
+import type { JpegOptions } from '@/domain/attachments/media';
 import type { JpegEncoder } from '@/services/device/jpegEncoder';
 
 /** The returned URI names the source and the options. */

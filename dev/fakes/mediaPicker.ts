@@ -1,4 +1,4 @@
-import type { PickedMedia } from '@/domain/media';
+import type { PickedMedia } from '@/domain/attachments/media';
 import type { MediaPicker } from '@/services/device/mediaPicker';
 
 import { createFakePermission, type FakePermission } from './permission';

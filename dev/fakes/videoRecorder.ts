@@ -1,6 +1,7 @@
-import type { PickedMedia } from '@/domain/media';
-import type { VideoRecorder, ViewfinderProps } from '@/services/device/videoRecorder';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+
+import type { PickedMedia } from '@/domain/attachments/media';
+import type { VideoRecorder, ViewfinderProps } from '@/services/device/videoRecorder';
 
 import { createFakePermission, type FakePermission } from './permission';
 

@@ -1,6 +1,7 @@
+import { isAxiosError } from 'axios';
+
 import type { Push, PushListener } from '@/services/device/push';
 import type { Services } from '@/services/Services';
-import { isAxiosError } from 'axios';
 
 import { createBrowserPermission } from './permission';
 import { hidePushBanner, showPushBanner } from './pushBanner';

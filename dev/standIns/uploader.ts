@@ -1,6 +1,7 @@
+import axios from 'axios';
+
 import type { FileStore } from '@/services/device/fileStore';
 import type { Uploader } from '@/services/device/uploader';
-import axios from 'axios';
 
 export function createBrowserUploader(fileStore: FileStore): Uploader {
   return {

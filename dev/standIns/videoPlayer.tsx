@@ -1,5 +1,6 @@
-import type { VideoPlayerProps } from '@/services/device/videoPlayer';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import type { VideoPlayerProps } from '@/services/device/videoPlayer';
 
 /** Downloads the video before playing it, because a `video` element cannot send headers. */
 export function BrowserVideoPlayer({ source, onLoad, onError }: VideoPlayerProps): ReactElement {

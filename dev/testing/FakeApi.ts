@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { UploadRequest, UploadResponse } from '@/services/device/uploader';
-import type { Person, Session, Ticket, User } from '@/types/models';
 import { AxiosError, type AxiosRequestConfig } from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import type { UploadRequest, UploadResponse } from '@/services/device/uploader';
+import type { Person, Session, Ticket, User } from '@/types/models';
 
 import { buildErrorReply, type Reply, UNAUTHENTICATED } from './fakeReplies';
 import {

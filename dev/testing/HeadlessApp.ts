@@ -1,11 +1,10 @@
-import type { LocalMedia } from '@/domain/media';
-import { getSyncStatus, type OutboxEntry, type TicketChange } from '@/domain/outbox';
+import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
+import { createFakeDatabase } from '@/dev/fakes/database';
+import type { LocalMedia } from '@/domain/attachments/media';
+import { getSyncStatus, type OutboxEntry, type TicketChange } from '@/domain/outbox/outboxItem';
 import type { Runtime } from '@/services/runtime';
 import type { UserSession } from '@/services/session/UserSession';
 import type { AttachmentKind, Ticket, User } from '@/types/models';
-
-import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { createFakeDatabase } from '@/dev/fakes/database';
 
 import { FakeApi } from './FakeApi';
 import { FaultInjector } from './FaultInjector';

@@ -1,4 +1,4 @@
-import type { TicketChange } from '@/domain/outbox';
+import type { TicketChange } from '@/domain/outbox/outboxItem';
 import type { AttachmentKind, TicketStatus } from '@/types/models';
 
 import type { Fault } from './FaultInjector';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { matchesSearchTerms, parseSearchTerms } from '@/domain/search';
-import { matchesFilters, type TicketFilters } from '@/domain/ticketFilters';
-import { sortByRecency } from '@/domain/ticketList';
-import { summariseTicket } from '@/domain/ticketViews';
+import { matchesFilters, type TicketFilters } from '@/domain/tickets/ticketFilters';
+import { sortByRecency } from '@/domain/tickets/ticketList';
+import { summariseTicket } from '@/domain/tickets/ticketViews';
 import type { UploadRequest } from '@/services/device/uploader';
 import type { Person, Ticket, TicketEventInput, TicketInput, User } from '@/types/models';
 

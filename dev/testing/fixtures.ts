@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TicketValues } from '@/domain/outbox';
-import { summariseTicket } from '@/domain/ticketViews';
+import type { TicketValues } from '@/domain/outbox/outboxItem';
+import { summariseTicket } from '@/domain/tickets/ticketViews';
 import type {
   Attachment,
   Organisation,

@@ -7,7 +7,7 @@ import {
   type OutboxItem,
   type OutboxOperation,
   type TicketChange,
-} from '@/domain/outbox';
+} from '@/domain/outbox/outboxItem';
 
 import { buildTicketValues } from './fixtures';
 

@@ -1,6 +1,6 @@
-import { App } from '@/app/App';
 import { act, render, type RenderResult } from '@testing-library/react-native';
 
+import { App } from '@/app/App';
 
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 

@@ -1,9 +1,3 @@
-
-import { OverlayHost } from '@/components/ui/OverlayHost';
-import { ServicesProvider } from '@/contexts/ServicesContext';
-import { SessionProvider } from '@/contexts/SessionContext';
-import { ToastProvider } from '@/contexts/ToastContext';
-import { useSession } from '@/hooks/useSession';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
@@ -14,6 +8,12 @@ import {
   type RenderResult,
 } from '@testing-library/react-native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
+
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { ServicesProvider } from '@/contexts/ServicesContext';
+import { SessionProvider } from '@/contexts/SessionContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { useSession } from '@/hooks/account/useSession';
 
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 

@@ -1,12 +1,11 @@
+import { AppState, type AppStateStatus } from 'react-native';
 
+import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { getRuntime, type Runtime } from '@/services/runtime';
 import { writeCachedUser } from '@/services/session/cachedData';
 import { LocalDatabase } from '@/services/storage/LocalDatabase';
 import { migrateDatabase } from '@/services/storage/migrations';
 import type { Role, Ticket, User } from '@/types/models';
-import { AppState, type AppStateStatus } from 'react-native';
-
-import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 
 import { FakeApi } from './FakeApi';
 

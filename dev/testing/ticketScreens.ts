@@ -1,7 +1,8 @@
 import assert from 'node:assert';
 
-import type { Ticket } from '@/types/models';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { Ticket } from '@/types/models';
 
 import { fillFields, pressControl } from './interactions';
 import { renderApp } from './renderApp';

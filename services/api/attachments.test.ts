@@ -1,5 +1,5 @@
 import { createFakeFileStore } from '@/dev/fakes/fileStore';
-import type { LocalMedia } from '@/domain/media';
+import type { LocalMedia } from '@/domain/attachments/media';
 
 import { buildAttachmentUpload } from './attachments';
 

@@ -1,4 +1,4 @@
-import type { LocalMedia, MediaSource } from '@/domain/media';
+import type { LocalMedia, MediaSource } from '@/domain/attachments/media';
 import type { FileStore } from '@/services/device/fileStore';
 import type { UploadRequest } from '@/services/device/uploader';
 

@@ -1,4 +1,4 @@
-import type { TicketFilters } from '@/domain/ticketFilters';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 
 import type { ApiClient } from './client';
 

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { LocalMedia } from '@/domain/media';
+import type { LocalMedia } from '@/domain/attachments/media';
 
 /** Durable storage for media that has not uploaded. Every `path` is relative to the store. */
 export interface FileStore {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-import type { MediaSource } from '@/domain/media';
+import type { MediaSource } from '@/domain/attachments/media';
 
 export interface ImageCache {
   /** Stores an image for offline display. Resolves to false if the download fails. */

@@ -1,7 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
-import type { JpegOptions } from '@/domain/media';
+import type { JpegOptions } from '@/domain/attachments/media';
 
 /** Each method writes a JPEG to the cache and returns its URI. Neither upscales. */
 export interface JpegEncoder {

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { MAX_VIDEO_DURATION_SEC, type PickedMedia } from '@/domain/media';
+import { MAX_VIDEO_DURATION_SEC, type PickedMedia } from '@/domain/attachments/media';
 
 import { createExpoPermission, type Permission } from './permission';
 

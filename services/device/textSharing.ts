@@ -9,7 +9,9 @@ export interface TextSharing {
 
 async function copyText(text: string): Promise<void> {
   const isCopied = await Clipboard.setStringAsync(text);
-  if (!isCopied) throw new Error('Clipboard.setStringAsync returned false');
+  if (!isCopied) {
+    throw new Error('Clipboard.setStringAsync returned false');
+  }
 }
 
 async function shareText(text: string): Promise<void> {

@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MediaSource } from '@/domain/media';
+import type { MediaSource } from '@/domain/attachments/media';
 
 export interface VideoPlayerProps {
   source: MediaSource;

@@ -9,7 +9,11 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_VIDEO_DURATION_SEC, MAX_VIDEO_SIZE_BYTES, type PickedMedia } from '@/domain/media';
+import {
+  MAX_VIDEO_DURATION_SEC,
+  MAX_VIDEO_SIZE_BYTES,
+  type PickedMedia,
+} from '@/domain/attachments/media';
 
 import { createExpoPermission, type Permission } from './permission';
 

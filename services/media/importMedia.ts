@@ -5,7 +5,7 @@ import {
   type PickedMedia,
   validateVideo,
   VIDEO_THUMBNAIL_OPTIONS,
-} from '@/domain/media';
+} from '@/domain/attachments/media';
 import type { Services } from '@/services/Services';
 
 type MediaServices = Pick<Services, 'createId' | 'crashReporter' | 'fileStore' | 'jpegEncoder'>;

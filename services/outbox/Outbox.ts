@@ -1,4 +1,4 @@
-import type { DeliveryRecord, OutboxItem } from '@/domain/outbox';
+import type { DeliveryRecord, OutboxItem } from '@/domain/outbox/outboxItem';
 import { deleteMediaFiles, type FileStore } from '@/services/device/fileStore';
 import { Observable } from '@/services/Observable';
 import type { LocalDatabase, Statement } from '@/services/storage/LocalDatabase';

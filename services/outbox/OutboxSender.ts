@@ -1,5 +1,5 @@
-import { isVideoUpload, type OutboxItem } from '@/domain/outbox';
-import { findSendableItems } from '@/domain/outboxOrder';
+import { isVideoUpload, type OutboxItem } from '@/domain/outbox/outboxItem';
+import { findSendableItems } from '@/domain/outbox/outboxOrder';
 import { Observable } from '@/services/Observable';
 import type { UserStores } from '@/services/session/userStores';
 import type { TicketLoader } from '@/services/tickets/TicketLoader';

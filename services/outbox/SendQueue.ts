@@ -1,5 +1,5 @@
-import type { OutboxItem } from '@/domain/outbox';
-import { getRetryDelay, OFFLINE_RETRY_DELAY_MS } from '@/domain/retry';
+import type { OutboxItem } from '@/domain/outbox/outboxItem';
+import { getRetryDelay, OFFLINE_RETRY_DELAY_MS } from '@/domain/outbox/retry';
 
 import type { DeliveryResult } from './deliverItem';
 

@@ -1,4 +1,4 @@
-import type { OutboxItem } from '@/domain/outbox';
+import type { OutboxItem } from '@/domain/outbox/outboxItem';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
 
 import { MissingFileError } from './sendRequest';

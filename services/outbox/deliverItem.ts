@@ -1,4 +1,4 @@
-import type { OutboxItem } from '@/domain/outbox';
+import type { OutboxItem } from '@/domain/outbox/outboxItem';
 import type { UserStores } from '@/services/session/userStores';
 import type { TicketLoader } from '@/services/tickets/TicketLoader';
 

@@ -1,5 +1,10 @@
-import type { LocalMedia } from '@/domain/media';
-import { hasTypedText, isReverted, type OutboxItem, type TicketValues } from '@/domain/outbox';
+import type { LocalMedia } from '@/domain/attachments/media';
+import {
+  hasTypedText,
+  isReverted,
+  type OutboxItem,
+  type TicketValues,
+} from '@/domain/outbox/outboxItem';
 
 import type { Outbox } from './Outbox';
 import type { OutboxSender } from './OutboxSender';

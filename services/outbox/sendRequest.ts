@@ -1,4 +1,4 @@
-import type { OutboxItem, OutboxItemOf } from '@/domain/outbox';
+import type { OutboxItem, OutboxItemOf } from '@/domain/outbox/outboxItem';
 import { buildAttachmentUpload } from '@/services/api/attachments';
 import { ApiError } from '@/services/api/errors';
 import { requireRecord } from '@/services/api/responses';

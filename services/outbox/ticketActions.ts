@@ -1,5 +1,10 @@
-import type { LocalMedia } from '@/domain/media';
-import type { OutboxItem, OutboxOperation, TicketChange, TicketValues } from '@/domain/outbox';
+import type { LocalMedia } from '@/domain/attachments/media';
+import type {
+  OutboxItem,
+  OutboxOperation,
+  TicketChange,
+  TicketValues,
+} from '@/domain/outbox/outboxItem';
 import type { UserStores } from '@/services/session/userStores';
 
 /** Each action resolves when SQLite has committed it, whatever the state of the network. */

@@ -1,4 +1,4 @@
-import type { DeliveryRecord, OutboxItem } from '@/domain/outbox';
+import type { DeliveryRecord, OutboxItem } from '@/domain/outbox/outboxItem';
 
 import type { LocalDatabase, Statement } from './LocalDatabase';
 

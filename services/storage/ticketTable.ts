@@ -1,4 +1,4 @@
-import type { CachedTicket } from '@/domain/ticketViews';
+import type { CachedTicket } from '@/domain/tickets/ticketViews';
 import type { TicketVersion } from '@/services/api/tickets';
 
 import type { LocalDatabase, Statement } from './LocalDatabase';

@@ -1,6 +1,6 @@
 import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 
-import { type CachedTicket, summariseTicket } from '@/domain/ticketViews';
+import { type CachedTicket, summariseTicket } from '@/domain/tickets/ticketViews';
 import type { TicketVersion } from '@/services/api/tickets';
 import { Observable } from '@/services/Observable';
 import type { LocalDatabase, Statement } from '@/services/storage/LocalDatabase';

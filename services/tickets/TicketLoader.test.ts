@@ -1,7 +1,7 @@
 import { TICKET_PATH } from '@/dev/testing/FakeApi';
 import { buildTicket, buildTicketSummary } from '@/dev/testing/fixtures';
 import { HeadlessApp, runPendingWork } from '@/dev/testing/HeadlessApp';
-import { MAX_CACHED_TICKET_COUNT } from '@/domain/ticketEviction';
+import { MAX_CACHED_TICKET_COUNT } from '@/domain/tickets/ticketEviction';
 
 jest.useFakeTimers();
 

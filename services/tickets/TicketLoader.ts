@@ -1,5 +1,5 @@
-import { findExcessTickets, findOutdatedTickets } from '@/domain/ticketEviction';
-import type { TicketFilters } from '@/domain/ticketFilters';
+import { findExcessTickets, findOutdatedTickets } from '@/domain/tickets/ticketEviction';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 import { hasStatus } from '@/services/api/errors';
 import { fetchTicket, fetchTickets } from '@/services/api/tickets';
 import type { UserStores } from '@/services/session/userStores';

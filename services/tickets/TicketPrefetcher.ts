@@ -1,5 +1,5 @@
-import { ACTIVE_STATUSES, isActiveAssignment } from '@/domain/ticketFilters';
-import { sortByRecency } from '@/domain/ticketList';
+import { ACTIVE_STATUSES, isActiveAssignment } from '@/domain/tickets/ticketFilters';
+import { sortByRecency } from '@/domain/tickets/ticketList';
 import { getAttachmentSource } from '@/services/api/attachments';
 import type { UserStores } from '@/services/session/userStores';
 import type { Ticket, TicketStatus } from '@/types/models';

@@ -7,9 +7,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { formatVideoDuration, MAX_VIDEO_DURATION_SEC, type PickedMedia } from '@/domain/media';
-import { usePermission } from '@/hooks/usePermission';
-import { usePreferences } from '@/hooks/usePreferences';
+import {
+  formatVideoDuration,
+  MAX_VIDEO_DURATION_SEC,
+  type PickedMedia,
+} from '@/domain/attachments/media';
+import { usePreferences } from '@/hooks/account/usePreferences';
+import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
 
 import { MediaToolbar } from '../MediaToolbar';

@@ -1,6 +1,6 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 
-import { MAX_VIDEO_DURATION_SEC, type PickedMedia } from '@/domain/media';
+import { MAX_VIDEO_DURATION_SEC, type PickedMedia } from '@/domain/attachments/media';
 import { useServices } from '@/hooks/useServices';
 import type { RecordingControls } from '@/services/device/videoRecorder';
 

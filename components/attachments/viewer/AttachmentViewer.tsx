@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, useState } from 'react';
 
-import { KIND_LABELS } from '@/domain/media';
-import type { AttachmentView } from '@/domain/ticketViews';
+import { KIND_LABELS } from '@/domain/attachments/media';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
 
 import { MediaOverlay } from '../MediaOverlay';
 import { MediaToolbar } from '../MediaToolbar';

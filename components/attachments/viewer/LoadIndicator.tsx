@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { AttachmentKind } from '@/types/models';
 
 export type LoadStatus = 'loading' | 'loaded' | 'failed';

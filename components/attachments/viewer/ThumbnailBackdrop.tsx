@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { AttachmentView } from '@/domain/ticketViews';
-import { useAttachmentSources } from '@/hooks/useAttachmentSources';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { useAttachmentSources } from '@/hooks/attachments/useAttachmentSources';
 
 import { FittedImage } from './FittedImage';
 

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import type { AttachmentView } from '@/domain/ticketViews';
-import { useAttachmentSources } from '@/hooks/useAttachmentSources';
+import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { useAttachmentSources } from '@/hooks/attachments/useAttachmentSources';
 import { useServices } from '@/hooks/useServices';
 
 import { LoadIndicator, type LoadStatus } from './LoadIndicator';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
-import { getPrimaryAction, type TicketAction } from '@/domain/ticketActions';
+import { getPrimaryAction, type TicketAction } from '@/domain/tickets/ticketActions';
 
 import { ACTION_APPEARANCE } from './actionAppearance';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { TicketAction } from '@/domain/ticketActions';
+import type { TicketAction } from '@/domain/tickets/ticketActions';
 
 import { ACTION_APPEARANCE } from './actionAppearance';
 

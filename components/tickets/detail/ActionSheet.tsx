@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { TicketChange } from '@/domain/outbox';
-import type { ActionRequest } from '@/hooks/useActionRequest';
+import type { TicketChange } from '@/domain/outbox/outboxItem';
+import type { ActionRequest } from '@/hooks/tickets/useActionRequest';
 
 import { AssigneeSheet } from '../AssigneeSheet';
 import { PRIORITY_OPTIONS } from '../priorityOptions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { TicketChange } from '@/domain/outbox';
-import { buildStatusChange, TRANSITIONS, type StatusAction } from '@/domain/ticketActions';
+import type { TicketChange } from '@/domain/outbox/outboxItem';
+import { buildStatusChange, TRANSITIONS, type StatusAction } from '@/domain/tickets/ticketActions';
 
 import { TicketTextField } from '../TicketTextField';
 import { TextEntrySheet } from './TextEntrySheet';

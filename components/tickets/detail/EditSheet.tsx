@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { TicketChange } from '@/domain/outbox';
-import type { TicketView } from '@/domain/ticketViews';
+import type { TicketChange } from '@/domain/outbox/outboxItem';
+import type { TicketView } from '@/domain/tickets/ticketViews';
 
 import { TicketTextField } from '../TicketTextField';
 import { TextEntrySheet } from './TextEntrySheet';

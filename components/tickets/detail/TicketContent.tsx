@@ -8,10 +8,10 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
-import type { TicketAction } from '@/domain/ticketActions';
-import type { EventView, TicketView } from '@/domain/ticketViews';
-import { useNow } from '@/hooks/useNow';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import type { TicketAction } from '@/domain/tickets/ticketActions';
+import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 
 import { TicketRecord } from './TicketRecord';
 import { TicketSummaryCard } from './TicketSummaryCard';

@@ -6,10 +6,10 @@ import { SyncFailure } from '@/components/sync/SyncFailure';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
-import { needsAttention } from '@/domain/outboxDescriptions';
-import { isUnsentUrgent } from '@/domain/ticketDescriptions';
-import type { TicketView } from '@/domain/ticketViews';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { needsAttention } from '@/domain/outbox/outboxDescriptions';
+import { isUnsentUrgent } from '@/domain/tickets/ticketDescriptions';
+import type { TicketView } from '@/domain/tickets/ticketViews';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { UnsentUrgentNotice } from './UnsentUrgentNotice';

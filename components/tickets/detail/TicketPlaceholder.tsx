@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { radius, spacing } from '@/constants/theme';
-import type { TicketListItem } from '@/domain/ticketViews';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import type { TicketListItem } from '@/domain/tickets/ticketViews';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { TicketSummaryCard } from './TicketSummaryCard';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { SOURCE_LABELS } from '@/domain/labels';
-import type { TicketView } from '@/domain/ticketViews';
+import type { TicketView } from '@/domain/tickets/ticketViews';
 import { formatDateTime } from '@/domain/timeFormats';
 
 import { FieldRow } from '../FieldRow';

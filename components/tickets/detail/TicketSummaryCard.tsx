@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
-import type { TicketAction } from '@/domain/ticketActions';
-import { isActiveStatus, isOverdue } from '@/domain/ticketFilters';
-import type { TicketListItem, TicketView } from '@/domain/ticketViews';
+import type { TicketAction } from '@/domain/tickets/ticketActions';
+import { isActiveStatus, isOverdue } from '@/domain/tickets/ticketFilters';
+import type { TicketListItem, TicketView } from '@/domain/tickets/ticketViews';
 import { formatDateTime, formatDuration } from '@/domain/timeFormats';
 
 import { CategoryLabel } from '../CategoryLabel';

@@ -7,9 +7,9 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { radius, spacing, type ColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { describeEvent } from '@/domain/eventDescriptions';
 import { PRIORITIES, STATUSES } from '@/domain/labels';
-import type { EventView } from '@/domain/ticketViews';
+import { describeEvent } from '@/domain/tickets/eventDescriptions';
+import type { EventView } from '@/domain/tickets/ticketViews';
 import { formatEventTime } from '@/domain/timeFormats';
 
 import { PRIORITY_ICONS, STATUS_ICONS } from '../ticketIcons';

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
-import { useOrganisation } from '@/hooks/useOrganisation';
+import { useOrganisation } from '@/hooks/organisation/useOrganisation';
 import { useServices } from '@/hooks/useServices';
 
 export function UnsentUrgentNotice(): ReactElement {

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { TicketAction } from '@/domain/ticketActions';
+import type { TicketAction } from '@/domain/tickets/ticketActions';
 
 export const ACTION_APPEARANCE: Record<TicketAction, { label: string; icon: IconName }> = {
   comment: { label: 'Comment', icon: 'chatbubble-outline' },

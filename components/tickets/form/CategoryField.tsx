@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { applyAlpha, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { CATEGORIES, CATEGORY_LABELS } from '@/domain/labels';
-import type { TicketDraft } from '@/domain/ticketDraft';
+import type { TicketDraft } from '@/domain/tickets/ticketDraft';
 import type { Category } from '@/types/models';
 
 import { CATEGORY_ICONS } from '../ticketIcons';

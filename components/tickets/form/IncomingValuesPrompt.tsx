@@ -6,7 +6,7 @@ import {
   wouldOverwriteDraft,
   type IncomingValues,
   type TicketDraft,
-} from '@/domain/ticketDraft';
+} from '@/domain/tickets/ticketDraft';
 
 interface IncomingValuesPromptProps {
   /** Read on mount, so the caller gives each new set of values its own `key`. */

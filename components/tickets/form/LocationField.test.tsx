@@ -5,7 +5,7 @@ import { FakeApi } from '@/dev/testing/FakeApi';
 import { buildTicket } from '@/dev/testing/fixtures';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
-import { buildReportLink } from '@/domain/reportLink';
+import { buildReportLink } from '@/domain/locations/reportLink';
 
 let services: FakeServices;
 let api: FakeApi;

@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
-import { suggestLocations } from '@/domain/locationSearch';
-import type { TicketDraft } from '@/domain/ticketDraft';
-import { useLocations } from '@/hooks/useLocations';
+import { suggestLocations } from '@/domain/locations/locationSearch';
+import type { TicketDraft } from '@/domain/tickets/ticketDraft';
+import { useLocations } from '@/hooks/locations/useLocations';
 
 import { TicketTextField } from '../TicketTextField';
 

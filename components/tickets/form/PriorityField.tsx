@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { TicketDraft } from '@/domain/ticketDraft';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import type { TicketDraft } from '@/domain/tickets/ticketDraft';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 import { PRIORITY_OPTIONS } from '../priorityOptions';
 

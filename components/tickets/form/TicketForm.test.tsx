@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { buildTicketValues } from '@/dev/testing/fixtures';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
-import { EMPTY_DRAFT, type IncomingValues, type TicketDraft } from '@/domain/ticketDraft';
+import { EMPTY_DRAFT, type IncomingValues, type TicketDraft } from '@/domain/tickets/ticketDraft';
 
 import { TicketForm } from './TicketForm';
 

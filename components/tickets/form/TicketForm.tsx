@@ -8,10 +8,10 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { spacing } from '@/constants/theme';
-import type { IncomingValues, TicketDraft } from '@/domain/ticketDraft';
-import type { InitialDraft } from '@/hooks/useInitialDraft';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { useTicketForm } from '@/hooks/useTicketForm';
+import type { IncomingValues, TicketDraft } from '@/domain/tickets/ticketDraft';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
+import type { InitialDraft } from '@/hooks/tickets/useInitialDraft';
+import { useTicketForm } from '@/hooks/tickets/useTicketForm';
 
 import { TicketTextField } from '../TicketTextField';
 import { CategoryField } from './CategoryField';

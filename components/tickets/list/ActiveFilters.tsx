@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FilterChip } from '@/components/ui/FilterChip';
-import { listActiveFilters, type TriageFilters } from '@/domain/triageFilters';
+import { listActiveFilters, type TriageFilters } from '@/domain/tickets/triageFilters';
 
 interface ActiveFiltersProps {
   value: TriageFilters;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import type { TicketFilters } from '@/domain/ticketFilters';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 
 import { ExportSheet } from './ExportSheet';
 

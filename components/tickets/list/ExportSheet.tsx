@@ -9,10 +9,10 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip } from '@/components/ui/Chip';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { spacing } from '@/constants/theme';
-import { listExportConditions } from '@/domain/ticketExport';
-import type { TicketFilters } from '@/domain/ticketFilters';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTicketExport } from '@/hooks/useTicketExport';
+import { listExportConditions } from '@/domain/tickets/ticketExport';
+import type { TicketFilters } from '@/domain/tickets/ticketFilters';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useTicketExport } from '@/hooks/tickets/useTicketExport';
 
 interface ExportSheetProps {
   filters: TicketFilters;

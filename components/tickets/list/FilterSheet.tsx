@@ -8,8 +8,8 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { CATEGORIES, CATEGORY_LABELS, PRIORITIES, PRIORITY_LABELS } from '@/domain/labels';
-import type { TriageFilters } from '@/domain/triageFilters';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { TriageFilters } from '@/domain/tickets/triageFilters';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 import { AssigneeSheet } from '../AssigneeSheet';
 import { CATEGORY_ICONS, PRIORITY_ICONS } from '../ticketIcons';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SyncLabel } from '@/components/sync/SyncLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { needsAttention } from '@/domain/outboxDescriptions';
-import type { TicketListItem } from '@/domain/ticketViews';
+import { needsAttention } from '@/domain/outbox/outboxDescriptions';
+import type { TicketListItem } from '@/domain/tickets/ticketViews';
 
 interface TicketActivityProps {
   ticket: TicketListItem;

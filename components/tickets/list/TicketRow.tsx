@@ -11,9 +11,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { priorityStripeColors, spacing } from '@/constants/theme';
 import { formatTicketNumber } from '@/domain/labels';
-import { needsAttention } from '@/domain/outboxDescriptions';
-import { describeTicket, isUnsentUrgent, type TicketTiming } from '@/domain/ticketDescriptions';
-import type { TicketListItem } from '@/domain/ticketViews';
+import { needsAttention } from '@/domain/outbox/outboxDescriptions';
+import {
+  describeTicket,
+  isUnsentUrgent,
+  type TicketTiming,
+} from '@/domain/tickets/ticketDescriptions';
+import type { TicketListItem } from '@/domain/tickets/ticketViews';
 
 import { PriorityLabel } from '../PriorityLabel';
 import { StatusChip } from '../StatusChip';

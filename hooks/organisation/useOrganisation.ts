@@ -1,0 +1,18 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useCachedQuery } from '@/hooks/api/useCachedQuery';
+import { fetchOrganisation } from '@/services/api/me';
+import type { Organisation } from '@/types/models';
+
+export const ORGANISATION_QUERY_KEY = ['organisation'];
+
+/** Several screens read the organisation, and moving between them should not cost requests. */
+const ORGANISATION_STALE_TIME_MS = 60_000;
+
+export function useOrganisation(): UseQueryResult<Organisation> {
+  return useCachedQuery({
+    queryKey: ORGANISATION_QUERY_KEY,
+    queryFn: fetchOrganisation,
+    staleTime: ORGANISATION_STALE_TIME_MS,
+  });
+}

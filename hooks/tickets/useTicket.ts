@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useUserSession } from '@/contexts/SessionContext';
+import { applyPendingChanges } from '@/domain/outbox/pendingChanges';
+import { applyPendingChangesToRow } from '@/domain/outbox/pendingFields';
+import {
+  mergeNewerSummary,
+  type TicketListItem,
+  type TicketView,
+} from '@/domain/tickets/ticketViews';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIsForeground } from '@/hooks/device/useIsForeground';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
+import { type ManualRefresh, useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useStableItems } from '@/hooks/ui/useStableItems';
+import { useObservableSelector } from '@/hooks/useObservable';
+import { TICKET_DETAILS_QUERY_KEY } from '@/services/tickets/TicketLoader';
+
+const POLL_INTERVAL_MS = 10_000;
+
+export interface TicketResult extends ManualRefresh {
+  ticket?: TicketView;
+  /** The list row, which may be cached when `ticket` is not. */
+  summary?: TicketListItem;
+  isLoading: boolean;
+  /** The ticket is absent, or no longer visible to the user. */
+  isUnavailable: boolean;
+  error: Error | null;
+}
+
+/** Returns a ticket with the user's unsent changes applied, and polls it while it is visible. */
+export function useTicket(ticketId: string): TicketResult {
+  const { loader, stores } = useUserSession();
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const { details, summaries } = stores.ticketCache;
+  const detail = useObservableSelector(details, (byId) => byId.get(ticketId)?.ticket);
+  const row = useObservableSelector(summaries, (byId) => byId.get(ticketId));
+  const entries = useStableItems(useOutboxItems().filter((entry) => entry.ticketId === ticketId));
+  const isOnServer = row !== undefined || !entries.some(({ op }) => op === 'createTicket');
+
+  // The loader writes the ticket to the cache, so the query holds only whether it exists.
+  const {
+    data: isAvailable,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: [...TICKET_DETAILS_QUERY_KEY, ticketId],
+    queryFn: async () => !isOnServer || (await loader.loadTicket(ticketId)) !== undefined,
+    enabled: isOnServer && isFocused,
+    refetchInterval: isForeground && isOnline ? POLL_INTERVAL_MS : false,
+    gcTime: 0,
+  });
+
+  const ticket = useMemo(
+    () => applyPendingChanges(detail && mergeNewerSummary(detail, row), entries, user),
+    [detail, entries, row, user],
+  );
+  const summary = useMemo(() => applyPendingChangesToRow(row, entries), [entries, row]);
+  const isUnavailable = !ticket && isAvailable === false;
+
+  return {
+    ...useManualRefresh(refetch),
+    ticket,
+    summary,
+    isLoading: !ticket && !isUnavailable && !error,
+    isUnavailable,
+    error,
+  };
+}

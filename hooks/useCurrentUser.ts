@@ -1,8 +1,0 @@
-import { useUserSession } from '@/contexts/SessionContext';
-import type { User } from '@/types/models';
-
-import { useObservable } from './useObservable';
-
-export function useCurrentUser(): User {
-  return useObservable(useUserSession().user);
-}
