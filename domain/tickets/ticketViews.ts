@@ -1,6 +1,6 @@
 import type { LocalMedia } from '@/domain/attachments/media';
 import type { SyncStatus } from '@/domain/outbox/outboxItem';
-import type { Attachment, Ticket, TicketEvent, TicketSummary } from '@/types/models';
+import type { Attachment, Ticket, TicketEvent, TicketSummary, User } from '@/types/models';
 
 /** The server assigns `number` and `dueAt`, so an unsent ticket has neither. */
 type WithSync<ServerTicket> = Omit<ServerTicket, 'number' | 'dueAt'> & {
@@ -27,6 +27,11 @@ export type AttachmentView = Pick<Attachment, 'id' | 'kind' | 'durationSec' | 'h
 export type TicketView = WithSync<Omit<Ticket, 'events' | 'attachments'>> & {
   events: EventView[];
   attachments: AttachmentView[];
+  /**
+   * Only the list row is cached. `events` and `attachments` then hold only unsent changes, and
+   * `description`, `source`, `createdAt` and another user's `reporter` are unknown.
+   */
+  isPartial?: boolean;
 };
 
 export function summariseTicket(ticket: Ticket, userId: string): TicketSummary {
@@ -42,6 +47,24 @@ export function summariseTicket(ticket: Ticket, userId: string): TicketSummary {
     dueAt: ticket.dueAt,
     assignee: ticket.assignee,
     isReporter: ticket.reporterId === userId,
+  };
+}
+
+/** Returns the base of a partial `TicketView`, with placeholders for what a list row lacks. */
+export function expandSummary({ isReporter, ...row }: TicketSummary, user: User): Ticket {
+  const reporter = isReporter ? user : { id: '', displayName: '' };
+  return {
+    ...row,
+    clientId: row.id,
+    orgId: user.orgId,
+    description: '',
+    source: 'form',
+    reporterId: reporter.id,
+    reporter,
+    assigneeId: row.assignee?.id,
+    createdAt: row.updatedAt,
+    events: [],
+    attachments: [],
   };
 }
 

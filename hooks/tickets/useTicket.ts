@@ -6,6 +6,7 @@ import { useUserSession } from '@/contexts/SessionContext';
 import { applyPendingChanges } from '@/domain/outbox/pendingChanges';
 import { applyPendingChangesToRow } from '@/domain/outbox/pendingFields';
 import {
+  expandSummary,
   mergeNewerSummary,
   type TicketListItem,
   type TicketView,
@@ -23,6 +24,8 @@ const POLL_INTERVAL_MS = 10_000;
 
 export interface TicketResult extends ManualRefresh {
   ticket?: TicketView;
+  /** Present instead of `ticket` while only the list row is cached. Has `isPartial` set. */
+  partialTicket?: TicketView;
   /** The list row, which may be cached when `ticket` is not. */
   summary?: TicketListItem;
   isLoading: boolean;
@@ -61,12 +64,17 @@ export function useTicket(ticketId: string): TicketResult {
     () => applyPendingChanges(detail && mergeNewerSummary(detail, row), entries, user),
     [detail, entries, row, user],
   );
+  const partialTicket = useMemo(() => {
+    const view = row && !ticket && applyPendingChanges(expandSummary(row, user), entries, user);
+    return view ? { ...view, isPartial: true } : undefined;
+  }, [entries, row, ticket, user]);
   const summary = useMemo(() => applyPendingChangesToRow(row, entries), [entries, row]);
   const isUnavailable = !ticket && isAvailable === false;
 
   return {
     ...useManualRefresh(refetch),
     ticket,
+    partialTicket,
     summary,
     isLoading: !ticket && !isUnavailable && !error,
     isUnavailable,
