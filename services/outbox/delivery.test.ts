@@ -122,6 +122,16 @@ describe('local transactions', () => {
     expect(app.entries).toHaveLength(1);
   });
 
+  it('deletes the draft of a comment with its submission', async () => {
+    const app = await HeadlessApp.start({ tickets: [JOB] });
+    const comment = { type: 'comment', text: 'Valve replaced' } as const;
+    await app.session.stores.drafts.write('comment', comment);
+
+    await app.session.ticketActions.addEvent(JOB.id, comment, 'comment');
+
+    expect(await app.session.stores.drafts.read('comment')).toBeUndefined();
+  });
+
   it('keeps the draft and queues nothing when the submission cannot be saved', async () => {
     const app = await HeadlessApp.start({ isOnline: false });
     await app.session.stores.drafts.write('ticket', buildTicketValues());

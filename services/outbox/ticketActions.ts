@@ -7,14 +7,15 @@ import type {
 } from '@/domain/outbox/outboxItem';
 import type { UserStores } from '@/services/session/userStores';
 
-/** Each action resolves when SQLite has committed it, whatever the state of the network. */
+/**
+ * Each action resolves when SQLite has committed it, whatever the state of the network. The draft
+ * at `draftKey` is deleted in the same transaction, so that a crash cannot leave it to be submitted
+ * again.
+ */
 export interface TicketActions {
-  /**
-   * Resolves to the ticket's ID. The draft at `draftKey` is deleted in the same transaction, so
-   * that a crash cannot leave it to be submitted again.
-   */
+  /** Resolves to the ticket's ID. */
   createTicket(values: TicketValues, media: LocalMedia[], draftKey?: string): Promise<string>;
-  addEvent(ticketId: string, change: TicketChange): Promise<void>;
+  addEvent(ticketId: string, change: TicketChange, draftKey?: string): Promise<void>;
   addAttachment(ticketId: string, media: LocalMedia): Promise<void>;
 }
 
@@ -59,21 +60,23 @@ export function createTicketActions(stores: UserStores): TicketActions {
     return { ticketId, ticketTitle: ticketTitle ?? 'Ticket' };
   }
 
+  function saveItems(savedItems: OutboxItem[], draftKey?: string): Promise<void> {
+    const statements = draftKey === undefined ? [] : [drafts.buildRemoval(draftKey)];
+    return outbox.commitChange({ savedItems, statements });
+  }
+
   return {
     async createTicket(values, media, draftKey) {
       const ticketId = services.createId();
-      await outbox.commitChange({
-        savedItems: buildTicketItems(ticketId, values, media),
-        statements: draftKey === undefined ? [] : [drafts.buildRemoval(draftKey)],
-      });
+      await saveItems(buildTicketItems(ticketId, values, media), draftKey);
       return ticketId;
     },
-    addEvent(ticketId, payload) {
+    addEvent(ticketId, payload, draftKey) {
       const ticket = getTicketReference(ticketId);
       const item = buildItem(services.createId(), ticket, { op: 'addEvent', payload });
-      return outbox.commitChange({ savedItems: [item] });
+      return saveItems([item], draftKey);
     },
     addAttachment: (ticketId, media) =>
-      outbox.commitChange({ savedItems: [buildUploadItem(getTicketReference(ticketId), media)] }),
+      saveItems([buildUploadItem(getTicketReference(ticketId), media)]),
   };
 }
