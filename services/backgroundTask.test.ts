@@ -36,3 +36,15 @@ it('fails when the database cannot be opened', async () => {
 
   expect(await app.services.backgroundSync.runTask()).toBe(false);
 });
+
+it('keeps the session and its items when the keychain is locked', async () => {
+  const { app, ticketId } = await queueTicketWithPhoto();
+  app.kill();
+  const lockError = new Error('User interaction is not allowed');
+  jest.spyOn(app.services.tokenStore, 'readTokens').mockRejectedValueOnce(lockError);
+  await app.services.backgroundSync.runTask();
+
+  await app.restart();
+
+  expect(app.getServerTicket(ticketId).attachments).toHaveLength(1);
+});

@@ -17,7 +17,13 @@ async function openRuntime(services: Services): Promise<Runtime> {
   const environment = await openEnvironment(services);
   const { database, monitor, reportError } = environment;
   const sessionManager = new SessionManager(environment);
-  await sessionManager.restore();
+  try {
+    await sessionManager.restore();
+  } catch (error) {
+    // The keychain is unreadable until an iPhone's first unlock. The next attempt has a new monitor.
+    monitor.close();
+    throw error;
+  }
 
   await deleteOrphanedFiles(database, services.fileStore).catch(reportError);
   void sessionManager.sync();

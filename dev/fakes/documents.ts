@@ -5,5 +5,6 @@ export function createFakeDocuments(): jest.Mocked<Documents> {
     shareCsv: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     printHtml: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -24,5 +24,6 @@ export function createBrowserDocuments(): Documents {
     },
     sharePdf: openInNewTab,
     printHtml: openInNewTab,
+    deleteSharedFiles: () => Promise.resolve(),
   };
 }

@@ -54,6 +54,14 @@ it('deletes the previously shared file', async () => {
   expect(getSharedFile('tickets.csv').exists).toBe(false);
 });
 
+it('deletes the last shared file on request', async () => {
+  await documents.shareCsv(download);
+
+  await documents.deleteSharedFiles();
+
+  expect(getSharedFile('tickets.csv').exists).toBe(false);
+});
+
 it('shares a PDF under the given file name', async () => {
   const renderedFile = new File(Paths.cache, 'random.pdf');
   renderedFile.create();

@@ -15,19 +15,30 @@ export interface Documents {
   shareCsv(download: CsvDownload): Promise<void>;
   sharePdf(html: string, fileName: string): Promise<void>;
   printHtml(html: string): Promise<void>;
+  /** Deletes the app's copy of the last shared file. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+function deleteSharedDirectory(): void {
+  const directory = getSharedDirectory();
+  if (directory.exists) {
+    directory.delete();
+  }
+}
 
 /**
  * Deletes the previous file only now, because on Android the receiving app may read it after
  * `shareAsync` resolves.
  */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) {
-    directory.delete();
-  }
+  deleteSharedDirectory();
+  const directory = getSharedDirectory();
   directory.create();
   return new File(directory, fileName);
 }
@@ -64,5 +75,6 @@ export function createExpoDocuments(): Documents {
         }
       }
     },
+    deleteSharedFiles: async () => deleteSharedDirectory(),
   };
 }

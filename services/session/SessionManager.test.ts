@@ -1,5 +1,5 @@
 import { UNAUTHENTICATED } from '@/dev/testing/fakeReplies';
-import { buildTicket, buildUser } from '@/dev/testing/fixtures';
+import { buildAttachment, buildTicket, buildUser } from '@/dev/testing/fixtures';
 import { HeadlessApp, runPendingWork } from '@/dev/testing/HeadlessApp';
 import type { UploadResponse } from '@/services/device/uploader';
 
@@ -56,6 +56,35 @@ describe('sign-out', () => {
     await app.setOnline(true);
 
     expect(app.api.sessions.size).toBe(0);
+  });
+
+  it('revokes the session when the image cache cannot be cleared', async () => {
+    const app = await HeadlessApp.start();
+    jest.spyOn(app.services.imageCache, 'clearImages').mockRejectedValue(new Error('I/O error'));
+
+    await app.signOut();
+
+    expect(app.api.sessions.size).toBe(0);
+  });
+
+  it('deletes the last export', async () => {
+    const app = await HeadlessApp.start();
+
+    await app.signOut();
+
+    expect(app.services.documents.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  it('clears the image cache at the next start if the app was killed first', async () => {
+    const job = buildTicket({ assignee: buildUser(), attachments: [buildAttachment()] });
+    const app = await HeadlessApp.start({ tickets: [job] });
+    const { imageCache } = app.services;
+    jest.spyOn(imageCache, 'clearImages').mockReturnValueOnce(new Promise(() => undefined));
+    void app.signOut();
+
+    await app.restart();
+
+    expect(imageCache.prefetchedUris).toEqual([]);
   });
 
   it('leaves no server data in SQLite', async () => {

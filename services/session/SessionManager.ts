@@ -35,8 +35,8 @@ export class SessionManager {
     if (storedSession && user) {
       await this.openSession({ token: storedSession.token, user });
     } else {
-      // An iOS reinstall leaves the token behind, and an interrupted sign-out can leave either.
-      await Promise.all([this.tokens.endSession(), deleteCachedData(database)]);
+      // An iOS reinstall leaves the token behind, and an interrupted sign-out can leave anything.
+      await this.deleteSessionData();
     }
   }
 
@@ -72,7 +72,7 @@ export class SessionManager {
     const session: UserSession = new UserSession(this.environment, credentials, () => {
       // A late 401 for an ended session must not end the next user's.
       if (this.state.getValue().session === session) {
-        this.endSession({ hasExpired: true }).catch(this.environment.reportError);
+        void this.endSession({ hasExpired: true });
       }
     });
     await session.load();
@@ -81,16 +81,23 @@ export class SessionManager {
   }
 
   private async endSession(state: SessionState): Promise<void> {
-    const { database, preferenceStore, services } = this.environment;
     this.close();
     this.state.setValue(state);
-    await Promise.all([
+    await this.deleteSessionData();
+    void this.tokens.revokeEndedSessions();
+  }
+
+  /** Never rejects. `restore` repeats a step that failed, unless a user has signed in by then. */
+  private async deleteSessionData(): Promise<void> {
+    const { database, preferenceStore, reportError, services } = this.environment;
+    const steps = [
       this.tokens.endSession(),
       deleteCachedData(database),
       services.imageCache.clearImages(),
+      services.documents.deleteSharedFiles(),
       services.push.dismissNotifications(),
       preferenceStore.update({ listScope: DEFAULT_PREFERENCES.listScope }),
-    ]);
-    void this.tokens.revokeEndedSessions();
+    ];
+    await Promise.all(steps.map((step) => step.catch(reportError)));
   }
 }

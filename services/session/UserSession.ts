@@ -92,10 +92,11 @@ export class UserSession {
       return;
     }
     const isDemoted = previousUser.role === 'supervisor' && user.role !== 'supervisor';
-    await writeCachedUser(this.stores.database, user);
-    if (isDemoted) {
-      await this.loader.evictOthersTickets();
-    }
+    // The eviction commits first, because a stored demotion is not detected again after a crash.
+    await Promise.all([
+      isDemoted && this.loader.evictOthersTickets(),
+      writeCachedUser(this.stores.database, user),
+    ]);
   }
 
   close(): void {
