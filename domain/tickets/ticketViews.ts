@@ -68,9 +68,15 @@ export function expandSummary({ isReporter, ...row }: TicketSummary, user: User)
   };
 }
 
+type Versioned = Pick<Ticket, 'updatedAt'>;
+
+export function isNewerVersion(ticket: Versioned, otherTicket: Versioned): boolean {
+  return Date.parse(ticket.updatedAt) > Date.parse(otherTicket.updatedAt);
+}
+
 /** Returns `ticket` with the fields of `summary`, if a list supplied a later version. */
 export function mergeNewerSummary(ticket: Ticket, summary?: TicketSummary): Ticket {
-  if (!summary || Date.parse(summary.updatedAt) <= Date.parse(ticket.updatedAt)) {
+  if (!summary || !isNewerVersion(summary, ticket)) {
     return ticket;
   }
   const { title, status, priority, assignee, dueAt, updatedAt } = summary;

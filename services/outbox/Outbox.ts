@@ -17,7 +17,7 @@ interface OutboxChange {
   statements?: Statement[];
 }
 
-/** One user's unsent writes, oldest first. `items` changes only after SQLite has committed. */
+/** One user's unsent writes, oldest first. An item joins or leaves after SQLite has committed. */
 export class Outbox {
   readonly items = new Observable<readonly OutboxItem[]>([]);
 
@@ -59,14 +59,20 @@ export class Outbox {
     }
   }
 
-  /** Has no effect on an item that was discarded in the meantime. */
+  /**
+   * Has no effect on an item that was discarded in the meantime. Memory changes even if the commit
+   * fails, or a full phone would repeat a first attempt, and its upload, every few seconds.
+   */
   async updateDelivery(itemIds: string[], delivery: DeliveryRecord): Promise<void> {
-    await this.database.commit(itemIds.map((id) => buildDeliveryUpdate(id, delivery)));
-    const update = { lastError: undefined, ...delivery };
-    this.items.setValue(
-      this.items
-        .getValue()
-        .map((item) => (itemIds.includes(item.id) ? { ...item, ...update } : item)),
-    );
+    try {
+      await this.database.commit(itemIds.map((id) => buildDeliveryUpdate(id, delivery)));
+    } finally {
+      const update = { lastError: undefined, ...delivery };
+      this.items.setValue(
+        this.items
+          .getValue()
+          .map((item) => (itemIds.includes(item.id) ? { ...item, ...update } : item)),
+      );
+    }
   }
 }

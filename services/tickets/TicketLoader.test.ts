@@ -12,9 +12,9 @@ function getCachedIds(app: HeadlessApp) {
   return app.session.stores.ticketCache.listSummaries().map(({ id }) => id);
 }
 
-/** Delays each read's response by a second, so that a write can overtake it. */
+/** Delays each read's response by a second, so that a later request finishes first. */
 function delayReads(app: HeadlessApp) {
-  app.services.httpClient.interceptors.response.use((response) =>
+  return app.services.httpClient.interceptors.response.use((response) =>
     response.config.method === 'get'
       ? new Promise((resolve) => setTimeout(resolve, 1_000, response))
       : response,
@@ -45,7 +45,7 @@ it('keeps a stored detail when a list updates its row', async () => {
   expect((await app.session.stores.ticketCache.loadDetail(TICKET.id))?.ticket).toEqual(TICKET);
 });
 
-describe('a response that a write has overtaken', () => {
+describe('a response that is older than a write', () => {
   it('does not restore the earlier row', async () => {
     const app = await HeadlessApp.start({ tickets: [TICKET] });
     delayReads(app);
@@ -82,6 +82,20 @@ describe('a response that a write has overtaken', () => {
 
     expect(getCachedIds(app)).toEqual([ticketId]);
   });
+});
+
+it('keeps a row that another read updated during a slow page request', async () => {
+  const app = await HeadlessApp.start({ tickets: [TICKET] });
+  const interceptorId = delayReads(app);
+  void app.session.loader.loadPage({ scope: 'reported' }, {});
+  await runPendingWork();
+  app.services.httpClient.interceptors.response.eject(interceptorId);
+  app.updateServerTicket(TICKET.id, { status: 'closed' });
+  await app.session.loader.loadTicket(TICKET.id);
+
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(app.session.stores.ticketCache.getSummary(TICKET.id)?.status).toBe('closed');
 });
 
 describe('eviction', () => {

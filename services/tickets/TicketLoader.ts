@@ -1,5 +1,6 @@
 import { findExcessTickets, findOutdatedTickets } from '@/domain/tickets/ticketEviction';
 import type { TicketFilters } from '@/domain/tickets/ticketFilters';
+import { isNewerVersion } from '@/domain/tickets/ticketViews';
 import { hasStatus } from '@/services/api/errors';
 import { fetchTicket, fetchTickets } from '@/services/api/tickets';
 import type { UserStores } from '@/services/session/userStores';
@@ -29,21 +30,26 @@ export class TicketLoader {
   async loadPage(filters: TicketFilters, position: PagePosition): Promise<TicketListPage> {
     const { api, ticketCache, userId, writeLog } = this.stores;
     const writeOffset = writeLog.getOffset();
-    const cachedBeforeRequest = ticketCache.listSummaries();
+    const rowsBeforeRequest = ticketCache.summaries.getValue();
     const page = await fetchTickets(api, filters, position.cursor);
 
     const writtenIds = writeLog.getTicketIdsSince(writeOffset);
+    const isReplaced = (id: string): boolean =>
+      ticketCache.getSummary(id) !== rowsBeforeRequest.get(id);
+    const isStale = (row: TicketSummary): boolean =>
+      writtenIds.has(row.id) ||
+      (isReplaced(row.id) && isNewerVersion(ticketCache.getSummary(row.id) ?? row, row));
     const pinnedIds = this.getPinnedIds();
     const outdatedIds = findOutdatedTickets(
-      cachedBeforeRequest,
+      [...rowsBeforeRequest.values()],
       { filters, page, previousUpdatedAt: position.previousUpdatedAt },
       { userId, nowMs: Date.now() },
     )
-      .filter((ticket) => ticketCache.getSummary(ticket.id) === ticket && !pinnedIds.has(ticket.id))
-      .map(({ id }) => id);
+      .map(({ id }) => id)
+      .filter((id) => !isReplaced(id) && !pinnedIds.has(id));
 
     await this.commitWithinLimit(page.items, [
-      ...ticketCache.putSummaries(page.items.filter(({ id }) => !writtenIds.has(id))),
+      ...ticketCache.putSummaries(page.items.filter((row) => !isStale(row))),
       ...ticketCache.removeTickets(outdatedIds),
     ]);
 
@@ -103,12 +109,15 @@ export class TicketLoader {
     ]);
   }
 
-  /** Commits `statements` with any evictions that the size limit requires, sparing `received`. */
+  /**
+   * Commits `statements` with any evictions that the size limit requires, sparing `received`. Never
+   * rejects, because a phone with full storage can still show the response from memory.
+   */
   private commitWithinLimit(received: { id: string }[], statements: Statement[]): Promise<void> {
-    const { database, ticketCache, userId } = this.stores;
+    const { database, reportError, ticketCache, userId } = this.stores;
     const exemptIds = new Set([...received.map(({ id }) => id), ...this.getPinnedIds()]);
     const excessTickets = findExcessTickets(ticketCache.listSummaries(), exemptIds, userId);
     const evictions = ticketCache.removeTickets(excessTickets.map(({ id }) => id));
-    return database.commit([...statements, ...evictions]);
+    return database.commit([...statements, ...evictions]).catch(reportError);
   }
 }
