@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { SignInInput } from '@/types/models';
+
 import { openTab } from './navigation';
+import { signIn } from './session';
 
 /** Makes the signed-in app follow the emulated colour scheme, ending on the ticket list. */
 export async function selectSystemAppearance(page: Page): Promise<void> {
@@ -8,4 +11,13 @@ export async function selectSystemAppearance(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('radio', { name: 'System' }).click();
   await openTab(page, 'Tickets');
+}
+
+/** Signs in and makes the app follow the emulated colour scheme, ending on the ticket list. */
+export async function signInWithSystemAppearance(
+  page: Page,
+  credentials: SignInInput,
+): Promise<void> {
+  await signIn(page, credentials);
+  await selectSystemAppearance(page);
 }

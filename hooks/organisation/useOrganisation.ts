@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useCachedQuery } from '@/hooks/api/useCachedQuery';
-import { fetchOrganisation } from '@/services/api/me';
+import { fetchOrganisation } from '@/services/api/organisation';
 import type { Organisation } from '@/types/models';
 
 export const ORGANISATION_QUERY_KEY = ['organisation'];

@@ -4,7 +4,8 @@ import { useAccountActions } from '@/hooks/account/useAccountActions';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useApiClient } from '@/hooks/api/useApiClient';
 import { useRefreshTickets } from '@/hooks/tickets/useRefreshTickets';
-import { deleteMember, createInviteCode, updateMemberRole } from '@/services/api/members';
+import { deleteMember, updateMemberRole } from '@/services/api/members';
+import { createInviteCode } from '@/services/api/organisation';
 import type { Member, MemberPage, Role } from '@/types/models';
 
 import { MEMBERS_QUERY_KEY, TEAM_QUERY_KEY } from './useMembers';

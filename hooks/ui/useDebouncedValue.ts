@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
 
+/** The pause in typing after which a search is sent to the server. */
+export const SEARCH_DEBOUNCE_MS = 300;
+
 /** Returns `value` once it has been unchanged for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);

@@ -1,4 +1,4 @@
-import type { Member, MemberPage, Organisation, ResetCode, Role } from '@/types/models';
+import type { Member, MemberPage, ResetCode, Role } from '@/types/models';
 
 import type { ApiClient } from './client';
 
@@ -22,8 +22,4 @@ export function deleteMember(api: ApiClient, memberId: string): Promise<void> {
 
 export function createResetCode(api: ApiClient, memberId: string): Promise<ResetCode> {
   return api.post(`/members/${memberId}/reset-code`);
-}
-
-export function createInviteCode(api: ApiClient): Promise<Organisation> {
-  return api.post('/organisation/invite-code');
 }
