@@ -1,4 +1,4 @@
-import { applyAlpha, gradients, themes, type ColorName } from './theme';
+import { gradients, themes, type ColorName } from './theme';
 
 const MIN_CONTRAST = 4.5;
 const CHIP_COLORS: ColorName[] = [
@@ -39,14 +39,18 @@ function getContrast(textColor: string, fillColor: string, baseColor = fillColor
   return Math.max(ratio, 1 / ratio);
 }
 
-describe.each(Object.values(themes))('$scheme theme has 4.5:1 contrast', ({ colors }) => {
+describe.each(Object.values(themes))('$scheme theme has 4.5:1 contrast', ({ colors, tints }) => {
   it.each(TEXT_COLORS)('for %s on the background and on a card', (name) => {
     expect(getContrast(colors[name], colors.background)).toBeGreaterThan(MIN_CONTRAST);
     expect(getContrast(colors[name], colors.surface)).toBeGreaterThan(MIN_CONTRAST);
   });
 
   it.each(CHIP_COLORS)('for %s on its own tint', (name) => {
-    expect(getContrast(colors[name], applyAlpha(colors[name]), colors.surface)).toBeGreaterThan(
+    expect(getContrast(colors[name], tints[name], colors.surface)).toBeGreaterThan(MIN_CONTRAST);
+  });
+
+  it('for an unselected segment in a sheet', () => {
+    expect(getContrast(colors.textSecondary, colors.track, colors.surface)).toBeGreaterThan(
       MIN_CONTRAST,
     );
   });

@@ -4,7 +4,7 @@ const darkColors = {
   background: '#0f172a',
   surface: '#1e293b',
   bar: '#080d1c',
-  track: '#1e293b',
+  track: '#94a3b81c',
   muted: '#334155',
   inputFill: '#162033',
   inputBorder: '#64748b',
@@ -30,6 +30,7 @@ const darkColors = {
   error: '#fb8a8a',
   warning: '#fbbf24',
   success: '#34d399',
+  resolvedBar: '#34d399',
 };
 
 /** Every `TicketStatus` and `Priority` value is also a `ColorName`. */
@@ -59,16 +60,28 @@ const lightColors: Record<ColorName, string> = {
   error: '#b91c1c',
   warning: '#92400e',
   success: '#065f46',
+  resolvedBar: '#0ea472',
 };
 
 export interface Theme {
   scheme: 'dark' | 'light';
   colors: Record<ColorName, string>;
+  /** Translucent fills, each for the background of text or an icon in the color of that name. */
+  tints: Record<ColorName, string>;
+}
+
+/** Both themes tint with the dark theme's colors, because the light theme's turn grey. */
+function createTints(alpha: number): Theme['tints'] {
+  const entries = Object.entries(darkColors).map(([name, color]) => [
+    name,
+    applyAlpha(color, alpha),
+  ]);
+  return Object.fromEntries(entries) as Theme['tints'];
 }
 
 export const themes: Record<Theme['scheme'], Theme> = {
-  dark: { scheme: 'dark', colors: darkColors },
-  light: { scheme: 'light', colors: lightColors },
+  dark: { scheme: 'dark', colors: darkColors, tints: createTints(0.14) },
+  light: { scheme: 'light', colors: lightColors, tints: createTints(0.2) },
 };
 
 export const gradients = {
@@ -127,8 +140,8 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-/** Appends `alpha` (0 to 1) to a `#rrggbb` color. The default is the tint of chips and tiles. */
+/** Returns `hexColor` as `#rrggbbaa` with an `alpha` from 0 to 1. */
 export function applyAlpha(hexColor: string, alpha = 0.14): string {
   const alphaByte = Math.round(alpha * 255);
-  return hexColor + alphaByte.toString(16).padStart(2, '0');
+  return hexColor.slice(0, '#rrggbb'.length) + alphaByte.toString(16).padStart(2, '0');
 }

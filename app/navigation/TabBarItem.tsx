@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { applyAlpha, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { TabBarLabel } from './TabBarLabel';
@@ -50,7 +50,7 @@ export function TabBarItem({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
   item: { flexGrow: 1, alignItems: 'center', paddingVertical: 9 },
   indicator: {
     width: 44,
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.input,
     overflow: 'hidden',
   },
-  selectedIndicator: { backgroundColor: applyAlpha(colors.accent) },
+  selectedIndicator: { backgroundColor: tints.accent },
   badge: {
     position: 'absolute',
     top: 6,

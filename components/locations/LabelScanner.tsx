@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MediaToolbar } from '@/components/attachments/MediaToolbar';
 import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { IconButton } from '@/components/ui/IconButton';
+import { TorchButton } from '@/components/ui/TorchButton';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { parseReportLink } from '@/domain/locations/reportLink';
@@ -41,15 +41,7 @@ export function LabelScanner({ onScan, onClose }: LabelScannerProps): ReactEleme
       <MediaToolbar
         title="Scan a label"
         onClose={onClose}
-        action={
-          <IconButton
-            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={isTorchOn ? 'Turn off the light' : 'Turn on the light'}
-            variant="tinted"
-            color={isTorchOn ? 'warning' : 'text'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        }
+        action={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       />
       {status === 'failed' ? (
         <ErrorState

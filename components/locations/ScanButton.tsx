@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { LabelScanner } from './LabelScanner';
 
 export function ScanButton({ onScan }: { onScan: (locationName: string) => void }): ReactElement {
-  const { qrScanner, systemSettings } = useServices();
+  const { qrScanner } = useServices();
   const [step, setStep] = useState<'scanner' | 'denial'>();
   const endStep = (): void => setStep(undefined);
 
@@ -30,10 +30,6 @@ export function ScanButton({ onScan }: { onScan: (locationName: string) => void 
         icon="camera-outline"
         title="Camera access is off"
         message="Turn it on in your phone’s settings to scan labels. You can still type the location."
-        onConfirm={() => {
-          endStep();
-          void systemSettings.openSettings();
-        }}
         onClose={endStep}
       />
       {step === 'scanner' && (

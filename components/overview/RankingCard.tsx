@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { applyAlpha, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { formatCount } from '@/domain/labels';
 
@@ -71,7 +71,7 @@ export function RankingCard({ title, emptyMessage, rows }: RankingCardProps): Re
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
   row: { gap: spacing.xs },
   texts: {
     flexDirection: 'row',
@@ -80,6 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
   },
   count: { flexShrink: 0 },
-  track: { borderRadius: radius.full, backgroundColor: applyAlpha(colors.accent, 0.1) },
+  track: { borderRadius: radius.full, backgroundColor: tints.accent },
   bar: { height: 8, borderRadius: radius.full, backgroundColor: colors.accent },
 }));

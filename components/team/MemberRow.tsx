@@ -1,44 +1,38 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
-import { Touchable } from '@/components/ui/Touchable';
-import { radius, sizes, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { ListGroupItem, type GroupPosition } from '@/components/ui/ListGroupItem';
+import { sizes, spacing } from '@/constants/theme';
 import { ROLE_LABELS } from '@/domain/labels';
 import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { Member } from '@/types/models';
 
 import { ROLE_OPTIONS } from './roleOptions';
 
-interface MemberRowProps {
+interface MemberRowProps extends GroupPosition {
   member: Member;
   isCurrentUser: boolean;
-  isFirst: boolean;
-  isLast: boolean;
   onPress: (member: Member) => void;
 }
 
-/** Consecutive rows form one card, since a virtualised list cannot wrap them in a `ListGroup`. */
 export const MemberRow = memo(function MemberRow({
   member,
   isCurrentUser,
-  isFirst,
-  isLast,
   onPress,
+  ...position
 }: MemberRowProps): ReactElement {
-  const styles = useStyles();
   const isNarrow = useScaledWidth() < sizes.narrowScreen;
   const name = isCurrentUser ? `${member.displayName} (you)` : member.displayName;
   const roleLabel = ROLE_LABELS[member.role];
 
   return (
-    <Touchable
+    <ListGroupItem
       aria-label={`${name}, ${roleLabel}, ${member.email}`}
       onPress={() => onPress(member)}
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      {...position}
     >
       <Avatar name={member.displayName} />
       <View style={isNarrow ? styles.stackedBody : styles.inlineBody}>
@@ -56,28 +50,11 @@ export const MemberRow = memo(function MemberRow({
           trailingIcon="chevron-down"
         />
       </View>
-    </Touchable>
+    </ListGroupItem>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   inlineBody: {
     flex: 1,
     flexDirection: 'row',
@@ -87,4 +64,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   identity: { flexShrink: 1, maxWidth: '100%' },
-}));
+});

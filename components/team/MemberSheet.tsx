@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '@/components/ui/ListGroup';
+import { DividedList } from '@/components/ui/DividedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Member, Role } from '@/types/models';
 
@@ -37,7 +38,7 @@ export function MemberSheet({
       onClose={onClose}
     >
       {!isCurrentUser && (
-        <ListGroup>
+        <DividedList dividerInset={spacing.lg}>
           <ListRow
             title="Reset password"
             icon="key-outline"
@@ -52,7 +53,7 @@ export function MemberSheet({
             disabled={!isOnline}
             onPress={onRemove}
           />
-        </ListGroup>
+        </DividedList>
       )}
     </OptionSheet>
   );

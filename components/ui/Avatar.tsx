@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyAlpha, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -29,9 +29,9 @@ interface AvatarProps {
 
 /** Decorative: the enclosing row supplies the person's name to screen readers. */
 export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
-  const { colors } = useTheme();
+  const { tints } = useTheme();
   const color = getAvatarColor(name);
-  const backgroundColor = applyAlpha(colors[color]);
+  const backgroundColor = tints[color];
   const fontSize = Math.max(10, Math.round(size * 0.35));
   return (
     <View

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { applyAlpha, radius, spacing, themes } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -12,11 +12,10 @@ import { Touchable } from './Touchable';
 /** The action moves to a second row when it would leave less than this for the icon and text. */
 const MIN_CONTENT_WIDTH = 160;
 
-type BannerTone = 'info' | 'success' | 'warning' | 'error';
+type BannerTone = 'info' | 'warning' | 'error';
 
 const DEFAULT_ICONS: Record<BannerTone, IconName> = {
   info: 'information-circle',
-  success: 'checkmark-circle',
   warning: 'warning',
   error: 'alert-circle',
 };
@@ -40,12 +39,10 @@ export function Banner({
   action,
   onPress,
 }: BannerProps): ReactElement {
-  const { scheme } = useTheme();
+  const { tints } = useTheme();
   const { fontScale } = useWindowDimensions();
   const color = tone === 'info' ? 'accent' : tone;
-  // The light theme's colors are too dark to tint an area of this size without turning grey.
-  const backgroundColor = applyAlpha(themes.dark.colors[color], scheme === 'dark' ? 0.14 : 0.2);
-  const bannerStyle = [styles.banner, { backgroundColor }];
+  const bannerStyle = [styles.banner, { backgroundColor: tints[color] }];
 
   useEffect(() => {
     if (tone === 'error') {

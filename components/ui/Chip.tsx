@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyAlpha, radius, spacing, type ColorName } from '@/constants/theme';
+import { radius, spacing, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -22,8 +22,8 @@ export function Chip({
   trailingIcon,
   variant = 'tinted',
 }: ChipProps): ReactElement {
-  const { colors } = useTheme();
-  const tintStyle = [styles.tinted, { backgroundColor: applyAlpha(colors[color]) }];
+  const { tints } = useTheme();
+  const tintStyle = [styles.tinted, { backgroundColor: tints[color] }];
   return (
     <View style={[styles.chip, variant === 'tinted' && tintStyle]}>
       {icon && <Icon name={icon} color={color} size={13} />}

@@ -12,7 +12,7 @@ import { Field, type FieldProps } from './Field';
 // `visible-password` disables composition.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
-interface CodeFieldProps
+export interface CodeFieldProps
   extends FieldProps, Pick<TextInputProps, 'enterKeyHint' | 'onSubmitEditing'> {
   length: number;
   value: string;
@@ -64,7 +64,6 @@ export function CodeField({
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          caretHidden
           keyboardType={KEYBOARD_TYPE}
           keyboardAppearance={scheme}
           style={[StyleSheet.absoluteFill, styles.input]}
@@ -91,6 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   active: { borderWidth: 2, borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   // iOS sends no touches to a view with zero opacity. The tiny text makes a press anywhere put the
-  // caret at the end.
+  // caret at the end. `caretHidden` would also disable Android's Paste menu.
   input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
 }));

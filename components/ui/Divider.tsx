@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
-export function Divider(): ReactElement {
+export function Divider({ inset = 0 }: { inset?: number }): ReactElement {
   const styles = useStyles();
-  return <View style={styles.divider} />;
+  return <View style={[styles.divider, { marginHorizontal: inset }]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -39,12 +39,7 @@ export function FilterChip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} color={color} size={15} />}
-        <AppText
-          variant="caption"
-          weight={selected ? 'semibold' : 'medium'}
-          color={color}
-          numberOfLines={1}
-        >
+        <AppText variant="caption" weight="medium" color={color} numberOfLines={1}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={15} />}
@@ -61,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget - spacing.sm,
-    paddingHorizontal: 9,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.muted,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { applyAlpha, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { radius, sizes, spacing, type ColorName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -38,7 +38,7 @@ export function IconButton({
   showsLabel = false,
   disabled,
 }: IconButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { tints } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -47,7 +47,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        variant === 'tinted' && { backgroundColor: applyAlpha(colors[color]) },
+        variant === 'tinted' && { backgroundColor: tints[color] },
         variant === 'primary' && styles.primary,
         variant === 'header' && styles.header,
         showsLabel && styles.labelled,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyAlpha, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
@@ -19,9 +19,9 @@ export function IconTile({
   size = 36,
   shape = 'square',
 }: IconTileProps): ReactElement {
-  const { colors } = useTheme();
+  const { tints } = useTheme();
   const borderRadius = shape === 'circle' ? size / 2 : size / 3;
-  const backgroundColor = applyAlpha(colors[color]);
+  const backgroundColor = tints[color];
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
       <Icon name={icon} color={color} size={Math.round(size / 2)} />

@@ -1,20 +1,14 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
-import { Divider } from './Divider';
+import { DividedList } from './DividedList';
 
-/** A card of rows with a divider between each pair. */
+/** A card of rows. A virtualised list uses `ListGroupItem` instead. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
-  const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card style={styles.group}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedList>{children}</DividedList>
     </Card>
   );
 }

@@ -1,9 +1,10 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '@/constants/theme';
 
 import { BottomSheet } from './BottomSheet';
+import { DividedList } from './DividedList';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -28,7 +29,7 @@ interface OptionSheetProps<Value> {
   /** Called after `onClose`, so it may open another sheet. */
   onSelect: (value: Value) => void;
   onClose: () => void;
-  /** Content under the options. */
+  /** Further rows under the options. */
   children?: ReactNode;
 }
 
@@ -43,11 +44,11 @@ export function OptionSheet<Value extends string | number>({
   const isChoice = value !== undefined;
   return (
     <BottomSheet onClose={onClose} {...sheetProps}>
-      <View role={isChoice ? 'radiogroup' : undefined} style={styles.options}>
-        {options.map((option, index) => (
-          <Fragment key={option.value}>
-            {index > 0 && <Divider />}
+      <View style={styles.rows}>
+        <DividedList role={isChoice ? 'radiogroup' : undefined} dividerInset={spacing.lg}>
+          {options.map((option) => (
             <ListRow
+              key={option.value}
               role={isChoice ? 'radio' : 'button'}
               aria-checked={isChoice ? option.value === value : undefined}
               title={option.label}
@@ -64,12 +65,14 @@ export function OptionSheet<Value extends string | number>({
                 onSelect(option.value);
               }}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedList>
+        {children && <Divider inset={spacing.lg} />}
+        {children}
       </View>
-      {children}
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ options: { marginHorizontal: -spacing.lg } });
+// Offsets the rows' padding, which aligns their icons with the sheet's title.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.lg } });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '@/hooks/useServices';
+
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -7,23 +9,28 @@ import { IconMessage, type IconMessageProps } from './IconMessage';
 
 interface PermissionSheetProps extends IconMessageProps {
   visible: boolean;
-  confirmLabel?: string;
-  /** Opens the system settings or requests the permission. The caller clears `visible`. */
-  onConfirm: () => void;
+  onConfirm?: () => void;
   onClose: () => void;
 }
 
+/** Explains a denied permission and links to the system settings. */
 export function PermissionSheet({
   visible,
-  confirmLabel = 'Open settings',
   onConfirm,
   onClose,
   ...content
 }: PermissionSheetProps): ReactElement {
+  const { crashReporter, systemSettings } = useServices();
+
+  function openSettings(): void {
+    onClose();
+    systemSettings.openSettings().catch(crashReporter.reportError);
+  }
+
   const buttons = (
     <ButtonRow>
       <Button variant="outline" label="Not now" onPress={onClose} />
-      <Button label={confirmLabel} onPress={onConfirm} />
+      <Button label="Open settings" onPress={onConfirm ?? openSettings} />
     </ButtonRow>
   );
   return (

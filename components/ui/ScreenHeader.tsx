@@ -51,7 +51,7 @@ export function ScreenHeader({
               {overline}
             </AppText>
           )}
-          <AppText role="heading" variant="title" adjustsFontSizeToFit {...HEADER_TEXT_PROPS}>
+          <AppText role="heading" variant="title" {...HEADER_TEXT_PROPS} numberOfLines={2}>
             {title}
           </AppText>
           {!!subtitle && (

@@ -71,14 +71,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingLeft: 42,
     paddingRight: spacing.sm,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

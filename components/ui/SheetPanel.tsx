@@ -116,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   handle: {
     alignSelf: 'center',
     width: 40,

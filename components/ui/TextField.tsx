@@ -92,7 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.control,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
@@ -100,8 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputWithIcon: { paddingLeft: 42 },
   multiline: { minHeight: 92, maxHeight: 180, textAlignVertical: 'top' },

@@ -22,8 +22,8 @@ export function useSheetDrag(onClose: () => void): SheetDrag {
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate((event) => offset.set(Math.max(event.translationY, 0)))
-    .onEnd((event) => {
-      if (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY) {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      if (isCompleted && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY)) {
         scheduleOnRN(onClose);
       }
       // `onClose` may keep the sheet open, for example to confirm discarding typed text.

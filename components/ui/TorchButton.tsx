@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from './IconButton';
+
+interface TorchButtonProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function TorchButton({ isOn, onChange }: TorchButtonProps): ReactElement {
+  return (
+    <IconButton
+      icon={isOn ? 'flashlight' : 'flashlight-outline'}
+      label={isOn ? 'Turn off the light' : 'Turn on the light'}
+      variant="tinted"
+      color={isOn ? 'warning' : 'text'}
+      onPress={() => onChange(!isOn)}
+    />
+  );
+}
