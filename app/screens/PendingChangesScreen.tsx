@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
 import { describeDiscard } from '@/domain/outbox/outboxDescriptions';
+import { getActionDraftKey } from '@/domain/tickets/actionDraft';
 import { getDraftKey } from '@/domain/tickets/ticketDraft';
 import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
 import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
@@ -47,6 +48,7 @@ export function PendingChangesScreen({
     setDiscardedId(undefined);
     await discardItem(entryId);
     await draftStorage.remove(getDraftKey(entryId));
+    await draftStorage.remove(getActionDraftKey(entryId));
     navigation.dispatch((state) => removeTicketDetail(state, entryId));
   }
 

@@ -5,7 +5,7 @@ import type { RootScreenProps } from '@/app/navigation/routes';
 import { ChatComposer } from '@/components/chat/ChatComposer';
 import { ChatMessages } from '@/components/chat/ChatMessages';
 import { ChatOfflineState, ChatUnavailableNotice } from '@/components/chat/ChatNotices';
-import { LeaveChatSheet } from '@/components/chat/LeaveChatSheet';
+import { ConfirmLeaveSheet } from '@/components/ui/ConfirmLeaveSheet';
 import { Footer } from '@/components/ui/Footer';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -80,7 +80,12 @@ export function QuickChatScreen({ navigation }: RootScreenProps<'QuickChat'>): R
           </Footer>
         </>
       )}
-      <LeaveChatSheet hasText={description !== ''} />
+      <ConfirmLeaveSheet
+        hasUnsavedInput={description !== ''}
+        title="Leave without reporting?"
+        message="No ticket has been created yet. What you wrote here will be discarded."
+        confirmLabel="Discard"
+      />
     </Screen>
   );
 }

@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { TICKET_PATH } from '@/dev/testing/FakeApi';
-import { buildErrorReply } from '@/dev/testing/fakeReplies';
 import { buildOrganisation, buildTicket, buildTicketEvent } from '@/dev/testing/fixtures';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -47,43 +45,6 @@ describe('content', () => {
     await pressButton('Show 185 earlier updates');
 
     expect(await screen.findByText('Update 1')).toBeVisible();
-  });
-});
-
-describe('a ticket whose detail is not cached', () => {
-  async function renderList() {
-    const app = await renderApp({ tickets: [buildTicket({ title: 'Burst pipe' })] });
-    await screen.findByText('Burst pipe');
-    return app;
-  }
-
-  it('shows the fields of its row offline', async () => {
-    const { api } = await renderList();
-    act(() => api.setOnline(false));
-
-    await pressButton(/^Burst pipe/);
-
-    expect(await screen.findByText('The full ticket will load when you’re back.')).toBeVisible();
-    expect(screen.getByRole('heading', { name: 'Burst pipe' })).toBeVisible();
-  });
-
-  it('offers Retry after a server error', async () => {
-    const { api } = await renderList();
-    api.mock.onGet(TICKET_PATH).reply(() => buildErrorReply(503, 'unavailable'));
-
-    await pressButton(/^Burst pipe/);
-
-    expect(await screen.findByText('Couldn’t load this ticket')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
-  });
-
-  it('says when it is no longer visible', async () => {
-    const { api } = await renderList();
-    api.tickets.clear();
-
-    await pressButton(/^Burst pipe/);
-
-    expect(await screen.findByText('This ticket isn’t available')).toBeVisible();
   });
 });
 

@@ -5,7 +5,6 @@ import { ActionBar } from '@/components/tickets/detail/ActionBar';
 import { ActionMenu } from '@/components/tickets/detail/ActionMenu';
 import { ActionSheet } from '@/components/tickets/detail/ActionSheet';
 import { TicketContent, type TicketContentRef } from '@/components/tickets/detail/TicketContent';
-import { TicketNotices } from '@/components/tickets/detail/TicketNotices';
 import { TicketPlaceholder } from '@/components/tickets/detail/TicketPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -19,17 +18,18 @@ export function TicketDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'TicketDetail'>): ReactElement {
+  const { ticketId } = route.params;
   const user = useCurrentUser();
-  const { ticket, summary, isUnavailable, error, isRefreshing, refresh } = useTicket(
-    route.params.ticketId,
-  );
+  const { ticket, isUnavailable, error, isRefreshing, refresh } = useTicket(ticketId);
   const contentRef = useRef<TicketContentRef>(null);
-  const { request, requestAction, saveChange, cancelRequest } = useActionRequest((change) => {
-    if (change.type === 'comment') {
-      contentRef.current?.scrollToEnd();
-    }
-  });
-  const knownTicket = ticket ?? summary;
+  const { request, requestAction, saveChange, cancelRequest } = useActionRequest(
+    ticketId,
+    (change) => {
+      if (change.type === 'comment') {
+        contentRef.current?.scrollToEnd();
+      }
+    },
+  );
   const actionProps = {
     permittedActions: ticket ? getPermittedActions(ticket, user) : [],
     onAction: (action: TicketAction) => ticket && requestAction(ticket, action),
@@ -38,36 +38,24 @@ export function TicketDetailScreen({
   return (
     <Screen>
       <ScreenHeader
-        title={knownTicket ? `Ticket ${formatTicketNumber(knownTicket.number)}` : 'Ticket'}
+        title={ticket ? `Ticket ${formatTicketNumber(ticket.number)}` : 'Ticket'}
         onBack={navigation.goBack}
         actions={<ActionMenu {...actionProps} />}
       />
       {ticket ? (
         <TicketContent
-          key={ticket.id}
           ref={contentRef}
           ticket={ticket}
-          notices={<TicketNotices ticket={ticket} error={error} onRetry={refresh} />}
+          error={error}
           isRefreshing={isRefreshing}
           onRefresh={refresh}
           {...actionProps}
         />
       ) : (
-        <TicketPlaceholder
-          summary={summary}
-          isUnavailable={isUnavailable}
-          error={error}
-          onRetry={refresh}
-        />
+        <TicketPlaceholder isUnavailable={isUnavailable} error={error} onRetry={refresh} />
       )}
       {actionProps.permittedActions.length > 0 && <ActionBar {...actionProps} />}
-      {request && (
-        <ActionSheet
-          {...request}
-          onSave={(change) => saveChange(request.ticket.id, change)}
-          onClose={cancelRequest}
-        />
-      )}
+      {request && <ActionSheet {...request} onSave={saveChange} onClose={cancelRequest} />}
     </Screen>
   );
 }

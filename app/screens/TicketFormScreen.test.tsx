@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { chooseMediaSource } from '@/dev/testing/attachments';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { TestDeviceOptions } from '@/dev/testing/testDevice';
@@ -106,4 +107,14 @@ describe('draft', () => {
     await openTicketForm();
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
+});
+
+it('asks before closing while a photo is being added', async () => {
+  const { services } = await renderForm();
+  services.jpegEncoder.encodePhoto = () => new Promise(() => undefined);
+  await chooseMediaSource('Take a photo');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Leave before it’s added?')).toBeOnTheScreen();
 });

@@ -6,7 +6,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useInitialDraft } from '@/hooks/tickets/useInitialDraft';
 
-/** Leaving needs no confirmation, because the draft is stored on each change. */
 export function TicketFormScreen({
   navigation,
   route,

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
@@ -29,6 +28,7 @@ import { usePrefetchLocations } from '@/hooks/locations/useLocations';
 import { usePrefetchAssignableMembers } from '@/hooks/organisation/useAssignableMembers';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
 import { useListScope } from '@/hooks/tickets/useListScope';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { TicketStatus } from '@/types/models';
 
 const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 375;
@@ -41,7 +41,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
   const [status, setStatus] = useState<TicketStatus>();
   const [triageFilters, setTriageFilters] = useState<TriageFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const isWide = useSafeAreaFrame().width >= MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+  const isWide = useScaledWidth() >= MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   usePrefetchAssignableMembers();
   usePrefetchLocations();
 

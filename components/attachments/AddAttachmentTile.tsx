@@ -4,40 +4,51 @@ import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { MAX_ATTACHMENT_COUNT } from '@/domain/attachments/media';
 
 import { TILE_GAP, TILE_SIZE, TILE_TEXT_PROPS } from './tileLayout';
 
+const LONG_LABEL = 'Add photo or video';
+
+function getIdleLabel(attachmentCount: number): string {
+  if (attachmentCount === 0) {
+    return LONG_LABEL;
+  }
+  return attachmentCount < MAX_ATTACHMENT_COUNT ? 'Add' : 'Full';
+}
+
 interface AddAttachmentTileProps {
-  isFull: boolean;
+  attachmentCount: number;
   isImporting: boolean;
   onPress: () => void;
 }
 
+/** A full-width row while it is the gallery's only content, and a square among other tiles. */
 export function AddAttachmentTile({
-  isFull,
+  attachmentCount,
   isImporting,
   onPress,
 }: AddAttachmentTileProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const idleLabel = isFull ? 'Full' : 'Add';
+
   return (
     <Touchable
-      aria-label="Add photo or video"
+      aria-label={LONG_LABEL}
       aria-busy={isImporting}
-      disabled={isFull || isImporting}
+      disabled={attachmentCount >= MAX_ATTACHMENT_COUNT || isImporting}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, attachmentCount === 0 && styles.row]}
     >
       {isImporting ? (
         <ActivityIndicator aria-hidden color={colors.accent} />
       ) : (
         <Icon name="camera-outline" color="accent" size={24} />
       )}
-      <AppText {...TILE_TEXT_PROPS} weight="medium" color="accent">
-        {isImporting ? 'Adding…' : idleLabel}
+      <AppText {...(attachmentCount > 0 && TILE_TEXT_PROPS)} weight="medium" color="accent">
+        {isImporting ? 'Adding…' : getIdleLabel(attachmentCount)}
       </AppText>
     </Touchable>
   );
@@ -46,7 +57,7 @@ export function AddAttachmentTile({
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     width: TILE_SIZE,
-    height: TILE_SIZE,
+    minHeight: TILE_SIZE,
     marginTop: TILE_GAP,
     alignItems: 'center',
     justifyContent: 'center',
@@ -55,5 +66,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.accent,
+  },
+  row: {
+    width: '100%',
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
   },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/attachments/media';
-import type { AttachmentView } from '@/domain/tickets/ticketViews';
+import { toAttachmentView } from '@/domain/attachments/attachmentView';
+import { MAX_ATTACHMENT_COUNT, type LocalMedia } from '@/domain/attachments/media';
 
 import { AttachmentGallery } from './AttachmentGallery';
 
@@ -15,12 +15,6 @@ interface AttachmentFieldProps {
   rejectedTicketId?: string;
 }
 
-function buildAttachmentView(media: LocalMedia): AttachmentView {
-  const { id, kind, durationSec, thumbnailPath } = media;
-  const hasThumbnail = kind === 'photo' || thumbnailPath !== undefined;
-  return { id, kind, durationSec, hasThumbnail, localMedia: media };
-}
-
 export function AttachmentField({
   value,
   onChange,
@@ -30,7 +24,7 @@ export function AttachmentField({
   return (
     <Field label="Photos and videos" labelDetail={`${value.length} of ${MAX_ATTACHMENT_COUNT}`}>
       <AttachmentGallery
-        attachments={value.map(buildAttachmentView)}
+        attachments={value.map(toAttachmentView)}
         target={{ screen: 'form', ticketId: rejectedTicketId }}
         canAdd
         onAdd={(media) => onChange([...value, ...media])}

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { spacing } from '@/constants/theme';
-import { type LocalMedia, MAX_ATTACHMENT_COUNT } from '@/domain/attachments/media';
+import { MAX_ATTACHMENT_COUNT, type LocalMedia } from '@/domain/attachments/media';
 import type { PickerTarget } from '@/domain/attachments/pickerTarget';
 import type { AttachmentView } from '@/domain/tickets/ticketViews';
 import { useMediaImport } from '@/hooks/attachments/useMediaImport';
@@ -65,7 +65,7 @@ export function AttachmentGallery({
         ))}
         {canAdd && (
           <AddAttachmentTile
-            isFull={maxCount <= 0}
+            attachmentCount={attachments.length}
             isImporting={isImporting}
             onPress={() => setIsChoosingSource(true)}
           />

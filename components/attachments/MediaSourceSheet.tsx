@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { PermissionSheet } from '@/components/ui/PermissionSheet';
@@ -40,7 +40,7 @@ function getOptions(isCameraDenied: boolean, maxCount: number): SheetOption<Sour
       value: 'gallery',
       icon: 'images',
       label: 'Choose from gallery',
-      description: `Room for ${maxCount} on this ticket`,
+      description: maxCount === 1 ? 'You can add 1 more' : `You can add up to ${maxCount}`,
     },
   ];
 }

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { chooseMediaSource } from '@/dev/testing/attachments';
 import { buildAttachment, buildTicket } from '@/dev/testing/fixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
 import { usePreferences } from '@/hooks/account/usePreferences';
 import { useTicket } from '@/hooks/tickets/useTicket';
@@ -51,8 +52,8 @@ it('deletes the file of a pending photo that is removed', async () => {
   await chooseMediaSource('Take a photo');
   await findButton('Open photo 1, pending');
 
-  fireEvent.press(await findButton('Remove photo 1'));
-  fireEvent.press(await findButton('Remove'));
+  await pressButton('Remove photo 1');
+  await pressButton('Remove');
 
   await waitFor(() => expect(services.fileStore.files.size).toBe(0));
 });
@@ -97,7 +98,7 @@ describe('a rejected upload', () => {
   it('uploads on Retry', async () => {
     const { getUploads } = await rejectUpload();
 
-    fireEvent.press(await findButton('Retry'));
+    await pressButton('Retry');
 
     await waitFor(() => expect(getUploads()).toHaveLength(1));
   });

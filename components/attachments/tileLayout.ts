@@ -1,4 +1,4 @@
-export const TILE_SIZE = 76;
+export const TILE_SIZE = 72;
 export const TILE_GAP = 12;
 
 /** A tile does not grow with the system's font size, and its button has a full accessible name. */

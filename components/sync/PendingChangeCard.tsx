@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { describeOutboxEntry, getTypedText } from '@/domain/outbox/outboxDescriptions';
 import type { OutboxEntry } from '@/domain/outbox/outboxItem';
 import { formatAge } from '@/domain/timeFormats';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 import { SyncLabel } from './SyncLabel';
 
@@ -41,6 +42,7 @@ export function PendingChangeCard({
   onDiscard,
 }: PendingChangeCardProps): ReactElement {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const { state, error } = entry.sync;
   const heading = describeOutboxEntry(entry);
   const typedText = getTypedText(entry);
@@ -77,7 +79,15 @@ export function PendingChangeCard({
       </View>
       <View style={styles.buttons}>
         <Button {...buttonProps} variant="danger" label="Discard" onPress={onDiscard} />
-        {canRetry && <Button {...buttonProps} variant="outline" label="Retry" onPress={onRetry} />}
+        {canRetry && (
+          <Button
+            {...buttonProps}
+            variant="outline"
+            label="Retry"
+            disabled={!isOnline}
+            onPress={onRetry}
+          />
+        )}
         {canEdit && <Button {...buttonProps} label="Edit" onPress={onEdit} />}
       </View>
     </Card>

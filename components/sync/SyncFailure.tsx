@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,23 +7,16 @@ import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
 import { SYNC_STATE_LABELS } from '@/domain/outbox/outboxDescriptions';
 import type { SyncState } from '@/domain/outbox/outboxItem';
-import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
-import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
+
+import { useRecoveryAction } from './useRecoveryAction';
 
 interface SyncFailureProps {
   ticketId: string;
   state: SyncState;
 }
 
-/** Offers Retry after a transient failure. A refusal leads to its reason in Pending changes. */
 export function SyncFailure({ ticketId, state }: SyncFailureProps): ReactElement {
-  const navigation = useNavigation();
-  const { retryTicket } = useOutboxActions();
-  const handleSaveError = useSaveErrorHandler();
-  const action =
-    state === 'failed'
-      ? { label: 'Retry', onPress: () => retryTicket(ticketId).catch(handleSaveError) }
-      : { label: 'Review', onPress: () => navigation.navigate('PendingChanges') };
+  const action = useRecoveryAction(ticketId, state);
 
   return (
     <View style={styles.row}>

@@ -5,10 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 
 const ROW_HEIGHT = 32;
-/** From this font scale on, the label is above its value. */
-const STACKED_FONT_SCALE = 1.3;
+const LABEL_WIDTH = 80;
+/** Below this scaled width the label is above its value. */
+const MIN_WIDTH_FOR_INLINE_LABEL = 290;
 
 interface FieldRowProps {
   label: string;
@@ -19,10 +21,15 @@ interface FieldRowProps {
 }
 
 export function FieldRow({ label, children, onPress }: FieldRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useScaledWidth() < MIN_WIDTH_FOR_INLINE_LABEL;
   const content = (
     <View style={[styles.content, !isStacked && styles.inline]}>
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}
+      >
         {label}
       </AppText>
       <View style={[styles.inline, styles.value]}>
@@ -53,6 +60,6 @@ const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT },
   pressableRow: { marginVertical: -TARGET_OVERLAP, paddingVertical: TARGET_OVERLAP, zIndex: 1 },
   content: { flex: 1, paddingVertical: spacing.xs },
-  label: { minWidth: 80, flexShrink: 0, alignSelf: 'flex-start', lineHeight: 22 },
+  label: { flexShrink: 0, alignSelf: 'flex-start', lineHeight: 22 },
   value: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,8 @@
+import { countCharacters } from '@/domain/tickets/ticketValidation';
 import type { Category, DraftReply, Priority } from '@/types/models';
 
 /** The server's limit, in code points, on all of a conversation's messages together. */
-export const MAX_CONVERSATION_LENGTH = 2000;
+const MAX_CONVERSATION_LENGTH = 2000;
 
 export interface ChatDraft {
   title: string;
@@ -34,5 +35,6 @@ export function joinMessages(exchanges: ChatExchange[], unsentText = ''): string
 
 /** Returns the number of code points by which `unsentText` would exceed the limit, or 0. */
 export function countExcessLength(exchanges: ChatExchange[], unsentText: string): number {
-  return Math.max([...joinMessages(exchanges, unsentText)].length - MAX_CONVERSATION_LENGTH, 0);
+  const length = countCharacters(joinMessages(exchanges, unsentText));
+  return Math.max(length - MAX_CONVERSATION_LENGTH, 0);
 }

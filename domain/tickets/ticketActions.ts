@@ -9,6 +9,8 @@ export interface TicketState {
   status: TicketStatus;
   reporter: Pick<Person, 'id'>;
   assignee?: Pick<Person, 'id'>;
+  /** The description is unknown, so an edit would erase it. */
+  isPartial?: boolean;
 }
 
 type Actor = Pick<User, 'id' | 'role'>;
@@ -84,7 +86,8 @@ export function getPermittedActions(ticket: TicketState, actor: Actor): TicketAc
   }
 
   const actions: TicketAction[] = ['comment'];
-  if (relations.includes('author') && ticket.status === 'open' && !ticket.assignee) {
+  const isEditable = ticket.status === 'open' && !ticket.assignee && !ticket.isPartial;
+  if (isEditable && relations.includes('author')) {
     actions.push('edit');
   }
   if (relations.includes('supervisor')) {

@@ -38,18 +38,9 @@ export function applyIncomingValues(
   draft: TicketDraft,
   { prefill, location }: IncomingValues,
 ): TicketDraft {
-  if (!prefill) {
-    return { ...draft, location: location ?? draft.location };
-  }
-  return {
-    title: prefill.title ?? EMPTY_DRAFT.title,
-    description: prefill.description ?? EMPTY_DRAFT.description,
-    category: prefill.category ?? EMPTY_DRAFT.category,
-    location: prefill.location ?? EMPTY_DRAFT.location,
-    priority: prefill.priority ?? EMPTY_DRAFT.priority,
-    source: prefill.source ?? EMPTY_DRAFT.source,
-    media: EMPTY_DRAFT.media,
-  };
+  return prefill
+    ? { ...EMPTY_DRAFT, ...prefill }
+    : { ...draft, location: location ?? draft.location };
 }
 
 /** Returns whether `applyIncomingValues` would lose something that the user entered. */

@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { appendTranscript } from '@/domain/chat/transcript';
@@ -27,8 +27,7 @@ export function useDictation(
 ): DictationControls {
   const { dictation } = useServices();
   const isOnline = useIsOnline();
-  // Undefined inside a sheet, where unmounting ends the session.
-  const navigation = use(NavigationContext);
+  const navigation = useNavigation();
   const [isListening, setIsListening] = useState(false);
   const [error, setError] = useState<DictationError | null>(null);
   const sessionRef = useRef<DictationSession>(null);
@@ -91,14 +90,14 @@ export function useDictation(
   }, [dictation, isListening]);
 
   useEffect(() => {
-    const removeBlurListener = navigation?.addListener('blur', () => setIsListening(false));
+    const removeBlurListener = navigation.addListener('blur', () => setIsListening(false));
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {
         setIsListening(false);
       }
     });
     return () => {
-      removeBlurListener?.();
+      removeBlurListener();
       subscription.remove();
     };
   }, [navigation]);

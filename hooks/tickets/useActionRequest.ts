@@ -1,43 +1,82 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { TicketChange } from '@/domain/outbox/outboxItem';
+import { getActionDraftKey, hasDraftText, type ActionDraft } from '@/domain/tickets/actionDraft';
 import { buildStatusChange, type TicketAction } from '@/domain/tickets/ticketActions';
 import type { TicketView } from '@/domain/tickets/ticketViews';
 import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 import { useServices } from '@/hooks/useServices';
+import type { Priority } from '@/types/models';
 
+import { useDraftStorage } from './useDraftStorage';
 import { useTicketActions } from './useTicketActions';
 
-/** An action that awaits the user's input. */
-export interface ActionRequest {
-  action: Exclude<TicketAction, 'start'>;
-  /** A snapshot, so that typed text survives a poll that changes or removes the ticket. */
-  ticket: TicketView;
+export type ActionInput =
+  | ActionDraft
+  | { action: 'assign'; assigneeId?: string }
+  | { action: 'setPriority'; priority: Priority };
+
+/** An action that awaits the user's input. It outlives a poll that changes or removes the ticket. */
+export interface ActionRequest<Input = ActionInput> {
+  initialInput: Input;
+  draftKey: string;
+  /** `initialInput` is text that the user typed before the app was killed. */
+  isRestored: boolean;
 }
 
 interface ActionRequestState {
   request: ActionRequest | undefined;
   requestAction: (ticket: TicketView, action: TicketAction) => void;
   /** Ends the request. If the phone cannot save, it shows an error and the request stays. */
-  saveChange: (ticketId: string, change: TicketChange) => Promise<void>;
+  saveChange: (change: TicketChange) => Promise<void>;
+  /** Ends the request and deletes its draft. */
   cancelRequest: () => void;
 }
 
-export function useActionRequest(onSaved: (change: TicketChange) => void): ActionRequestState {
-  const { haptics } = useServices();
+function getInitialInput(ticket: TicketView, action: ActionInput['action']): ActionInput {
+  switch (action) {
+    case 'assign':
+      return { action, assigneeId: ticket.assignee?.id };
+    case 'setPriority':
+      return { action, priority: ticket.priority };
+    case 'edit':
+      return { action, title: ticket.title, description: ticket.description };
+    default:
+      return { action, comment: '' };
+  }
+}
+
+/** Tracks the open sheet of a ticket's detail, and reopens one that has a stored draft. */
+export function useActionRequest(
+  ticketId: string,
+  onSaved: (change: TicketChange) => void,
+): ActionRequestState {
+  const { crashReporter, haptics } = useServices();
   const { addEvent } = useTicketActions();
+  const draftStorage = useDraftStorage();
   const handleSaveError = useSaveErrorHandler();
   const [request, setRequest] = useState<ActionRequest>();
   // A second press before the first commit would queue the change twice.
   const isSaving = useRef(false);
+  const draftKey = getActionDraftKey(ticketId);
 
-  async function saveChange(ticketId: string, change: TicketChange): Promise<void> {
+  useEffect(() => {
+    async function restoreDraft(): Promise<void> {
+      const draft = await draftStorage.read<ActionDraft>(draftKey);
+      if (draft && hasDraftText(draft)) {
+        setRequest({ initialInput: draft, draftKey, isRestored: true });
+      }
+    }
+    restoreDraft().catch(crashReporter.reportError);
+  }, [crashReporter, draftKey, draftStorage]);
+
+  async function saveChange(change: TicketChange): Promise<void> {
     if (isSaving.current) {
       return;
     }
     isSaving.current = true;
     try {
-      await addEvent(ticketId, change);
+      await addEvent(ticketId, change, draftKey);
       haptics.playEffect('success');
       setRequest(undefined);
       onSaved(change);
@@ -50,11 +89,16 @@ export function useActionRequest(onSaved: (change: TicketChange) => void): Actio
 
   function requestAction(ticket: TicketView, action: TicketAction): void {
     if (action === 'start') {
-      void saveChange(ticket.id, buildStatusChange(action));
+      void saveChange(buildStatusChange(action));
     } else {
-      setRequest({ action, ticket });
+      setRequest({ initialInput: getInitialInput(ticket, action), draftKey, isRestored: false });
     }
   }
 
-  return { request, requestAction, saveChange, cancelRequest: () => setRequest(undefined) };
+  function cancelRequest(): void {
+    setRequest(undefined);
+    draftStorage.remove(draftKey).catch(handleSaveError);
+  }
+
+  return { request, requestAction, saveChange, cancelRequest };
 }

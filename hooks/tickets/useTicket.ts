@@ -4,18 +4,12 @@ import { useMemo } from 'react';
 
 import { useUserSession } from '@/contexts/SessionContext';
 import { applyPendingChanges } from '@/domain/outbox/pendingChanges';
-import { applyPendingChangesToRow } from '@/domain/outbox/pendingFields';
-import {
-  expandSummary,
-  mergeNewerSummary,
-  type TicketListItem,
-  type TicketView,
-} from '@/domain/tickets/ticketViews';
+import { expandSummary, mergeNewerSummary, type TicketView } from '@/domain/tickets/ticketViews';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useIsForeground } from '@/hooks/device/useIsForeground';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
-import { type ManualRefresh, useManualRefresh } from '@/hooks/ui/useManualRefresh';
+import { useManualRefresh, type ManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useStableItems } from '@/hooks/ui/useStableItems';
 import { useObservableSelector } from '@/hooks/useObservable';
 import { TICKET_DETAILS_QUERY_KEY } from '@/services/tickets/TicketLoader';
@@ -23,12 +17,8 @@ import { TICKET_DETAILS_QUERY_KEY } from '@/services/tickets/TicketLoader';
 const POLL_INTERVAL_MS = 10_000;
 
 export interface TicketResult extends ManualRefresh {
+  /** Has `isPartial` set while only the list row is cached. */
   ticket?: TicketView;
-  /** Present instead of `ticket` while only the list row is cached. Has `isPartial` set. */
-  partialTicket?: TicketView;
-  /** The list row, which may be cached when `ticket` is not. */
-  summary?: TicketListItem;
-  isLoading: boolean;
   /** The ticket is absent, or no longer visible to the user. */
   isUnavailable: boolean;
   error: Error | null;
@@ -60,24 +50,15 @@ export function useTicket(ticketId: string): TicketResult {
     gcTime: 0,
   });
 
-  const ticket = useMemo(
-    () => applyPendingChanges(detail && mergeNewerSummary(detail, row), entries, user),
-    [detail, entries, row, user],
-  );
-  const partialTicket = useMemo(() => {
-    const view = row && !ticket && applyPendingChanges(expandSummary(row, user), entries, user);
-    return view ? { ...view, isPartial: true } : undefined;
-  }, [entries, row, ticket, user]);
-  const summary = useMemo(() => applyPendingChangesToRow(row, entries), [entries, row]);
+  const ticket = useMemo(() => {
+    const fullTicket = applyPendingChanges(detail && mergeNewerSummary(detail, row), entries, user);
+    if (fullTicket || !row) {
+      return fullTicket;
+    }
+    const partialTicket = applyPendingChanges(expandSummary(row, user), entries, user);
+    return partialTicket && { ...partialTicket, isPartial: true };
+  }, [detail, entries, row, user]);
   const isUnavailable = !ticket && isAvailable === false;
 
-  return {
-    ...useManualRefresh(refetch),
-    ticket,
-    partialTicket,
-    summary,
-    isLoading: !ticket && !isUnavailable && !error,
-    isUnavailable,
-    error,
-  };
+  return { ...useManualRefresh(refetch), ticket, isUnavailable, error };
 }

@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { getDraftKey, toTicketValues, type TicketDraft } from '@/domain/tickets/ticketDraft';
@@ -6,6 +5,7 @@ import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
 import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 import { useServices } from '@/hooks/useServices';
 
+import { useDraftPersistence } from './useDraftPersistence';
 import { useDraftStorage } from './useDraftStorage';
 import type { InitialDraft } from './useInitialDraft';
 import { useTicketActions } from './useTicketActions';
@@ -31,18 +31,7 @@ export function useTicketForm(
   const { isSubmitting: isSaving, isSubmitSuccessful } = form.formState;
   const isSubmitting = isSaving || isSubmitSuccessful;
   const draftKey = getDraftKey(rejectedTicketId);
-
-  // No debounce: Android can kill the process as soon as the camera opens. Nothing is written
-  // during or after a submit, because a late dictation result would recreate the deleted draft.
-  useLayoutEffect(() => {
-    if (isSubmitting) {
-      return undefined;
-    }
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => draftStorage.write(draftKey, values).catch(handleSaveError),
-    });
-  }, [draftKey, draftStorage, form, handleSaveError, isSubmitting]);
+  useDraftPersistence(form, draftKey, isSubmitting);
 
   async function saveTicket(draft: TicketDraft): Promise<string> {
     if (!rejectedTicketId) {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildAttachment } from '@/dev/testing/fixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { renderWithServices } from '@/dev/testing/renderWithServices';
 
 import { AttachmentViewer } from './AttachmentViewer';
@@ -44,7 +45,7 @@ it('plays an opened video at once', async () => {
 it('waits for a tap before playing a video that is reached by paging', async () => {
   await renderViewer('photo-b');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Next');
 
   expect(screen.getByRole('button', { name: 'Play video' })).toBeOnTheScreen();
   expect(screen.queryByText(/^Playing/)).not.toBeOnTheScreen();
@@ -53,7 +54,7 @@ it('waits for a tap before playing a video that is reached by paging', async () 
 it('stops a video when the user leaves its page', async () => {
   await renderViewer('video');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Previous' }));
+  await pressButton('Previous');
 
   expect(screen.queryByText(/^Playing/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
@@ -70,7 +71,21 @@ it('loads a failed photo again on Retry', async () => {
   await renderViewer('photo-a');
   await act(async () => getFullImages()[0]?.onError());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(getFullImages()).toHaveLength(1);
+});
+
+it('shows the first page when the attachment on display is removed', async () => {
+  const { rerender } = await renderViewer('video');
+
+  rerender(
+    <AttachmentViewer
+      attachments={attachments.slice(0, 2)}
+      initialId="video"
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(screen.getByRole('heading', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
 import { KIND_LABELS } from '@/domain/attachments/media';
 import type { AttachmentView } from '@/domain/tickets/ticketViews';
 
 import { MediaOverlay } from '../MediaOverlay';
 import { MediaToolbar } from '../MediaToolbar';
+
 import { PageControls } from './PageControls';
 import { Pager } from './Pager';
 import { PhotoPage } from './PhotoPage';
@@ -30,7 +31,11 @@ export function AttachmentViewer({
   const [currentId, setCurrentId] = useState(initialId);
   const [isPlaying, setIsPlaying] = useState(true);
   const [isZoomed, setIsZoomed] = useState(false);
-  const index = attachments.findIndex(({ id }) => id === currentId);
+  // Falls back to the first page if a poll removes the attachment on display.
+  const index = Math.max(
+    attachments.findIndex(({ id }) => id === currentId),
+    0,
+  );
   const current = attachments[index];
 
   function showPage(newIndex: number): void {

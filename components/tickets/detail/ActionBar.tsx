@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { getPrimaryAction, type TicketAction } from '@/domain/tickets/ticketActions';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 
 import { ACTION_APPEARANCE } from './actionAppearance';
 
@@ -20,8 +20,7 @@ interface ActionBarProps {
 
 /** Comment, and the ticket's next step. Comment loses its label when the row is short of space. */
 export function ActionBar({ permittedActions, onAction }: ActionBarProps): ReactElement {
-  const isNarrow =
-    useSafeAreaFrame().width / useWindowDimensions().fontScale < MIN_WIDTH_FOR_TWO_LABELS;
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_TWO_LABELS;
   const primaryAction = getPrimaryAction(permittedActions);
   const canReopen = permittedActions.includes('reopen');
   const isCompact = canReopen || (isNarrow && primaryAction !== undefined);

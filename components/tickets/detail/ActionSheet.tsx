@@ -1,33 +1,31 @@
 import type { ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import type { TicketChange } from '@/domain/outbox/outboxItem';
-import type { ActionRequest } from '@/hooks/tickets/useActionRequest';
 
 import { AssigneeSheet } from '../AssigneeSheet';
 import { PRIORITY_OPTIONS } from '../priorityOptions';
+
+import type { ActionSheetProps } from './actionSheetProps';
 import { CommentSheet } from './CommentSheet';
 import { EditSheet } from './EditSheet';
 
 const PRIORITY_OPTIONS_DESCENDING = [...PRIORITY_OPTIONS].reverse();
 
-interface ActionSheetProps extends ActionRequest {
-  onSave: (change: TicketChange) => Promise<void>;
-  onClose: () => void;
-}
-
-/** The sheet that collects the input of `action`. */
-export function ActionSheet({ action, ticket, onSave, onClose }: ActionSheetProps): ReactElement {
-  switch (action) {
+/** The sheet that collects the input of an action. */
+export function ActionSheet({ initialInput, ...sheetProps }: ActionSheetProps): ReactElement {
+  const { onSave, onClose } = sheetProps;
+  switch (initialInput.action) {
     case 'edit':
-      return <EditSheet ticket={ticket} onSave={onSave} onClose={onClose} />;
+      return <EditSheet initialInput={initialInput} {...sheetProps} />;
     case 'assign':
       return (
         <AssigneeSheet
           title="Assign to"
-          selectedId={ticket.assignee?.id}
+          selectedId={initialInput.assigneeId}
           onSelect={(assignee) =>
-            assignee.id === ticket.assignee?.id ? onClose() : onSave({ type: 'assigned', assignee })
+            assignee.id === initialInput.assigneeId
+              ? onClose()
+              : onSave({ type: 'assigned', assignee })
           }
           onClose={onClose}
         />
@@ -39,14 +37,16 @@ export function ActionSheet({ action, ticket, onSave, onClose }: ActionSheetProp
           title="Set priority"
           subtitle="The due date follows the priority."
           options={PRIORITY_OPTIONS_DESCENDING}
-          value={ticket.priority}
+          value={initialInput.priority}
           onSelect={(toValue) =>
-            toValue === ticket.priority ? onClose() : onSave({ type: 'priority_changed', toValue })
+            toValue === initialInput.priority
+              ? onClose()
+              : onSave({ type: 'priority_changed', toValue })
           }
           onClose={onClose}
         />
       );
     default:
-      return <CommentSheet action={action} onSave={onSave} onClose={onClose} />;
+      return <CommentSheet initialInput={initialInput} {...sheetProps} />;
   }
 }

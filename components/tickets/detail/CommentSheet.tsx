@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { TicketChange } from '@/domain/outbox/outboxItem';
-import { buildStatusChange, TRANSITIONS, type StatusAction } from '@/domain/tickets/ticketActions';
+import type { CommentAction, CommentDraft } from '@/domain/tickets/actionDraft';
+import { buildStatusChange, TRANSITIONS } from '@/domain/tickets/ticketActions';
 
 import { TicketTextField } from '../TicketTextField';
-import { TextEntrySheet } from './TextEntrySheet';
 
-type CommentAction = 'comment' | Exclude<StatusAction, 'start'>;
+import type { ActionSheetProps } from './actionSheetProps';
+import { TextEntrySheet } from './TextEntrySheet';
 
 interface Wording {
   title: string;
@@ -44,35 +44,28 @@ const WORDING: Record<CommentAction, Wording> = {
   },
 };
 
-interface CommentSheetProps {
-  action: CommentAction;
-  onSave: (change: TicketChange) => Promise<void>;
-  onClose: () => void;
-}
-
 /** Takes a comment, alone or as the confirmation of a status change. */
-export function CommentSheet({ action, onSave, onClose }: CommentSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { comment: '' } });
+export function CommentSheet({
+  initialInput,
+  onSave,
+  ...sheetProps
+}: ActionSheetProps<CommentDraft>): ReactElement {
+  const form = useForm({ defaultValues: initialInput });
+  const { action } = initialInput;
   const { placeholder, ...sheetWording } = WORDING[action];
   const isOptional = action !== 'comment' && !TRANSITIONS[action].requiresComment;
 
-  const saveComment = handleSubmit(({ comment }) => {
+  function saveComment({ comment }: CommentDraft): Promise<void> {
     const text = comment.trim();
     return onSave(
       action === 'comment' ? { type: 'comment', text } : buildStatusChange(action, text),
     );
-  });
+  }
 
   return (
-    <TextEntrySheet
-      {...sheetWording}
-      isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={saveComment}
-      onClose={onClose}
-    >
+    <TextEntrySheet form={form} onSubmit={saveComment} {...sheetWording} {...sheetProps}>
       <TicketTextField
-        control={control}
+        control={form.control}
         name="comment"
         label={isOptional ? 'Comment (optional)' : 'Comment'}
         placeholder={placeholder}

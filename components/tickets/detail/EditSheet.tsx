@@ -1,37 +1,35 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { TicketChange } from '@/domain/outbox/outboxItem';
-import type { TicketView } from '@/domain/tickets/ticketViews';
+import type { EditDraft } from '@/domain/tickets/actionDraft';
 
 import { TicketTextField } from '../TicketTextField';
+
+import type { ActionSheetProps } from './actionSheetProps';
 import { TextEntrySheet } from './TextEntrySheet';
 
-interface EditSheetProps {
-  ticket: TicketView;
-  onSave: (change: TicketChange) => Promise<void>;
-  onClose: () => void;
-}
+export function EditSheet({
+  initialInput,
+  onSave,
+  ...sheetProps
+}: ActionSheetProps<EditDraft>): ReactElement {
+  const form = useForm({ defaultValues: initialInput });
+  const hasChanges = form.formState.isDirty || sheetProps.isRestored;
 
-export function EditSheet({ ticket, onSave, onClose }: EditSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: { title: ticket.title, description: ticket.description },
-  });
-  const saveEdit = handleSubmit(({ title, description }) =>
-    onSave({ type: 'edited', title: title.trim(), description: description.trim() }),
-  );
+  function saveEdit({ title, description }: EditDraft): Promise<void> {
+    return onSave({ type: 'edited', title: title.trim(), description: description.trim() });
+  }
 
   return (
     <TextEntrySheet
+      form={form}
       title="Edit ticket"
       submitLabel="Save"
-      isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={formState.isDirty ? saveEdit : onClose}
-      onClose={onClose}
+      onSubmit={hasChanges ? saveEdit : sheetProps.onClose}
+      {...sheetProps}
     >
-      <TicketTextField control={control} name="title" label="Title" />
-      <TicketTextField control={control} name="description" label="Description" multiline />
+      <TicketTextField control={form.control} name="title" label="Title" />
+      <TicketTextField control={form.control} name="description" label="Description" multiline />
     </TextEntrySheet>
   );
 }

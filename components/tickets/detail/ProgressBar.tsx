@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { STATUS_LABELS, STATUSES } from '@/domain/labels';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { TicketStatus } from '@/types/models';
 
 import { StatusChip } from '../StatusChip';
 
-const MAX_FONT_SCALE_FOR_STEP_LABELS = 1.15;
+const MIN_WIDTH_FOR_STEP_LABELS = 320;
 
 export function ProgressBar({ status }: { status: TicketStatus }): ReactElement {
   const { colors } = useTheme();
-  const showsStepLabels = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_STEP_LABELS;
+  const showsStepLabels = useScaledWidth() >= MIN_WIDTH_FOR_STEP_LABELS;
   const currentIndex = STATUSES.indexOf(status);
 
   function renderStep(step: TicketStatus, index: number): ReactElement {

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TicketAttachments } from '@/components/attachments/TicketAttachments';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -10,10 +11,13 @@ import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
 import type { TicketAction } from '@/domain/tickets/ticketActions';
 import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 
+import { TicketNotices } from './TicketNotices';
 import { TicketRecord } from './TicketRecord';
+import { TicketSkeleton } from './TicketSkeleton';
 import { TicketSummaryCard } from './TicketSummaryCard';
 import { TimelineEvent } from './TimelineEvent';
 
@@ -27,7 +31,8 @@ export type TicketContentRef = FlashListRef<EventView>;
 
 interface TicketContentProps {
   ticket: TicketView;
-  notices: ReactNode;
+  /** The last failure to fetch the ticket. */
+  error: Error | null;
   permittedActions: TicketAction[];
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -37,7 +42,7 @@ interface TicketContentProps {
 
 export function TicketContent({
   ticket,
-  notices,
+  error,
   permittedActions,
   isRefreshing,
   onRefresh,
@@ -46,15 +51,16 @@ export function TicketContent({
 }: TicketContentProps): ReactElement {
   const nowMs = useNow();
   const bottomInset = useTabBarInset();
-  const [collapsedCount, setCollapsedCount] = useState(
-    Math.max(ticket.events.length - INITIAL_EVENT_COUNT, 0),
-  );
+  const isOnline = useIsOnline();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const collapsedCount = isExpanded ? 0 : Math.max(ticket.events.length - INITIAL_EVENT_COUNT, 0);
+  const isLoading = ticket.isPartial && isOnline && !error;
   const canContribute = permittedActions.includes('comment');
   const lastEventId = ticket.events.at(-1)?.id;
 
   const header = (
     <View style={styles.header}>
-      {notices}
+      <TicketNotices ticket={ticket} error={error} onRetry={onRefresh} />
       <TicketSummaryCard
         ticket={ticket}
         nowMs={nowMs}
@@ -66,13 +72,20 @@ export function TicketContent({
         attachments={ticket.attachments}
         canAdd={canContribute}
       />
-      <SectionLabel>Timeline</SectionLabel>
+      {isLoading ? <TicketSkeleton /> : <SectionLabel>Timeline</SectionLabel>}
+      {ticket.isPartial && !isLoading && (
+        <Banner
+          tone="info"
+          icon="cloud-download"
+          message="The description, photos and earlier updates aren’t on this phone yet."
+        />
+      )}
       {collapsedCount > 0 && (
         <Button
           variant="outline"
           size="small"
           label={`Show ${formatCount(collapsedCount, 'earlier update')}`}
-          onPress={() => setCollapsedCount(0)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
     </View>
@@ -94,7 +107,7 @@ export function TicketContent({
       }}
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={header}
-      ListFooterComponent={<TicketRecord ticket={ticket} nowMs={nowMs} />}
+      ListFooterComponent={ticket.isPartial ? null : <TicketRecord ticket={ticket} nowMs={nowMs} />}
     />
   );
 }

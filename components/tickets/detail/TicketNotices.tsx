@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { SyncFailure } from '@/components/sync/SyncFailure';
+import { useRecoveryAction } from '@/components/sync/useRecoveryAction';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
-import { spacing } from '@/constants/theme';
-import { needsAttention } from '@/domain/outbox/outboxDescriptions';
+import { RefreshErrorBanner } from '@/components/ui/RefreshErrorBanner';
+import { needsAttention, SYNC_STATE_LABELS } from '@/domain/outbox/outboxDescriptions';
 import { isUnsentUrgent } from '@/domain/tickets/ticketDescriptions';
 import type { TicketView } from '@/domain/tickets/ticketViews';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { UnsentUrgentNotice } from './UnsentUrgentNotice';
 
 interface TicketNoticesProps {
   ticket: TicketView;
   /** The last failure to fetch the ticket. */
-  error: unknown;
+  error: Error | null;
   onRetry: () => void;
 }
 
@@ -25,27 +22,24 @@ export function TicketNotices({ ticket, error, onRetry }: TicketNoticesProps): R
   const isOnline = useIsOnline();
   // The gallery reports a failed attachment. An unsent ticket's status is on its first event.
   const failure = ticket.events.find(({ sync }) => sync && needsAttention(sync.state))?.sync;
+  const recoveryAction = useRecoveryAction(ticket.id, failure?.state);
   return (
     <>
       {isUnsentUrgent(ticket) && <UnsentUrgentNotice />}
       {!isOnline && <SyncBanner />}
-      {isOnline && !!error && (
+      <RefreshErrorBanner
+        title={ticket.isPartial ? 'Couldn’t load this ticket' : 'Couldn’t check for updates'}
+        error={error}
+        onRetry={onRetry}
+      />
+      {failure && (
         <Banner
           tone="error"
-          title="Couldn’t check for updates"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: onRetry }}
+          title={SYNC_STATE_LABELS[failure.state]}
+          message="Still saved on this phone."
+          action={recoveryAction}
         />
-      )}
-      {failure && (
-        <Card style={styles.failure}>
-          <SyncFailure ticketId={ticket.id} state={failure.state} />
-        </Card>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
-});

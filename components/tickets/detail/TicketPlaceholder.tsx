@@ -1,62 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
-import { radius, spacing } from '@/constants/theme';
-import type { TicketListItem } from '@/domain/tickets/ticketViews';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { useNow } from '@/hooks/ui/useNow';
 import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import { getErrorMessage } from '@/services/api/errors';
 
-import { TicketSummaryCard } from './TicketSummaryCard';
-
-const LINE_WIDTHS = ['80%', '55%', '70%', '45%'] as const;
-
-function TicketSkeleton({ includesCard }: { includesCard: boolean }): ReactElement {
-  return (
-    <SkeletonGroup label="Loading ticket" style={styles.skeleton}>
-      {includesCard && (
-        <Card style={styles.skeleton}>
-          <Skeleton width="75%" height={24} />
-          <Skeleton height={6} />
-          {LINE_WIDTHS.map((width) => (
-            <Skeleton key={width} width={width} />
-          ))}
-        </Card>
-      )}
-      {LINE_WIDTHS.map((width) => (
-        <View key={width} style={styles.event}>
-          <Skeleton width={28} height={28} borderRadius={radius.full} />
-          <Skeleton width={width} />
-        </View>
-      ))}
-    </SkeletonGroup>
-  );
-}
+import { TicketSkeleton } from './TicketSkeleton';
 
 interface TicketPlaceholderProps {
-  summary: TicketListItem | undefined;
   isUnavailable: boolean;
   error: unknown;
   onRetry: () => void;
 }
 
-/** Stands in for a ticket that is not on the phone, with its list row where there is one. */
+/** Fills the screen while nothing of the ticket is on the phone, as after a tap on a push. */
 export function TicketPlaceholder({
-  summary,
   isUnavailable,
   error,
   onRetry,
 }: TicketPlaceholderProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const nowMs = useNow();
   const paddingBottom = useTabBarInset();
 
   function renderState(): ReactElement {
@@ -70,40 +38,36 @@ export function TicketPlaceholder({
         />
       );
     }
-    if (isOnline && !error) {
-      return <TicketSkeleton includesCard={!summary} />;
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          color="warning"
+          title="You’re offline"
+          message="This ticket will load when you’re back."
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      );
     }
-    const failure = isOnline
-      ? { title: 'Couldn’t load this ticket', message: getErrorMessage(error) }
-      : { title: 'You’re offline', message: 'The full ticket will load when you’re back.' };
-    if (!summary) {
-      return <ErrorState {...failure} onRetry={onRetry} />;
+    if (error) {
+      return (
+        <ErrorState
+          title="Couldn’t load this ticket"
+          message={getErrorMessage(error)}
+          onRetry={onRetry}
+        />
+      );
     }
-    return (
-      <Banner
-        tone={isOnline ? 'error' : 'warning'}
-        icon={isOnline ? undefined : 'cloud-offline'}
-        {...failure}
-        action={{ label: 'Retry', onPress: onRetry }}
-      />
-    );
+    return <TicketSkeleton includesCard />;
   }
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
-      {summary && !isUnavailable && <TicketSummaryCard ticket={summary} nowMs={nowMs} />}
       {renderState()}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-  },
-  skeleton: { gap: spacing.lg },
-  event: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
@@ -10,11 +10,12 @@ import { applyAlpha, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { CATEGORIES, CATEGORY_LABELS } from '@/domain/labels';
 import type { TicketDraft } from '@/domain/tickets/ticketDraft';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { Category } from '@/types/models';
 
 import { CATEGORY_ICONS } from '../ticketIcons';
 
-const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1.05;
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 320;
 
 interface CategoryFieldProps {
   control: Control<TicketDraft>;
@@ -24,7 +25,7 @@ interface CategoryFieldProps {
 
 export function CategoryField({ control, onScrollRequest }: CategoryFieldProps): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS;
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_FOUR_COLUMNS;
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -43,7 +44,7 @@ export function CategoryField({ control, onScrollRequest }: CategoryFieldProps):
         aria-label={CATEGORY_LABELS[category]}
         aria-checked={isSelected}
         onPress={() => onChange(category)}
-        style={[styles.tile, hasLargeText && styles.wideTile, isSelected && styles.selectedTile]}
+        style={[styles.tile, isNarrow && styles.wideTile, isSelected && styles.selectedTile]}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={20} />
         <AppText variant="chip" weight="medium" color={color} numberOfLines={1}>
@@ -75,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: '21%',
     alignItems: 'center',
     gap: 2,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radius.tile,
     borderWidth: 1,
     borderColor: colors.border,

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ConfirmLeaveSheet } from '@/components/ui/ConfirmLeaveSheet';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { spacing } from '@/constants/theme';
 import type { IncomingValues, TicketDraft } from '@/domain/tickets/ticketDraft';
@@ -14,6 +15,7 @@ import type { InitialDraft } from '@/hooks/tickets/useInitialDraft';
 import { useTicketForm } from '@/hooks/tickets/useTicketForm';
 
 import { TicketTextField } from '../TicketTextField';
+
 import { CategoryField } from './CategoryField';
 import { IncomingValuesPrompt } from './IncomingValuesPrompt';
 import { LocationField } from './LocationField';
@@ -106,6 +108,12 @@ export function TicketForm({
           )}
         />
       </FormScroll>
+      <ConfirmLeaveSheet
+        hasUnsavedInput={isImporting}
+        title="Leave before it’s added?"
+        message="Your draft is saved, but a photo or video that is still being added will be left out."
+        confirmLabel="Leave"
+      />
       {incomingValues && (
         <IncomingValuesPrompt
           key={JSON.stringify(incomingValues)}
@@ -121,6 +129,6 @@ export function TicketForm({
 
 // Denser than other forms, so that the attachments fit on a 390 × 844 screen.
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  content: { gap: 10, paddingTop: spacing.sm },
   description: { minHeight: 70 },
 });

@@ -8,7 +8,7 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { CATEGORIES, CATEGORY_LABELS, PRIORITIES, PRIORITY_LABELS } from '@/domain/labels';
-import type { TriageFilters } from '@/domain/tickets/triageFilters';
+import { listActiveFilters, type TriageFilters } from '@/domain/tickets/triageFilters';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 import { AssigneeSheet } from '../AssigneeSheet';
@@ -55,7 +55,12 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps): Rea
 
   const buttons = (
     <ButtonRow>
-      <Button variant="outline" label="Clear all" onPress={() => onChange({})} />
+      <Button
+        variant="outline"
+        label="Clear all"
+        disabled={listActiveFilters(value).length === 0}
+        onPress={() => onChange({})}
+      />
       <Button label="Show tickets" onPress={onClose} />
     </ButtonRow>
   );

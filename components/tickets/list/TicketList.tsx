@@ -4,9 +4,9 @@ import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } fro
 import { StyleSheet, View } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { RefreshErrorBanner } from '@/components/ui/RefreshErrorBanner';
 import { spacing } from '@/constants/theme';
 import { getTicketTiming } from '@/domain/tickets/ticketDescriptions';
 import type { TicketFilters } from '@/domain/tickets/ticketFilters';
@@ -35,8 +35,7 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
   const list = useTicketList(filters);
   const nowMs = useNow();
   const paddingBottom = useTabBarInset();
-  // Offline, the banner explains the failed request.
-  const errorMessage = useIsOnline() && list.error ? getErrorMessage(list.error) : undefined;
+  const isOnline = useIsOnline();
 
   const listRef = useRef<FlashListRef<TicketListItem>>(null);
   const filtersKey = JSON.stringify(filters);
@@ -58,9 +57,14 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
     if (list.isLoading) {
       return <TicketListSkeleton rowCount={5} />;
     }
-    if (errorMessage) {
+    // Offline, the banner explains the failed request.
+    if (isOnline && list.error) {
       return (
-        <ErrorState title="Couldn’t load tickets" message={errorMessage} onRetry={list.refresh} />
+        <ErrorState
+          title="Couldn’t load tickets"
+          message={getErrorMessage(list.error)}
+          onRetry={list.refresh}
+        />
       );
     }
     return emptyState;
@@ -82,12 +86,11 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncBanner />
-          {!!errorMessage && list.tickets.length > 0 && (
-            <Banner
-              tone="error"
+          {list.tickets.length > 0 && (
+            <RefreshErrorBanner
               title="Couldn’t update the list"
-              message={errorMessage}
-              action={{ label: 'Retry', onPress: list.refresh }}
+              error={list.error}
+              onRetry={list.refresh}
             />
           )}
           {controls}

@@ -1,14 +1,27 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 
-/** Asks before a navigation discards the user's words. Replacing the chat with the form keeps them. */
-export function LeaveChatSheet({ hasText }: { hasText: boolean }): ReactElement {
+interface ConfirmLeaveSheetProps extends Pick<
+  ConfirmSheetProps,
+  'title' | 'message' | 'confirmLabel'
+> {
+  hasUnsavedInput: boolean;
+}
+
+/**
+ * Asks before a back button, Android's back action or the iOS swipe removes the screen. A `replace`
+ * is the screen's own next step, so it proceeds.
+ */
+export function ConfirmLeaveSheet({
+  hasUnsavedInput,
+  ...wording
+}: ConfirmLeaveSheetProps): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasText, ({ data: { action } }) => {
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     if (action.type === 'REPLACE') {
       navigation.dispatch(action);
     } else {
@@ -20,9 +33,8 @@ export function LeaveChatSheet({ hasText }: { hasText: boolean }): ReactElement 
     <ConfirmSheet
       destructive
       visible={!!pendingAction}
-      title="Leave without reporting?"
-      message="No ticket has been created yet. What you wrote here will be discarded."
-      confirmLabel="Discard"
+      {...wording}
+      cancelLabel="Stay"
       onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(undefined)}
     />
