@@ -1,3 +1,4 @@
+import { TICKET_PATH } from '@/dev/testing/FakeApi';
 import { buildErrorReply, NOT_FOUND } from '@/dev/testing/fakeReplies';
 import { buildTicket, buildUser } from '@/dev/testing/fixtures';
 import { HeadlessApp, runPendingWork } from '@/dev/testing/HeadlessApp';
@@ -85,6 +86,16 @@ describe('a former assignee', () => {
 
   it('loses the cached ticket', async () => {
     const app = await reconnectAfterReassignment();
+
+    expect(app.session.stores.ticketCache.listSummaries()).toEqual([]);
+  });
+
+  it('loses the cached ticket after its last upload', async () => {
+    const app = await HeadlessApp.start({ tickets: [JOB] });
+    app.api.mock.onGet(TICKET_PATH).reply(() => NOT_FOUND);
+
+    await app.session.ticketActions.addAttachment(JOB.id, app.storeMedia());
+    await runPendingWork();
 
     expect(app.session.stores.ticketCache.listSummaries()).toEqual([]);
   });

@@ -59,7 +59,8 @@ export async function deliverItem(
       return 'interrupted';
     }
     await storeReceipt(stores, item, receipt);
-    if (!receipt.ticket && !receipt.attachment) {
+    const remainingItems = stores.outbox.getTicketItems(item.ticketId);
+    if (!receipt.ticket && !remainingItems.some(({ status }) => status === 'queued')) {
       reloadTicket();
     }
     return 'sent';

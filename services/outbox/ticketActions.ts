@@ -36,17 +36,9 @@ export function buildTicketItems(
   values: TicketValues,
   media: LocalMedia[],
 ): OutboxItem[] {
-  const payload: TicketValues = {
-    title: values.title.trim(),
-    description: values.description.trim(),
-    location: values.location.trim(),
-    category: values.category,
-    priority: values.priority,
-    source: values.source,
-  };
-  const ticket = { ticketId, ticketTitle: payload.title };
+  const ticket = { ticketId, ticketTitle: values.title };
   return [
-    buildItem(ticketId, ticket, { op: 'createTicket', payload }),
+    buildItem(ticketId, ticket, { op: 'createTicket', payload: values }),
     ...media.map((file) => buildUploadItem(ticket, file)),
   ];
 }

@@ -23,7 +23,7 @@ export interface TicketListPage {
   writeOffset: number;
 }
 
-/** Fetches tickets and keeps the cache in step with each response. */
+/** Fetches tickets and updates the cache from each response. */
 export class TicketLoader {
   constructor(private readonly stores: UserStores) {}
 

@@ -69,3 +69,16 @@ it('retries a thumbnail that failed to download', async () => {
 
   expect([...app.services.imageCache.prefetchedUris]).toHaveLength(1);
 });
+
+it('stores nothing when a thumbnail arrives after sign-out', async () => {
+  const app = new HeadlessApp();
+  const slowDownload = new Promise<boolean>((resolve) => setTimeout(resolve, 1_000, true));
+  jest.spyOn(app.services.imageCache, 'prefetchImage').mockReturnValueOnce(slowDownload);
+  await app.restart({ tickets: [JOB] });
+  const { cachedValues } = app.session.stores;
+  await app.signOut();
+
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(await cachedValues.readAll()).toEqual([]);
+});

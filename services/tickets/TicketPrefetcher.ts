@@ -46,7 +46,7 @@ export class TicketPrefetcher {
   }
 
   private async downloadChangedTickets(): Promise<void> {
-    const { cachedValues, ticketCache, userId } = this.stores;
+    const { cachedValues, sessionSignal, ticketCache, userId } = this.stores;
     const storedVersions = await cachedValues.read<PrefetchedVersions>(VERSIONS_KEY);
     const assignments = sortByRecency(
       ticketCache.listSummaries().filter((ticket) => isActiveAssignment(ticket, userId)),
@@ -58,7 +58,8 @@ export class TicketPrefetcher {
         continue;
       }
       const ticket = await this.loader.loadTicket(id);
-      if (ticket && (await this.downloadThumbnails(ticket))) {
+      // A sign-out cannot cancel an image download.
+      if (ticket && (await this.downloadThumbnails(ticket)) && !sessionSignal.aborted) {
         versions[id] = ticket.updatedAt;
         await cachedValues.write(VERSIONS_KEY, versions);
       }
