@@ -103,7 +103,7 @@ test('sends offline work in order on reconnect', async ({ page }) => {
     .toMatchObject([{ text: 'Valve replaced' }, { toValue: 'resolved' }]);
 });
 
-test('reverts a status change that another user overtook', async ({ page }) => {
+test('reverts a status change that conflicts with another user’s', async ({ page }) => {
   const { supervisor, ticketId } = await resolveAssignedTicketOffline(page);
   const type = 'status_changed';
   await addEvent(supervisor, ticketId, { type, fromValue: 'in_progress', toValue: 'resolved' });
@@ -140,6 +140,23 @@ test('shows an assigned ticket offline that was never opened', async ({ page }) 
   await openTicket(page, ticket.title);
 
   await expect(getVisibleText(page, 'Stop valve is in B12')).toBeVisible();
+});
+
+test('sends a comment made offline on a ticket that was never opened', async ({ page }) => {
+  const account = await createSupervisor();
+  const ticket = await createTicket(account);
+  await signIn(page, account);
+  await expectListedTitles(page, [ticket.title]);
+  await disconnect(page);
+  await getTicketRows(page).click();
+  await sendComment(page, 'Bucket placed under it');
+  await expect(getVisibleText(page, 'Bucket placed under it')).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await fetchTicket(account, ticket.id)).events.at(-1)?.text)
+    .toBe('Bucket placed under it');
 });
 
 test('keeps an unsent ticket for its author on a shared phone', async ({ page }) => {
