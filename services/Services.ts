@@ -15,6 +15,7 @@ import type { JpegEncoder } from './device/jpegEncoder';
 import type { MediaPicker } from './device/mediaPicker';
 import type { Push } from './device/push';
 import type { QrScanner } from './device/qrScanner';
+import type { ScreenReader } from './device/screenReader';
 import type { SystemSettings } from './device/systemSettings';
 import type { TextSharing } from './device/textSharing';
 import type { TokenStore } from './device/tokenStore';
@@ -48,4 +49,5 @@ export interface Services {
   textSharing: TextSharing;
   documents: Documents;
   qrScanner: QrScanner;
+  screenReader: ScreenReader;
 }

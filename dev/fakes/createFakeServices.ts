@@ -18,6 +18,7 @@ import { createFakeJpegEncoder } from './jpegEncoder';
 import { createFakeMediaPicker, type FakeMediaPicker } from './mediaPicker';
 import { createFakePush, type FakePush } from './push';
 import { createFakeQrScanner, type FakeQrScanner } from './qrScanner';
+import { createFakeScreenReader } from './screenReader';
 import { createFakeSystemSettings } from './systemSettings';
 import { createFakeTextSharing } from './textSharing';
 import { createFakeTokenStore } from './tokenStore';
@@ -39,6 +40,7 @@ export interface FakeServices extends Services {
   videoRecorder: FakeVideoRecorder;
   push: FakePush;
   haptics: ReturnType<typeof createFakeHaptics>;
+  screenReader: ReturnType<typeof createFakeScreenReader>;
   systemSettings: ReturnType<typeof createFakeSystemSettings>;
   textSharing: ReturnType<typeof createFakeTextSharing>;
   documents: ReturnType<typeof createFakeDocuments>;
@@ -65,6 +67,7 @@ export function createFakeServices(): FakeServices {
     videoRecorder: createFakeVideoRecorder(),
     push: createFakePush(),
     haptics: createFakeHaptics(),
+    screenReader: createFakeScreenReader(),
     systemSettings: createFakeSystemSettings(),
     textSharing: createFakeTextSharing(),
     documents: createFakeDocuments(),

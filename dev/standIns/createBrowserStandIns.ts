@@ -10,6 +10,7 @@ import { createBrowserJpegEncoder } from './jpegEncoder';
 import { createBrowserMediaPicker } from './mediaPicker';
 import { createBrowserPush } from './push';
 import { createBrowserQrScanner } from './qrScanner';
+import { createBrowserScreenReader } from './screenReader';
 import { createBrowserSystemSettings } from './systemSettings';
 import { createBrowserTextSharing } from './textSharing';
 import { createBrowserTokenStore } from './tokenStore';
@@ -32,6 +33,7 @@ export async function createBrowserStandIns({ httpClient }: Services): Promise<P
     mediaPicker: createBrowserMediaPicker(),
     jpegEncoder: createBrowserJpegEncoder(),
     VideoPlayer: BrowserVideoPlayer,
+    screenReader: createBrowserScreenReader(),
     systemSettings: createBrowserSystemSettings(),
     textSharing: createBrowserTextSharing(),
     documents: createBrowserDocuments(),

@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { renderHookWithServices } from '@/dev/testing/renderWithServices';
 import type { TestDeviceOptions } from '@/dev/testing/testDevice';
-import { fetchOrganisation } from '@/services/api/me';
+import { fetchOrganisation } from '@/services/api/organisation';
 
 import { useCachedQuery } from './useCachedQuery';
 

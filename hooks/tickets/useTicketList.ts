@@ -6,14 +6,12 @@ import { buildTicketList } from '@/domain/tickets/ticketList';
 import type { TicketListItem } from '@/domain/tickets/ticketViews';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
-import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { useNow } from '@/hooks/ui/useNow';
 import { useStableItems } from '@/hooks/ui/useStableItems';
 import { useObservable } from '@/hooks/useObservable';
 
 import { type TicketPaging, useTicketPages } from './useTicketPages';
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 export interface TicketList extends TicketPaging {
   /** An unchanged row keeps its identity. */

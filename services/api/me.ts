@@ -1,10 +1,4 @@
-import type {
-  DeletionRequest,
-  Organisation,
-  PasswordChangeInput,
-  User,
-  UserUpdate,
-} from '@/types/models';
+import type { DeletionRequest, PasswordChangeInput, User, UserUpdate } from '@/types/models';
 
 import type { ApiClient } from './client';
 import { requireRecord } from './responses';
@@ -27,8 +21,4 @@ export function createDeletionRequest(api: ApiClient): Promise<DeletionRequest> 
 
 export function cancelDeletionRequest(api: ApiClient, requestId: string): Promise<void> {
   return api.delete(`/deletion-requests/${requestId}`);
-}
-
-export function fetchOrganisation(api: ApiClient): Promise<Organisation> {
-  return api.get('/organisation');
 }

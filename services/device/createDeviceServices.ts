@@ -17,6 +17,7 @@ import { createExpoJpegEncoder } from './jpegEncoder';
 import { createExpoMediaPicker } from './mediaPicker';
 import { createExpoPush } from './push';
 import { createExpoQrScanner } from './qrScanner';
+import { createExpoScreenReader } from './screenReader';
 import { createExpoSystemSettings } from './systemSettings';
 import { createExpoTextSharing } from './textSharing';
 import { createExpoTokenStore } from './tokenStore';
@@ -45,6 +46,7 @@ export function createDeviceServices(apiUrl: string): Services {
     videoRecorder: createExpoVideoRecorder(),
     push: createExpoPush(),
     haptics: createExpoHaptics(),
+    screenReader: createExpoScreenReader(),
     systemSettings: createExpoSystemSettings(),
     textSharing: createExpoTextSharing(),
     documents: createExpoDocuments(),
