@@ -1,4 +1,5 @@
-import type { AttachmentView, EventView, TicketView } from '@/domain/tickets/ticketViews';
+import { toAttachmentView } from '@/domain/attachments/attachmentView';
+import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
 import type { Person, Ticket, User } from '@/types/models';
 
 import { isReverted, type OutboxEntry, type TicketChange } from './outboxItem';
@@ -77,10 +78,7 @@ function applyEvent(ticket: TicketView, entry: EntryOf<'addEvent'>, author: Auth
 }
 
 function applyAttachment(ticket: TicketView, entry: EntryOf<'uploadAttachment'>): TicketView {
-  const { id, payload: localMedia, sync } = entry;
-  const { kind, durationSec } = localMedia;
-  const hasThumbnail = kind === 'photo' || localMedia.thumbnailPath !== undefined;
-  const attachment: AttachmentView = { id, kind, durationSec, hasThumbnail, localMedia, sync };
+  const attachment = { ...toAttachmentView(entry.payload), sync: entry.sync };
   return { ...ticket, attachments: [...ticket.attachments, attachment] };
 }
 
