@@ -11,6 +11,7 @@ import (
 	"snagline/internal/jobs"
 	"snagline/internal/media"
 	"snagline/internal/photo"
+	"snagline/internal/ticket"
 )
 
 const (
@@ -21,27 +22,17 @@ const (
 	jpegContentType   = "image/jpeg"
 )
 
-// Kind is the type of an attachment's content.
-type Kind string
-
-// The kinds of attachments.
+// The values of the attachment_kind type.
 const (
-	KindPhoto Kind = "photo"
-	KindVideo Kind = "video"
+	kindPhoto = "photo"
+	kindVideo = "video"
 )
 
 // Attachment is a row of the attachments table. Its ID is the clientId of its upload.
 type Attachment struct {
-	ID           uuid.UUID
-	TicketID     uuid.UUID
-	UploaderID   uuid.UUID
-	Kind         Kind
-	ContentType  string
-	StorageKey   string
-	SizeBytes    int64
-	DurationSec  *int
-	HasThumbnail bool
-	CreatedAt    time.Time
+	ticket.AttachmentDetail
+	UploaderID  uuid.UUID
+	ContentType string
 }
 
 // Service uploads and downloads attachments.

@@ -14,7 +14,7 @@ var jpegSignature = []byte{0xFF, 0xD8, 0xFF}
 
 // processedFile is validated content without metadata.
 type processedFile struct {
-	kind        Kind
+	kind        string
 	contentType string
 	content     *io.SectionReader
 	// thumbnail is nil for a video that was uploaded without one.
@@ -39,7 +39,7 @@ func (s *Service) processPhoto(ctx context.Context, file *temporaryFile) (proces
 		return processedFile{}, mapProcessingError(err)
 	}
 	return processedFile{
-		kind:        KindPhoto,
+		kind:        kindPhoto,
 		contentType: jpegContentType,
 		content:     io.NewSectionReader(bytes.NewReader(result.Image), 0, int64(len(result.Image))),
 		thumbnail:   result.Thumbnail,
@@ -52,7 +52,7 @@ func (s *Service) processVideo(ctx context.Context, file *temporaryFile, thumbna
 		return processedFile{}, mapProcessingError(err)
 	}
 	processed := processedFile{
-		kind:        KindVideo,
+		kind:        kindVideo,
 		contentType: header.ContentType,
 		content:     io.NewSectionReader(file, 0, file.sizeBytes),
 		durationSec: &header.DurationSec,

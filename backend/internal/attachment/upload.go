@@ -43,7 +43,8 @@ func (s *Service) CreateAttachment(ctx context.Context, actor account.Actor, upl
 	if err := ticket.AuthoriseContribution(db, actor, upload.TicketID); err != nil {
 		return UploadResult{}, err
 	}
-	candidate := Attachment{ID: upload.ClientID, TicketID: upload.TicketID, UploaderID: actor.UserID}
+	candidate := Attachment{UploaderID: actor.UserID}
+	candidate.ID, candidate.TicketID = upload.ClientID, upload.TicketID
 	if result, err := checkReplayAndLimit(db, candidate); err != nil || result.IsReplay {
 		return result, err
 	}

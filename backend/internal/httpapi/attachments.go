@@ -20,10 +20,11 @@ func (h attachmentHandlers) UploadAttachment(ctx context.Context, request api.Up
 		// A failed transfer takes precedence, because it makes a valid form look malformed.
 		return nil, cmp.Or(drainBody(getGinContext(ctx).Request.Body), err)
 	}
+	response := buildTicketAttachmentResponse(result.Attachment.AttachmentDetail)
 	if result.IsReplay {
-		return api.UploadAttachment200JSONResponse(buildAttachmentResponse(result.Attachment)), nil
+		return api.UploadAttachment200JSONResponse(response), nil
 	}
-	return api.UploadAttachment201JSONResponse(buildAttachmentResponse(result.Attachment)), nil
+	return api.UploadAttachment201JSONResponse(response), nil
 }
 
 func (h attachmentHandlers) createAttachment(ctx context.Context, request api.UploadAttachmentRequestObject) (attachment.UploadResult, error) {
@@ -74,17 +75,4 @@ func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter
 
 func (r fileResponse) VisitDownloadThumbnailResponse(writer http.ResponseWriter) error {
 	return r.VisitDownloadAttachmentResponse(writer)
-}
-
-func buildAttachmentResponse(row attachment.Attachment) api.Attachment {
-	return api.Attachment{
-		ID:           row.ID,
-		TicketID:     row.TicketID,
-		Kind:         api.AttachmentKind(row.Kind),
-		StorageKey:   row.StorageKey,
-		SizeBytes:    row.SizeBytes,
-		DurationSec:  row.DurationSec,
-		HasThumbnail: row.HasThumbnail,
-		CreatedAt:    row.CreatedAt,
-	}
 }

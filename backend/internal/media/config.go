@@ -29,7 +29,7 @@ func NewStore(config Config) (Store, error) {
 	case hasDirectory:
 		return NewDirectoryStore(config.Directory)
 	case hasS3:
-		return NewS3Store(config.S3)
+		return newS3Store(config.S3)
 	default:
 		return nil, errors.New("no media store is configured: set MEDIA_DIRECTORY or S3_*")
 	}

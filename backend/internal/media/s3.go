@@ -15,14 +15,14 @@ import (
 // s3AttemptCount replaces minio-go's default of 10, so that an outage is reported promptly.
 const s3AttemptCount = 3
 
-// S3Store keeps objects in a bucket of an S3-compatible server.
-type S3Store struct {
+// s3Store keeps objects in a bucket of an S3-compatible server.
+type s3Store struct {
 	client *minio.Client
 	bucket string
 }
 
-// NewS3Store returns a store in an existing bucket. It sends no request.
-func NewS3Store(config S3Config) (*S3Store, error) {
+// newS3Store returns a store in an existing bucket. It sends no request.
+func newS3Store(config S3Config) (*s3Store, error) {
 	if config.Endpoint == "" || config.Bucket == "" || config.AccessKeyID == "" || config.SecretAccessKey == "" {
 		return nil, errors.New("S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must all be set")
 	}
@@ -39,11 +39,11 @@ func NewS3Store(config S3Config) (*S3Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create client for S3_ENDPOINT=%q: %w", config.Endpoint, err)
 	}
-	return &S3Store{client: client, bucket: config.Bucket}, nil
+	return &s3Store{client: client, bucket: config.Bucket}, nil
 }
 
 // Put implements Store.
-func (s *S3Store) Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error {
+func (s *s3Store) Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error {
 	// An interrupted multipart upload would leave parts that Delete does not remove.
 	options := minio.PutObjectOptions{DisableMultipart: true}
 	if _, err := s.client.PutObject(ctx, s.bucket, key, content, sizeBytes, options); err != nil {
@@ -53,7 +53,7 @@ func (s *S3Store) Put(ctx context.Context, key string, content io.Reader, sizeBy
 }
 
 // Open implements Store.
-func (s *S3Store) Open(ctx context.Context, key string) (io.ReadSeekCloser, error) {
+func (s *s3Store) Open(ctx context.Context, key string) (io.ReadSeekCloser, error) {
 	object, err := s.client.GetObject(ctx, s.bucket, key, minio.GetObjectOptions{})
 	if err != nil {
 		return nil, fmt.Errorf("open media key=%s: %w", key, err)
@@ -69,7 +69,7 @@ func (s *S3Store) Open(ctx context.Context, key string) (io.ReadSeekCloser, erro
 }
 
 // Delete implements Store.
-func (s *S3Store) Delete(ctx context.Context, key string) error {
+func (s *s3Store) Delete(ctx context.Context, key string) error {
 	if err := s.client.RemoveObject(ctx, s.bucket, key, minio.RemoveObjectOptions{}); err != nil {
 		return fmt.Errorf("delete media key=%s: %w", key, err)
 	}
