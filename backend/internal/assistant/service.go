@@ -66,7 +66,7 @@ func cleanCategories(categories []ticket.Category, fieldErrors apperror.FieldErr
 	var distinct []ticket.Category
 	for _, category := range categories {
 		if !slices.Contains(ticket.Categories, category) {
-			fieldErrors.Add("categories", "Choose categories from the list.")
+			fieldErrors.Add("categories", "Choose categories from the list")
 			return nil
 		}
 		if !slices.Contains(distinct, category) {
