@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"slices"
 	"strings"
 
@@ -17,7 +18,10 @@ func authenticate(accounts *account.Service) gin.HandlerFunc {
 		if slices.Contains(publicRoutes, c.FullPath()) {
 			return
 		}
-		actor, err := accounts.Authenticate(c.Request.Context(), ParseBearerToken(c.GetHeader("Authorization")))
+		// A streaming route has no deadline of its own, and must still fail if the database hangs.
+		ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+		defer cancel()
+		actor, err := accounts.Authenticate(ctx, ParseBearerToken(c.GetHeader("Authorization")))
 		if err != nil {
 			writeError(c, err)
 			return

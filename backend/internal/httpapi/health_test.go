@@ -2,10 +2,13 @@ package httpapi_test
 
 import (
 	"net/http"
+	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"snagline/internal/database/databasetest"
 	"snagline/internal/server/servertest"
@@ -67,4 +70,18 @@ func TestServerRecoversFromDatabaseOutage(t *testing.T) {
 	endOutage()
 
 	client.Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestStreamingRouteAuthenticatesWithDeadline(t *testing.T) {
+	t.Parallel()
+	fixture := startOrganisation(t)
+	var hasDeadline atomic.Bool
+	require.NoError(t, fixture.DB.Callback().Row().Register("record_deadline", func(db *gorm.DB) {
+		_, isSet := db.Statement.Context.Deadline()
+		hasDeadline.Store(isSet)
+	}))
+
+	fixture.reporter.Get("/attachments/" + uuid.NewString()).RequireError(http.StatusNotFound)
+
+	assert.True(t, hasDeadline.Load())
 }
