@@ -14,7 +14,7 @@ import (
 	"snagline/internal/ratelimit"
 )
 
-var errWrongCurrentPassword = apperror.NewInvalid("currentPassword", "This isn't your current password")
+var errWrongCurrentPassword = apperror.NewInvalid("currentPassword", "This isn’t your current password")
 
 // PasswordChange holds both passwords as typed.
 type PasswordChange struct {

@@ -16,7 +16,7 @@ import (
 )
 
 var (
-	errWrongInviteCode = apperror.NewInvalid("inviteCode", "This invite code isn't valid. Ask your supervisor for the current one.")
+	errWrongInviteCode = apperror.NewInvalid("inviteCode", "This invite code isn’t valid. Ask your supervisor for the current one.")
 	errEmailTaken      = apperror.NewConflict("email_taken", "An account with this e-mail already exists")
 )
 

@@ -50,7 +50,7 @@ func validatePassword(field, password string, fieldErrors apperror.FieldErrors) 
 		fieldErrors.Add(field, "Password is required")
 	}
 	if !textinput.IsStorable(password) {
-		fieldErrors.Add(field, "Password contains a character that can't be saved")
+		fieldErrors.Add(field, "Password contains a character that can’t be saved")
 	}
 }
 

@@ -13,11 +13,11 @@ import (
 var ErrFileTooLarge = apperror.NewTooLarge("The file is larger than 50 MB")
 
 var (
-	errNotFound          = apperror.NewNotFound("This attachment doesn't exist, or you no longer have access to it")
+	errNotFound          = apperror.NewNotFound("This attachment doesn’t exist, or you no longer have access to it")
 	errNoThumbnail       = apperror.NewNotFound("This video has no thumbnail")
-	errIncompleteFile    = apperror.NewInvalid("file", "The file didn't arrive in full")
+	errIncompleteFile    = apperror.NewInvalid("file", "The file didn’t arrive in full")
 	errUnsupportedFormat = apperror.NewUnsupportedMedia("The file is damaged or not supported. Use a JPEG photo, or an MP4 or MOV video.")
-	errInvalidThumbnail  = apperror.NewUnsupportedMedia("The video's thumbnail must be a JPEG image")
+	errInvalidThumbnail  = apperror.NewUnsupportedMedia("The video’s thumbnail must be a JPEG image")
 	errTooManyPixels     = apperror.NewTooLarge("The image is larger than 16 megapixels")
 	errVideoTooLong      = apperror.NewTooLarge("The video is longer than 60 seconds")
 	errLimitReached      = apperror.NewConflict("attachment_limit", "A ticket can have at most 5 attachments")

@@ -21,7 +21,7 @@ const maxJSONBodyBytes = 64 << 10
 
 type jsonBodyKey struct{}
 
-var errMalformedBody = apperror.NewInvalid("body", "The request couldn't be read")
+var errMalformedBody = apperror.NewInvalid("body", "The request couldn’t be read")
 
 // parameterNamePattern matches the generated router's binding errors, which have no type.
 var parameterNamePattern = regexp.MustCompile(`^(?:Invalid format for parameter|Expected one value for) ([\w-]+)`)
@@ -46,7 +46,7 @@ func readJSONBody(c *gin.Context) {
 	body, err := io.ReadAll(io.LimitReader(c.Request.Body, maxJSONBodyBytes+1))
 	switch {
 	case err != nil:
-		writeError(c, apperror.NewRequestTimeout("The request didn't arrive completely. Try again."))
+		writeError(c, apperror.NewRequestTimeout("The request didn’t arrive completely. Try again."))
 	case len(body) > maxJSONBodyBytes:
 		writeError(c, apperror.NewTooLarge("This is too much text to send at once"))
 	case len(body) > 0 && (!utf8.Valid(body) || !json.Valid(body)):
@@ -106,5 +106,5 @@ func newFieldTarget(name string) any {
 }
 
 func newFormatError(field string) error {
-	return apperror.NewInvalid(field, "The value of “"+field+"” isn't in the right format")
+	return apperror.NewInvalid(field, "The value of “"+field+"” isn’t in the right format")
 }

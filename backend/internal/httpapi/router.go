@@ -30,7 +30,7 @@ func NewHandler(services Services, trustedProxies []string, logger *slog.Logger)
 	}
 	router.Use(logRequests(logger), recoverPanic, setDefaultHeaders)
 	router.NoRoute(func(c *gin.Context) {
-		writeError(c, apperror.NewNotFound("This address doesn't exist"))
+		writeError(c, apperror.NewNotFound("This address doesn’t exist"))
 	})
 
 	strictHandler := api.NewStrictHandlerWithOptions(newHandlers(services), nil, api.StrictGinServerOptions{

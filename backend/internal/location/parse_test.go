@@ -44,7 +44,7 @@ func TestParseNamesReadsPastedText(t *testing.T) {
 func TestParseNamesReportsCauseAndLine(t *testing.T) {
 	for text, expectedMessage := range map[string]string{
 		" \n\t\n":         "Enter at least one location",
-		"Gym\r\nPo\x00ol": "Line 2 contains a character that can't be saved",
+		"Gym\r\nPo\x00ol": "Line 2 contains a character that can’t be saved",
 		"\"Plant\nroom\"\n\n" + strings.Repeat("x", 121): "Line 4 can have at most 120 characters",
 	} {
 		_, err := parseNames(text)

@@ -55,5 +55,5 @@ func ParseCursor(text string) (Cursor, error) {
 
 // NewCursorError reports a cursor that the server did not issue.
 func NewCursorError() error {
-	return apperror.NewInvalid("cursor", "This page can't be loaded. Refresh the list.")
+	return apperror.NewInvalid("cursor", "This page can’t be loaded. Refresh the list.")
 }

@@ -59,7 +59,7 @@ func cleanToken(sessionID uuid.UUID, token string, platform Platform) (pushToken
 	fieldErrors := apperror.FieldErrors{}
 	token = strings.TrimSpace(token)
 	if !tokenPattern.MatchString(token) {
-		fieldErrors.Add("token", "This isn't an Android or iOS push token")
+		fieldErrors.Add("token", "This isn’t an Android or iOS push token")
 	}
 	switch platform {
 	case PlatformAndroid:

@@ -29,7 +29,7 @@ func (r Rule) CleanText(value string, fieldErrors apperror.FieldErrors) string {
 	length := utf8.RuneCountInString(text)
 	switch {
 	case !IsStorable(text):
-		fieldErrors.Add(r.Field, r.Label+" contains a character that can't be saved")
+		fieldErrors.Add(r.Field, r.Label+" contains a character that can’t be saved")
 	case length == 0 && r.MinLength > 0:
 		fieldErrors.Add(r.Field, r.Label+" is required")
 	case length < r.MinLength:

@@ -25,8 +25,8 @@ func TestCleanTextReportsViolation(t *testing.T) {
 		"  ":      "Title is required",
 		" ab ":    "Title needs at least 3 characters",
 		"abcdef":  "Title can have at most 5 characters",
-		"ab\x00c": "Title contains a character that can't be saved",
-		"ab\xffc": "Title contains a character that can't be saved",
+		"ab\x00c": "Title contains a character that can’t be saved",
+		"ab\xffc": "Title contains a character that can’t be saved",
 	}
 	for input, expectedMessage := range expectedMessageByInput {
 		fieldErrors := apperror.FieldErrors{}

@@ -15,7 +15,7 @@ var ErrClientIDConflict = apperror.NewConflict("client_id_conflict",
 	"This clashes with something that is already saved. Discard it and add it again.")
 
 var (
-	errNotFound = apperror.NewNotFound("This ticket doesn't exist, or you no longer have access to it")
+	errNotFound = apperror.NewNotFound("This ticket doesn’t exist, or you no longer have access to it")
 	errChanged  = apperror.NewConflict("ticket_changed", "Ticket was changed by someone else")
 )
 

@@ -58,7 +58,7 @@ func (i *EventInput) cleanFields() error {
 	case EventEdited:
 		i.cleanEditedFields(fieldErrors)
 	default:
-		fieldErrors.Add("type", "This kind of change isn't supported")
+		fieldErrors.Add("type", "This kind of change isn’t supported")
 	}
 	return fieldErrors.Err()
 }
@@ -68,7 +68,7 @@ func (i *EventInput) checkStorable(fieldErrors apperror.FieldErrors) {
 	values := map[string]*string{"fromValue": &i.FromValue, "toValue": &i.ToValue, "title": i.Title, "description": i.Description}
 	for field, value := range values {
 		if value != nil && !textinput.IsStorable(*value) {
-			fieldErrors.Add(field, "This contains a character that can't be saved")
+			fieldErrors.Add(field, "This contains a character that can’t be saved")
 		}
 	}
 }

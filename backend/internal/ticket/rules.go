@@ -74,7 +74,7 @@ func checkTransition(actor account.Actor, ticket *Ticket, input EventInput) erro
 	case requested.from != ticket.Status:
 		return errChanged
 	case !exists:
-		return apperror.NewInvalid("toValue", "The ticket can't move to that status from its current one")
+		return apperror.NewInvalid("toValue", "The ticket can’t move to that status from its current one")
 	case !rule.allowsActor(actor, ticket):
 		return apperror.NewForbidden(rule.forbiddenMessage)
 	case rule.missingCommentMessage != "" && input.Text == "":

@@ -13,7 +13,7 @@ import (
 func Load(name string) (*time.Location, error) {
 	zone, err := time.LoadLocation(name)
 	if err != nil || zone == time.Local {
-		return nil, apperror.NewInvalid("timeZone", "This time zone isn't recognised. Check your phone's date and time settings.")
+		return nil, apperror.NewInvalid("timeZone", "This time zone isn’t recognised. Check your phone’s date and time settings.")
 	}
 	return zone, nil
 }
