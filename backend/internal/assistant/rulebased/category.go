@@ -42,7 +42,7 @@ func (r *report) scoreCategories(location location) map[ticket.Category]float64 
 	positionFactor, sentenceEnd := 1.0, 0
 
 	for match, term := range r.vocabulary.categories.findAll(r.tokens) {
-		if r.tokens[match.start].is(filler) {
+		if r.tokens[match.start].hasClass(filler) {
 			continue
 		}
 		if match.start >= sentenceEnd {
@@ -72,7 +72,7 @@ func (r *report) getRoleFactor(match span, location location) float64 {
 		return landmarkFactor
 	case !enclosingPlace.isEmpty() && !enclosingPlace.head.contains(lastIndex):
 		return locationFactor
-	case r.getContinuation(match.end).is(tradeWord) && !r.endsNounPhrase(match.end) && location.findPlace(match.end).isEmpty() && !r.hasClass(match, problemWord):
+	case r.getContinuation(match.end).hasClass(tradeWord) && !r.endsNounPhrase(match.end) && location.findPlace(match.end).isEmpty() && !r.hasClass(match, problemWord):
 		return modifierFactor
 	default:
 		return 1

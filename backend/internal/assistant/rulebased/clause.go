@@ -3,14 +3,14 @@ package rulebased
 // getClauseBoundary also counts the words with which unpunctuated speech starts a new clause.
 func (r *report) getClauseBoundary(index int) boundary {
 	current, next := r.getToken(index), r.getContinuation(index+1)
-	isPossessive := current.key == "its" && (next.is(tradeWord|placeNoun) && !next.is(problemWord|auxiliary) || next.key == "own") &&
-		r.getPrevious(index).is(locative|preposition|placeConnector)
+	isPossessive := current.key == "its" && (next.hasClass(tradeWord|placeNoun) && !next.hasClass(problemWord|auxiliary) || next.key == "own") &&
+		r.getPrevious(index).hasClass(locative|preposition|placeConnector)
 	switch {
-	case !current.is(clauseOpener), isPossessive, next.key == "be", current.key == "but" && next.key == "not":
+	case !current.hasClass(clauseOpener), isPossessive, next.key == "be", current.key == "but" && next.key == "not":
 		return current.boundary
-	case current.is(filler):
+	case current.hasClass(filler):
 		return max(current.boundary, sentenceBoundary)
-	case next.text == "", r.getPrevious(index).is(clauseOpener | conjunction):
+	case next.text == "", r.getPrevious(index).hasClass(clauseOpener | conjunction):
 		return current.boundary
 	default:
 		return max(current.boundary, commaBoundary)
@@ -42,11 +42,11 @@ func (r *report) findProblemEnd() int {
 // they describe a problem: "I was walking past and noticed that".
 func (r *report) markPreambles() {
 	for index, current := range r.tokens {
-		if !current.is(preamblePhrase) || r.getPrevious(index).is(preamblePhrase) {
+		if !current.hasClass(preamblePhrase) || r.getPrevious(index).hasClass(preamblePhrase) {
 			continue
 		}
 		match := span{r.findSegmentStart(index, sentenceBoundary), index + 1}
-		for r.getContinuation(match.end).is(preamblePhrase) {
+		for r.getContinuation(match.end).hasClass(preamblePhrase) {
 			match.end++
 		}
 		if !r.hasClass(span{match.start, index}, symptom|action) {

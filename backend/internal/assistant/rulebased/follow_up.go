@@ -39,5 +39,5 @@ func (r *report) findWaterQuestionLine(location location) int {
 func (r *report) confirmsWaterHazard(location location) bool {
 	questionLine := r.findWaterQuestionLine(location)
 	answerIndex := slices.IndexFunc(r.tokens, func(t token) bool { return t.lineIndex == questionLine+1 })
-	return questionLine >= 0 && r.getToken(answerIndex).is(affirmative) && !r.getContinuation(answerIndex+1).is(negator)
+	return questionLine >= 0 && r.getToken(answerIndex).hasClass(affirmative) && !r.getContinuation(answerIndex+1).hasClass(negator)
 }

@@ -60,13 +60,13 @@ func (r *report) formatSeparator(index int) string {
 
 func (r *report) formatWord(current token) string {
 	switch {
-	case current.is(acronym) && len(current.text) > 2 && hasAnySuffix(current.text, "s", "S") && !strings.HasSuffix(current.key, "s"):
+	case current.hasClass(acronym) && len(current.text) > 2 && hasAnySuffix(current.text, "s", "S") && !strings.HasSuffix(current.key, "s"):
 		return strings.ToUpper(current.key) + "s"
-	case current.is(acronym) && (r.isUpperCase || !current.isCapitalised()), current.key == "i":
+	case current.hasClass(acronym) && (r.isUpperCase || !current.isCapitalised()), current.key == "i":
 		return strings.ToUpper(current.text)
 	case current.isShouted():
 		return strings.ToLower(current.text)
-	case !r.isUpperCase, current.hasDigit() && !current.is(ordinal), current.isInitialism():
+	case !r.isUpperCase, current.hasDigit() && !current.hasClass(ordinal), current.isInitialism():
 		return current.text
 	default:
 		return strings.ToLower(current.text)
@@ -107,11 +107,11 @@ func (r *report) formatPlace(current place) string {
 func (r *report) formatLocationWord(index int) string {
 	current := r.tokens[index]
 	isJoined := current.boundary == joinedBoundary || r.getToken(index+1).boundary == joinedBoundary
-	isLetter := len(current.text) == 1 && (!current.is(functionWord) || r.getPrevious(index).is(placeNoun))
+	isLetter := len(current.text) == 1 && (!current.hasClass(functionWord) || r.getPrevious(index).hasClass(placeNoun))
 	switch {
-	case isLetter, current.hasDigit() && !current.is(ordinal):
+	case isLetter, current.hasDigit() && !current.hasClass(ordinal):
 		return strings.ToUpper(current.text)
-	case !r.isUpperCase, current.is(functionWord) && !current.is(placeModifier|placeNoun):
+	case !r.isUpperCase, current.hasClass(functionWord) && !current.hasClass(placeModifier|placeNoun):
 		return r.formatWord(current)
 	case current.isName() && (isJoined || len(current.text) <= maxCodeWordLength || current.isInitialism()):
 		return current.text

@@ -2,27 +2,27 @@ package rulebased
 
 // isNegated reports whether a negator governs the token at index, as in "no sign of smoke".
 func (r *report) isNegated(index int) bool {
-	for r.getPrevious(index).is(negationBridge) {
+	for r.getPrevious(index).hasClass(negationBridge) {
 		index--
 	}
-	return r.getPrevious(index).is(negator)
+	return r.getPrevious(index).hasClass(negator)
 }
 
 // isHazardModifier reports whether match only qualifies a later noun, as in "fire door" and
 // "smoke and carbon monoxide detectors".
 func (r *report) isHazardModifier(match span) bool {
-	if !r.tokens[match.start].is(hazardNoun) || !r.tokens[match.end-1].is(hazardNoun) {
+	if !r.tokens[match.start].hasClass(hazardNoun) || !r.tokens[match.end-1].hasClass(hazardNoun) {
 		return false
 	}
 	end := match.end
-	for r.getContinuation(end).is(hazardNoun) || r.getContinuation(end).is(conjunction) && r.getContinuation(end+1).is(hazardNoun) {
+	for r.getContinuation(end).hasClass(hazardNoun) || r.getContinuation(end).hasClass(conjunction) && r.getContinuation(end+1).hasClass(hazardNoun) {
 		end++
 	}
 	next := r.getContinuation(end)
-	if r.tokens[end-1].is(tradeCompound|placeNoun) || next.is(emergencyEquipment) {
+	if r.tokens[end-1].hasClass(tradeCompound|placeNoun) || next.hasClass(emergencyEquipment) {
 		return true
 	}
-	return !r.endsNounPhrase(end) && !next.is(roomNoun|ordinal|compassPoint|nonPlace|commonWord) && !hasAnySuffix(next.key, "ing")
+	return !r.endsNounPhrase(end) && !next.hasClass(roomNoun|ordinal|compassPoint|nonPlace|commonWord) && !hasAnySuffix(next.key, "ing")
 }
 
 // hasNearbyPair reports whether words of the two classes occur close together, neither negated.
@@ -30,11 +30,11 @@ func (r *report) isHazardModifier(match span) bool {
 func (r *report) hasNearbyPair(firstClass, secondClass wordClass) bool {
 	const maxDistance = 5
 	for firstIndex, first := range r.tokens {
-		if !first.is(firstClass) || r.isNegated(firstIndex) {
+		if !first.hasClass(firstClass) || r.isNegated(firstIndex) {
 			continue
 		}
 		for index := firstIndex - maxDistance; index <= firstIndex+maxDistance; index++ {
-			isPhraseStart := r.getToken(index).is(secondClass) && !r.getPrevious(index).is(secondClass)
+			isPhraseStart := r.getToken(index).hasClass(secondClass) && !r.getPrevious(index).hasClass(secondClass)
 			if isPhraseStart && !r.isNegated(index) && r.getContinuation(index+1).key != "water" {
 				return true
 			}
@@ -50,11 +50,11 @@ func (r *report) hasWaterOnEquipment() bool {
 		return false
 	}
 	for index := waterIndex + 1; index < len(r.tokens); index++ {
-		if !r.tokens[index].is(liveEquipment) {
+		if !r.tokens[index].hasClass(liveEquipment) {
 			continue
 		}
 		match := r.findPreposition(r.findNounPhraseStart(index))
-		if !match.isEmpty() && !r.isNegated(match.start) && !r.getContinuation(index+1).is(auxiliary) {
+		if !match.isEmpty() && !r.isNegated(match.start) && !r.getContinuation(index+1).hasClass(auxiliary) {
 			return true
 		}
 	}
@@ -69,11 +69,11 @@ func (r *report) isPastEvent(match span) bool {
 	}
 	clause := r.findClause(match.start)
 	// "Last year the basement flooded", but not "last year's repair burst".
-	if r.tokens[clause.start].is(pastMarker) && r.getToken(clause.start+2).is(functionWord) {
+	if r.tokens[clause.start].hasClass(pastMarker) && r.getToken(clause.start+2).hasClass(functionWord) {
 		return !r.hasClass(span{clause.start, match.start}, conjunction|problemWord)
 	}
 	end := match.end
-	for end < clause.end && !r.tokens[end].is(conjunction|auxiliary|problemWord) {
+	for end < clause.end && !r.tokens[end].hasClass(conjunction|auxiliary|problemWord) {
 		end++
 	}
 	return r.hasClass(span{match.end, end}, pastMarker)

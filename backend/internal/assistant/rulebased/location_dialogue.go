@@ -33,11 +33,11 @@ func (r *report) applyLocationAnswer(places []place) []place {
 func (r *report) trimAnswer(line span) span {
 	for ; !line.isEmpty(); line.start++ {
 		first := r.tokens[line.start]
-		if first.key == "my" || first.key != "is" && !first.is(filler|leadIn|locative|determiner) {
+		if first.key == "my" || first.key != "is" && !first.hasClass(filler|leadIn|locative|determiner) {
 			break
 		}
 	}
-	for !line.isEmpty() && r.tokens[line.end-1].is(filler) {
+	for !line.isEmpty() && r.tokens[line.end-1].hasClass(filler) {
 		line.end--
 	}
 	return line
@@ -52,7 +52,7 @@ func (r *report) isLocationAnswer(answer span) bool {
 // previous message, as in "the tap drips thanks", does not.
 func (r *report) isSignature(index int) bool {
 	previousLine := span{r.findSegmentStart(index-1, lineBoundary), index}
-	return r.getToken(index-1).is(signOff) && (strings.HasPrefix(r.tokens[index].separator, ",") || !r.hasContent(previousLine))
+	return r.getToken(index-1).hasClass(signOff) && (strings.HasPrefix(r.tokens[index].separator, ",") || !r.hasContent(previousLine))
 }
 
 // separateRetractedPlaces sets aside each denied place ("not room 14"), and each that a later one
@@ -76,7 +76,7 @@ func (r *report) separateRetractedPlaces(places []place) (kept, retracted []plac
 // findDenial returns a phrase such as "not in the kitchen" that ends with current, or an empty span.
 func (r *report) findDenial(current place) span {
 	start := r.findPreposition(current.start).start
-	if r.getPrevious(start).is(determiner) {
+	if r.getPrevious(start).hasClass(determiner) {
 		start--
 	}
 	// "Heating not on" states a fault.
@@ -97,11 +97,11 @@ func (r *report) isContrasted(current place) bool {
 }
 
 func (r *report) followsCorrection(start int) bool {
-	for index := start - 1; r.getToken(index).is(functionWord | filler | correction); index-- {
-		if r.tokens[index].is(conjunction) {
+	for index := start - 1; r.getToken(index).hasClass(functionWord | filler | correction); index-- {
+		if r.tokens[index].hasClass(conjunction) {
 			return false
 		}
-		if r.tokens[index].is(correction) {
+		if r.tokens[index].hasClass(correction) {
 			return true
 		}
 	}

@@ -74,11 +74,11 @@ func (r *report) getScale(current place) wordClass {
 	noun := r.getToken(current.head.end - 1)
 	switch {
 	case current.head.isEmpty() && r.tokens[current.end-1].isName(),
-		noun.is(siteNoun|streetNoun) && (!noun.is(roomNoun) || r.getPrevious(current.head.start).isName()):
+		noun.hasClass(siteNoun|streetNoun) && (!noun.hasClass(roomNoun) || r.getPrevious(current.head.start).isName()):
 		return siteNoun
-	case noun.is(floorNoun):
+	case noun.hasClass(floorNoun):
 		return floorNoun
-	case noun.is(dwellingNoun):
+	case noun.hasClass(dwellingNoun):
 		return dwellingNoun
 	default:
 		return roomNoun
@@ -90,7 +90,7 @@ func (r *report) findPartStart(start int) int {
 	link := r.findPreposition(start)
 	if link.end-link.start == 1 && r.tokens[link.start].key == "of" {
 		part := r.getPrevious(link.start)
-		if part.is(placeConnector|placeModifier) && !part.is(functionWord|symptom) {
+		if part.hasClass(placeConnector|placeModifier) && !part.hasClass(functionWord|symptom) {
 			return link.start - 1
 		}
 	}
@@ -105,7 +105,7 @@ func (r *report) findRelativeStart(current place) int {
 	}
 	introduction := r.findPreposition(current.start)
 	for index := introduction.start; index < introduction.end; index++ {
-		if r.tokens[index].is(relativeLocative) {
+		if r.tokens[index].hasClass(relativeLocative) {
 			return index
 		}
 	}
@@ -117,12 +117,12 @@ func (r *report) areLinked(first, second place) bool {
 	if second.start-first.end > maxLinkLength || second.end-first.start > maxLocationLength {
 		return false
 	}
-	if r.tokens[first.end].is(determiner) && first.end < second.start {
+	if r.tokens[first.end].hasClass(determiner) && first.end < second.start {
 		return false
 	}
 	for index := first.end; index < second.start; index++ {
 		link := r.tokens[index]
-		if link.boundary > dashBoundary || !link.is(locative|determiner|placeConnector|placeModifier) {
+		if link.boundary > dashBoundary || !link.hasClass(locative|determiner|placeConnector|placeModifier) {
 			return false
 		}
 	}

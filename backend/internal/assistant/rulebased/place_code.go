@@ -20,8 +20,8 @@ var (
 func (r *report) findIdentifierEnd(start int) int {
 	index := start
 	first, second := r.getContinuation(index), r.getContinuation(index+1)
-	isPrefix := first.is(numberLabel) || (len(first.text) <= 3 && first.isName())
-	if isPrefix && (second.hasDigit() || second.is(numberWord)) && !second.is(ordinal) {
+	isPrefix := first.hasClass(numberLabel) || (len(first.text) <= 3 && first.isName())
+	if isPrefix && (second.hasDigit() || second.hasClass(numberWord)) && !second.hasClass(ordinal) {
 		index++
 	}
 
@@ -29,16 +29,16 @@ func (r *report) findIdentifierEnd(start int) int {
 	switch {
 	case r.isCode(index) && current.continuesPhrase():
 		return r.findCodeListEnd(index)
-	case current.is(numberWord):
-		for r.getContinuation(index).is(numberWord) {
+	case current.hasClass(numberWord):
+		for r.getContinuation(index).hasClass(numberWord) {
 			index++
 		}
-		if r.getContinuation(index).is(measure) || r.getContinuation(index).key == "of" && !r.isPlaceAhead(index) {
+		if r.getContinuation(index).hasClass(measure) || r.getContinuation(index).key == "of" && !r.isPlaceAhead(index) {
 			return start
 		}
 		return index
-	case len(current.text) == 1 && current.hasLetter() && !current.is(tradeCompound) && current.key != "i" && !r.getContinuation(index+1).is(areaNoun):
-		if current.key != "a" || r.isProperNoun(index) || !r.getToken(index+1).continuesPhrase() || r.getToken(index+1).is(functionWord) {
+	case len(current.text) == 1 && current.hasLetter() && !current.hasClass(tradeCompound) && current.key != "i" && !r.getContinuation(index+1).hasClass(areaNoun):
+		if current.key != "a" || r.isProperNoun(index) || !r.getToken(index+1).continuesPhrase() || r.getToken(index+1).hasClass(functionWord) {
 			return index + 1
 		}
 	}
@@ -60,7 +60,7 @@ func (r *report) findCodeStart(index int) int {
 // findHouseNumberStart returns the start of the number at index, with its label: "no 23".
 func (r *report) findHouseNumberStart(index int) int {
 	start := r.findCodeStart(index)
-	if r.getPrevious(start).is(numberLabel) {
+	if r.getPrevious(start).hasClass(numberLabel) {
 		return start - 1
 	}
 	return start
@@ -76,7 +76,7 @@ func (r *report) findCodeEnd(index int) int {
 
 func (r *report) isCodePart(index int) bool {
 	current := r.getToken(index)
-	return (current.hasDigit() && !current.is(ordinal)) || current.isName() || (len(current.text) == 1 && !current.is(tradeWord))
+	return (current.hasDigit() && !current.hasClass(ordinal)) || current.isName() || (len(current.text) == 1 && !current.hasClass(tradeWord))
 }
 
 // findCodeListEnd extends the code at index over a list such as "12, 14 and 16".
@@ -112,8 +112,8 @@ func (r *report) getCode(index int) string {
 // isCode reports whether the token at index has a digit and is not an ordinal or a measure.
 func (r *report) isCode(index int) bool {
 	current := r.getToken(index)
-	return current.hasDigit() && !current.is(ordinal|tradeWord) &&
-		!r.getContinuation(r.findCodeEnd(index)).is(measure) && !measurePattern.MatchString(r.getCode(index))
+	return current.hasDigit() && !current.hasClass(ordinal|tradeWord) &&
+		!r.getContinuation(r.findCodeEnd(index)).hasClass(measure) && !measurePattern.MatchString(r.getCode(index))
 }
 
 // isContactNumber detects "call me at 4411".
@@ -130,7 +130,7 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 	}
 	codeStart := max(r.findCodeStart(index), minStart)
 	start := codeStart
-	for start > minStart && codeStart-start < 2 && (r.getPrevious(start).isName() || r.getPrevious(start).is(placeModifier)) {
+	for start > minStart && codeStart-start < 2 && (r.getPrevious(start).isName() || r.getPrevious(start).hasClass(placeModifier)) {
 		start--
 	}
 	result := place{span: span{start, r.findCodeListEnd(index)}, score: codeScore}
@@ -141,15 +141,15 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 	switch {
 	case r.hasClass(span{max(start-1, 0), index}, referenceLabel), r.isContactNumber(start):
 		return place{}
-	case r.getContinuation(result.end).is(compassPoint) && r.getContinuation(result.end+1).is(siteNoun):
+	case r.getContinuation(result.end).hasClass(compassPoint) && r.getContinuation(result.end+1).hasClass(siteNoun):
 		// The street takes the number as part of its own phrase: "21 North Avenue".
-	case r.getContinuation(result.end).is(compassPoint) && (r.followsLocative(start) || r.startsMessage(start)):
+	case r.getContinuation(result.end).hasClass(compassPoint) && (r.followsLocative(start) || r.startsMessage(start)):
 		result.end++
 		return result
-	case start > minStart && r.getPrevious(start).is(numberLabel) && r.followsLocative(start-1):
+	case start > minStart && r.getPrevious(start).hasClass(numberLabel) && r.followsLocative(start-1):
 		result.start--
 		return result
-	case r.getPrevious(start).is(locative) && previous.key != "on":
+	case r.getPrevious(start).hasClass(locative) && previous.key != "on":
 		if (isRoomCode && (allowsNames || start == codeStart)) || (isNamed && allowsNames) {
 			return result
 		}
@@ -164,7 +164,7 @@ func (r *report) matchCode(index, minStart int, allowsNames bool) place {
 			return result
 		}
 	case isRoomCode && r.getToken(result.end).boundary >= commaBoundary:
-		if !r.tokens[start].continuesPhrase() || previous.is(symptom) {
+		if !r.tokens[start].continuesPhrase() || previous.hasClass(symptom) {
 			result.score = nameScore
 			return result
 		}

@@ -11,14 +11,14 @@ func (r *report) matchName(index, previousEnd int) place {
 		return place{}
 	}
 	start, end := index, index+1
-	for start > previousEnd && (r.getPrevious(start).is(placeModifier) || r.getPrevious(start).is(tradeWord) && r.isProperNoun(start-1)) {
+	for start > previousEnd && (r.getPrevious(start).hasClass(placeModifier) || r.getPrevious(start).hasClass(tradeWord) && r.isProperNoun(start-1)) {
 		start--
 	}
-	for end-index < maxNameLength && (r.getContinuation(end).isName() || r.getContinuation(end).is(placeModifier)) {
+	for end-index < maxNameLength && (r.getContinuation(end).isName() || r.getContinuation(end).hasClass(placeModifier)) {
 		end++
 	}
 	// A following place noun or code takes the name as part of its own phrase.
-	if next := r.getContinuation(end); next.is(roomNoun|areaNoun|streetNoun) || next.hasDigit() && !next.is(ordinal) {
+	if next := r.getContinuation(end); next.hasClass(roomNoun|areaNoun|streetNoun) || next.hasDigit() && !next.hasClass(ordinal) {
 		return place{}
 	}
 
@@ -32,7 +32,7 @@ func (r *report) matchName(index, previousEnd int) place {
 // matchDepartmentOrJunction matches "in accounts" and "at 5th and Main".
 func (r *report) matchDepartmentOrJunction(index int) place {
 	previous, current := r.getPrevious(index), r.tokens[index]
-	if previous.key == "in" && current.is(department) && r.endsNounPhrase(index+1) {
+	if previous.key == "in" && current.hasClass(department) && r.endsNounPhrase(index+1) {
 		return place{span: span{index, index + 1}, score: nameScore}
 	}
 
@@ -42,8 +42,8 @@ func (r *report) matchDepartmentOrJunction(index int) place {
 	} else if !strings.Contains(r.getToken(secondIndex).separator, "&") {
 		return place{}
 	}
-	isStreetName := func(t token) bool { return t.isName() || t.is(ordinal|placeModifier) }
-	isIntroduced := previous.key == "at" || previous.key == "on" || previous.key == "of" && r.getToken(index-2).is(placeNoun)
+	isStreetName := func(t token) bool { return t.isName() || t.hasClass(ordinal|placeModifier) }
+	isIntroduced := previous.key == "at" || previous.key == "on" || previous.key == "of" && r.getToken(index-2).hasClass(placeNoun)
 	if isIntroduced && isStreetName(current) && isStreetName(r.getToken(secondIndex)) && r.endsNounPhrase(secondIndex+1) {
 		return place{span: span{index, secondIndex + 1}, score: roomScore}
 	}
@@ -58,7 +58,7 @@ func (r *report) isIntroducedName(name span) bool {
 	}
 	previous := r.getPrevious(name.start)
 	isGerund := hasAnySuffix(r.tokens[name.start].key, "ing")
-	return (previous.key == "in" || previous.key == "at") && !previous.is(nonPlace) && r.endsNounPhrase(name.end) && !isGerund
+	return (previous.key == "in" || previous.key == "at") && !previous.hasClass(nonPlace) && r.endsNounPhrase(name.end) && !isGerund
 }
 
 // extendsPlace accepts a name that completes the previous place: "room 403 Cordell", "floor 4 of Willard".
@@ -70,7 +70,7 @@ func (r *report) extendsPlace(name span, previousEnd int) bool {
 		return r.endsNounPhrase(name.end)
 	}
 	next := r.getContinuation(name.end)
-	followsCode := r.getPrevious(name.start).hasDigit() && (next.text == "" || next.is(conjunction) || r.tokens[name.end-1].isInitialism())
+	followsCode := r.getPrevious(name.start).hasDigit() && (next.text == "" || next.hasClass(conjunction) || r.tokens[name.end-1].isInitialism())
 	return name.start == previousEnd && (r.isProperNoun(name.start) && r.endsNounPhrase(name.end) || followsCode)
 }
 
@@ -83,7 +83,7 @@ func (r *report) isProperNoun(index int) bool {
 func (r *report) startsMessage(index int) bool {
 	for r.getToken(index).boundary < lineBoundary {
 		index--
-		if !r.tokens[index].is(filler) {
+		if !r.tokens[index].hasClass(filler) {
 			return false
 		}
 	}

@@ -6,7 +6,7 @@ import "snagline/internal/ticket"
 func (r *report) choosePriority(location location) ticket.Priority {
 	stated, implied := map[ticket.Priority]bool{}, map[ticket.Priority]bool{}
 	for match, priority := range r.vocabulary.priorities.findAll(r.tokens) {
-		isStated := r.tokens[match.start].is(filler)
+		isStated := r.tokens[match.start].hasClass(filler)
 		switch {
 		case isStated && r.isNegated(match.start):
 			stated[ticket.PriorityLow] = true

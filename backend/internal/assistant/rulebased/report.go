@@ -35,7 +35,7 @@ func parseReport(text string, vocabulary *vocabulary) *report {
 			r.tokens[index].classes |= ordinal
 		}
 		// "Emergency" is a filler only when it states a priority, not in "emergency exit".
-		if current.is(hazardNoun) && r.getContinuation(index+1).is(emergencyEquipment) {
+		if current.hasClass(hazardNoun) && r.getContinuation(index+1).hasClass(emergencyEquipment) {
 			r.tokens[index].classes &^= filler
 		}
 		if current.text == strings.ToUpper(current.text) {
@@ -52,11 +52,11 @@ func parseReport(text string, vocabulary *vocabulary) *report {
 func (r *report) refineBoundary(index int) boundary {
 	previous, current := r.getToken(index-1), r.tokens[index]
 	switch {
-	case current.boundary == sentenceBoundary && (current.is(clauseOpener) || current.key == "the"):
+	case current.boundary == sentenceBoundary && (current.hasClass(clauseOpener) || current.key == "the"):
 		return sentenceBoundary
-	case previous.is(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, "."),
-		previous.is(numberLabel) && current.hasDigit() && strings.HasPrefix(current.separator, "."),
-		previous.is(fieldLabel) && strings.HasPrefix(current.separator, ":"):
+	case previous.hasClass(abbreviation) && current.boundary == sentenceBoundary && strings.HasPrefix(current.separator, "."),
+		previous.hasClass(numberLabel) && current.hasDigit() && strings.HasPrefix(current.separator, "."),
+		previous.hasClass(fieldLabel) && strings.HasPrefix(current.separator, ":"):
 		return classifySeparator(current.separator[1:])
 	case current.separator == ":" && current.hasDigit() && previous.hasDigit():
 		return joinedBoundary

@@ -5,10 +5,10 @@ const maxAddresseeLength = 4
 // markSalutations marks greetings and self-introductions as fillers, with the names in them.
 func (r *report) markSalutations() {
 	for index, current := range r.tokens {
-		if current.is(greeting) {
+		if current.hasClass(greeting) {
 			r.addClass(span{index, r.findAddresseeEnd(index)}, filler)
 		}
-		if current.is(selfIntroduction) && !r.getPrevious(index).is(selfIntroduction) {
+		if current.hasClass(selfIntroduction) && !r.getPrevious(index).hasClass(selfIntroduction) {
 			r.addClass(span{index, r.findSelfIntroductionEnd(index)}, filler)
 		}
 	}
@@ -23,7 +23,7 @@ func (r *report) findAddresseeEnd(index int) int {
 		return addressee.end
 	}
 	// Unpunctuated speech: "hi John the sink is blocked".
-	if r.getContinuation(index+1).isName() && r.getContinuation(index+2).is(determiner|clauseOpener) {
+	if r.getContinuation(index+1).isName() && r.getContinuation(index+2).hasClass(determiner|clauseOpener) {
 		return index + 2
 	}
 	return addressee.start
@@ -32,18 +32,18 @@ func (r *report) findAddresseeEnd(index int) int {
 // findSelfIntroductionEnd returns start if no name follows, as in "this is broken".
 func (r *report) findSelfIntroductionEnd(start int) int {
 	end := start
-	for r.getToken(end).is(selfIntroduction) {
+	for r.getToken(end).hasClass(selfIntroduction) {
 		end++
 	}
 	nameStart := end
 	for end-nameStart < 2 && r.getContinuation(end).isName() {
 		end++
 	}
-	isWholeMessage := end == len(r.tokens) && !r.getToken(start-1).is(greeting)
+	isWholeMessage := end == len(r.tokens) && !r.getToken(start-1).hasClass(greeting)
 	switch next := r.getContinuation(end); {
 	case end == nameStart, isWholeMessage:
 		return start
-	case next.key == "from" && r.getContinuation(end+1).is(department|roomNoun):
+	case next.key == "from" && r.getContinuation(end+1).hasClass(department|roomNoun):
 		return end + 2
 	case next.key == "here":
 		return end + 1

@@ -55,16 +55,16 @@ func (r *report) isDetached(phrase span) bool {
 
 // findClass returns the index of the first token in one of classes, or -1.
 func (r *report) findClass(classes wordClass) int {
-	return slices.IndexFunc(r.tokens, func(t token) bool { return t.is(classes) })
+	return slices.IndexFunc(r.tokens, func(t token) bool { return t.hasClass(classes) })
 }
 
 func (r *report) hasClass(within span, classes wordClass) bool {
-	return slices.ContainsFunc(r.tokens[within.start:within.end], func(t token) bool { return t.is(classes) })
+	return slices.ContainsFunc(r.tokens[within.start:within.end], func(t token) bool { return t.hasClass(classes) })
 }
 
 func (r *report) hasContent(within span) bool {
 	return slices.ContainsFunc(r.tokens[within.start:within.end], func(t token) bool {
-		return !t.is(functionWord | filler | leadIn | smallTalk)
+		return !t.hasClass(functionWord | filler | leadIn | smallTalk)
 	})
 }
 
@@ -72,7 +72,7 @@ func (r *report) hasContent(within span) bool {
 // for determiners. The span is empty if there is none.
 func (r *report) findPreposition(start int) span {
 	end := start
-	for r.getPrevious(end).is(determiner) {
+	for r.getPrevious(end).hasClass(determiner) {
 		end--
 	}
 	prepositionStart, exists := r.prepositionStarts[end]
@@ -85,13 +85,13 @@ func (r *report) findPreposition(start int) span {
 // followsLocative reports whether a preposition of place directly introduces the phrase at start.
 func (r *report) followsLocative(start int) bool {
 	match := r.findPreposition(start)
-	return !match.isEmpty() && r.tokens[match.end-1].is(locative)
+	return !match.isEmpty() && r.tokens[match.end-1].hasClass(locative)
 }
 
 // findNounPhraseStart returns the start of the run of up to four content words that ends at index.
 func (r *report) findNounPhraseStart(index int) int {
 	start := index
-	for index-start < 3 && r.getToken(start).continuesPhrase() && !r.getPrevious(start).is(functionWord|problemWord) {
+	for index-start < 3 && r.getToken(start).continuesPhrase() && !r.getPrevious(start).hasClass(functionWord|problemWord) {
 		start--
 	}
 	return start
@@ -100,5 +100,5 @@ func (r *report) findNounPhraseStart(index int) int {
 // endsNounPhrase reports whether the token at index cannot continue the noun phrase before it.
 func (r *report) endsNounPhrase(index int) bool {
 	next := r.getToken(index)
-	return !next.continuesPhrase() || next.is(functionWord|filler|problemWord)
+	return !next.continuesPhrase() || next.hasClass(functionWord|filler|problemWord)
 }

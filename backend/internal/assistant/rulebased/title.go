@@ -50,13 +50,13 @@ func (r *report) isCompleteStatement(statement []int, next boundary) bool {
 func (r *report) mentionsProblem(statement []int) bool {
 	return slices.ContainsFunc(statement, func(index int) bool {
 		current := r.tokens[index]
-		namesPlace := current.is(roomNoun) || current.is(numberedNoun) && !r.getPrevious(index).is(determiner)
-		return current.is(tradeWord|problemWord) && !namesPlace
+		namesPlace := current.hasClass(roomNoun) || current.hasClass(numberedNoun) && !r.getPrevious(index).hasClass(determiner)
+		return current.hasClass(tradeWord|problemWord) && !namesPlace
 	})
 }
 
 func (r *report) containsClass(indexes []int, classes wordClass) bool {
-	return slices.ContainsFunc(indexes, func(index int) bool { return r.tokens[index].is(classes) })
+	return slices.ContainsFunc(indexes, func(index int) bool { return r.tokens[index].hasClass(classes) })
 }
 
 // trimStatement removes a lead-in such as "there is a", and words left dangling at the end.
@@ -75,11 +75,11 @@ func (r *report) startsWithLeadIn(statement []int) bool {
 	switch {
 	case next.boundary == joinedBoundary:
 		return false
-	case first.is(requestVerb) && (next.is(requestVerb) || next.text != "" && !next.is(leadIn|preposition)):
+	case first.hasClass(requestVerb) && (next.hasClass(requestVerb) || next.text != "" && !next.hasClass(leadIn|preposition)):
 		// Without its verb, "need ten chairs" or "want the bed lowered" would not read as a request.
 		return false
 	default:
-		return first.is(leadIn) || first.is(determiner|conjunction|auxiliary) && !first.is(negator|action|tradeCompound)
+		return first.hasClass(leadIn) || first.hasClass(determiner|conjunction|auxiliary) && !first.hasClass(negator|action|tradeCompound)
 	}
 }
 
@@ -87,10 +87,10 @@ func (r *report) startsWithLeadIn(statement []int) bool {
 // if it has no object: "won't turn on".
 func (r *report) isDangling(index int) bool {
 	last, next := r.tokens[index], r.getContinuation(index+1)
-	if last.is(locative) && !last.is(preposition|placeConnector) {
-		return next.is(determiner) || next.boundary == joinedBoundary || !r.endsNounPhrase(index+1)
+	if last.hasClass(locative) && !last.hasClass(preposition|placeConnector) {
+		return next.hasClass(determiner) || next.boundary == joinedBoundary || !r.endsNounPhrase(index+1)
 	}
-	return last.is(determiner|conjunction|auxiliary|preposition|placeConnector) && !last.is(problemWord|tradeWord|numberedNoun)
+	return last.hasClass(determiner|conjunction|auxiliary|preposition|placeConnector) && !last.hasClass(problemWord|tradeWord|numberedNoun)
 }
 
 // shortenTitle cuts an overlong title at the last clause that fits, or else before a preposition.
@@ -104,18 +104,18 @@ func (r *report) shortenTitle(indexes []int) []int {
 		return indexes
 	}
 	// The cut keeps the first word that names the problem, if that fits.
-	problemPosition := slices.IndexFunc(indexes[:count], func(index int) bool { return r.tokens[index].is(symptom | action) })
+	problemPosition := slices.IndexFunc(indexes[:count], func(index int) bool { return r.tokens[index].hasClass(symptom | action) })
 	for _, classes := range []wordClass{conjunction, locative | preposition} {
 		for end := count; end >= minWordCount && end > problemPosition; end-- {
 			last, next := r.tokens[indexes[end-1]], r.tokens[indexes[end]]
 			// "The broken or loose handle" cannot be cut before "or".
-			isAdjective := last.is(symptom) && r.getPrevious(indexes[end-1]).is(determiner) && next.is(conjunction)
-			if (next.is(classes) || !next.continuesPhrase()) && !last.is(functionWord&^otherFunctionWord) && !isAdjective {
+			isAdjective := last.hasClass(symptom) && r.getPrevious(indexes[end-1]).hasClass(determiner) && next.hasClass(conjunction)
+			if (next.hasClass(classes) || !next.continuesPhrase()) && !last.hasClass(functionWord&^otherFunctionWord) && !isAdjective {
 				return indexes[:end]
 			}
 		}
 	}
-	for count > 1 && r.tokens[indexes[count-1]].is(functionWord) {
+	for count > 1 && r.tokens[indexes[count-1]].hasClass(functionWord) {
 		count--
 	}
 	return indexes[:count]

@@ -16,13 +16,13 @@ type titleWord struct {
 func (r *report) classifyTitleWords(location location) []titleWord {
 	words := make([]titleWord, len(r.tokens)+1)
 	for index := range words {
-		words[index] = titleWord{r.getToken(index).is(filler | preamble), r.getClauseBoundary(index)}
+		words[index] = titleWord{r.getToken(index).hasClass(filler | preamble), r.getClauseBoundary(index)}
 	}
 	for _, current := range slices.Concat(location.places, location.retracted) {
 		omitted, keptHead := r.findOmittedSpan(current)
 		omitWords(words, omitted, keptHead)
 		// In unpunctuated speech, a subject after the location starts a new clause.
-		if r.hasClass(omitted, locative) && !r.getToken(omitted.end).is(auxiliary|problemWord|locative|preposition) {
+		if r.hasClass(omitted, locative) && !r.getToken(omitted.end).hasClass(auxiliary|problemWord|locative|preposition) {
 			words[omitted.end].boundary = max(words[omitted.end].boundary, commaBoundary)
 		}
 	}
@@ -66,10 +66,10 @@ func (r *report) findBracketedRemarks() []span {
 // that stays because the sentence needs it: "Toilet is blocked" for "ladies toilet is blocked".
 func (r *report) findOmittedSpan(current place) (omitted, keptHead span) {
 	next := r.getContinuation(current.end)
-	isModifier := !r.endsNounPhrase(current.end) && !next.is(leadIn|nonPlace|waterWord) && !next.hasDigit()
+	isModifier := !r.endsNounPhrase(current.end) && !next.hasClass(leadIn|nonPlace|waterWord) && !next.hasDigit()
 	introduction := r.findPreposition(current.start)
 	isFixture := r.hasClass(current.head, fixtureNoun) && !r.hasClass(current.head, roomNoun|areaNoun)
-	precedesEquipment := next.is(tradeWord) || r.getContinuation(current.end+1).is(tradeWord) && !r.endsNounPhrase(current.end+1)
+	precedesEquipment := next.hasClass(tradeWord) || r.getContinuation(current.end+1).hasClass(tradeWord) && !r.endsNounPhrase(current.end+1)
 
 	switch {
 	case r.isContrasted(current):
@@ -78,7 +78,7 @@ func (r *report) findOmittedSpan(current place) (omitted, keptHead span) {
 		return current.span, current.head
 	case isModifier && (introduction.isEmpty() || precedesEquipment && current.head.end == current.end && !r.startsMessage(introduction.start)):
 		return current.span, span{}
-	case !introduction.isEmpty() && (current.head.isEmpty() || !r.getPrevious(introduction.start).is(motionVerb)):
+	case !introduction.isEmpty() && (current.head.isEmpty() || !r.getPrevious(introduction.start).hasClass(motionVerb)):
 		return span{introduction.start, r.findComplementEnd(current.end)}, span{}
 	case isFixture, !r.isDetached(current.span) && r.needsHead(current):
 		return current.span, current.head
@@ -94,7 +94,7 @@ func (r *report) findComplementEnd(start int) int {
 		return start
 	}
 	end := start + 1
-	if r.getContinuation(end).is(determiner) {
+	if r.getContinuation(end).hasClass(determiner) {
 		end++
 	}
 	for !r.endsNounPhrase(end) {
@@ -106,12 +106,12 @@ func (r *report) findComplementEnd(start int) int {
 // needsHead reports whether the location is the subject or the object of its sentence.
 func (r *report) needsHead(current place) bool {
 	previous, next := r.getPrevious(current.start), r.getContinuation(current.end)
-	if next.is(auxiliary) || previous.is(determiner|action|locative|preposition) && !r.isOnlyContent(current) {
+	if next.hasClass(auxiliary) || previous.hasClass(determiner|action|locative|preposition) && !r.isOnlyContent(current) {
 		return true
 	}
 	clause := span{r.findSegmentStart(current.start, commaBoundary), r.findSegmentEnd(current.end-1, commaBoundary)}
 	for index := clause.start; index < clause.end; index++ {
-		if !current.contains(index) && !r.tokens[index].is(functionWord|filler|leadIn|problemWord|nonPlace|measure) {
+		if !current.contains(index) && !r.tokens[index].hasClass(functionWord|filler|leadIn|problemWord|nonPlace|measure) {
 			return false
 		}
 	}

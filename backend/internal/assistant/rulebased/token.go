@@ -99,7 +99,7 @@ func hasAnySuffix(text string, suffixes ...string) bool {
 	return false
 }
 
-func (t token) is(classes wordClass) bool {
+func (t token) hasClass(classes wordClass) bool {
 	return t.classes&classes != 0
 }
 
@@ -141,10 +141,10 @@ func (t token) isInitialism() bool {
 // isShouted reports whether the token is an ordinary word in capitals, not a possible acronym.
 func (t token) isShouted() bool {
 	const maxAcronymLength = 4
-	isOrdinary := t.is(problemWord) || t.classes != 0 && len(t.text) > maxAcronymLength
+	isOrdinary := t.hasClass(problemWord) || t.classes != 0 && len(t.text) > maxAcronymLength
 	return isOrdinary && !t.hasDigit() && t.text == strings.ToUpper(t.text)
 }
 
 func (t token) isPlainWord() bool {
-	return len(t.text) > 1 && !t.hasDigit() && !t.is(abbreviation|acronym)
+	return len(t.text) > 1 && !t.hasDigit() && !t.hasClass(abbreviation|acronym)
 }
