@@ -41,11 +41,7 @@ export function RootNavigator(): ReactElement {
               component={TicketFormScreen}
               getId={({ params }) => params?.rejectedTicketId ?? 'new'}
             />
-            <Stack.Screen
-              name="TicketDetail"
-              component={TicketDetailScreen}
-              getId={({ params }) => params.ticketId}
-            />
+            <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
             <Stack.Screen name="QuickChat" component={QuickChatScreen} />
             <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

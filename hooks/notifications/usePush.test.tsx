@@ -88,7 +88,13 @@ describe('a received push', () => {
 });
 
 describe('a tapped push', () => {
-  const ticket = buildTicket();
+  const ticket = buildTicket({ description: 'Description A' });
+
+  function listStackedDescriptions() {
+    return screen
+      .getAllByText(/^Description [AB]$/, { includeHiddenElements: true })
+      .map((text) => text.props.children);
+  }
 
   it('opens its ticket while the app runs', async () => {
     const { services } = await renderApp({ tickets: [ticket] });
@@ -97,6 +103,32 @@ describe('a tapped push', () => {
     await act(async () => services.push.listener?.onOpen(ticket.id));
 
     expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
+  });
+
+  it('adds no screen while its ticket is on top', async () => {
+    const { services } = await renderApp({ tickets: [ticket] });
+    await act(async () => services.push.listener?.onOpen(ticket.id));
+
+    await act(async () => services.push.listener?.onOpen(ticket.id));
+
+    await waitFor(() => expect(listStackedDescriptions()).toEqual(['Description A']));
+  });
+
+  it('does not reorder the stack while its ticket is covered', async () => {
+    const otherTicket = buildTicket({ description: 'Description B' });
+    const { services } = await renderApp({ tickets: [ticket, otherTicket] });
+    await act(async () => services.push.listener?.onOpen(ticket.id));
+    await act(async () => services.push.listener?.onOpen(otherTicket.id));
+
+    await act(async () => services.push.listener?.onOpen(ticket.id));
+
+    await waitFor(() =>
+      expect(listStackedDescriptions()).toEqual([
+        'Description A',
+        'Description B',
+        'Description A',
+      ]),
+    );
   });
 
   it('opens its ticket on a cold start', async () => {
