@@ -1,19 +1,17 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen } from '@testing-library/react-native';
-import { useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { StackActions, useNavigation, type StackActionType } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
-import { ToastProvider, useToast } from '@/contexts/ToastContext';
+import { useToast } from '@/contexts/ToastContext';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { renderWithServices } from '@/dev/testing/renderWithServices';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { OverlayHost } from './OverlayHost';
 import { TextField } from './TextField';
 
-const Stack = createNativeStackNavigator();
-const navigationRef = createNavigationContainerRef<{ Owner: undefined; Other: undefined }>();
+let dispatchAction: (action: StackActionType) => void;
 
 function NoteField() {
   const [text, setText] = useState('');
@@ -23,6 +21,10 @@ function NoteField() {
 function OwnerScreen() {
   const [isOpen, setIsOpen] = useState(false);
   const { showToast } = useToast();
+  const { dispatch } = useNavigation();
+  useEffect(() => {
+    dispatchAction = dispatch;
+  }, [dispatch]);
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
@@ -35,25 +37,25 @@ function OwnerScreen() {
 }
 
 async function openSheet() {
-  render(
-    <ToastProvider>
-      <NavigationContainer ref={navigationRef}>
-        <OverlayHost>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Owner" component={OwnerScreen} />
-            <Stack.Screen name="Other" component={View} />
-          </Stack.Navigator>
-        </OverlayHost>
-      </NavigationContainer>
-    </ToastProvider>,
-  );
+  const { services } = await renderWithServices(<OwnerScreen />);
   await pressButton('Open');
+  return services;
 }
 
 it('hides the screen beneath it from screen readers', async () => {
   await openSheet();
 
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+it('moves the screen reader’s focus to its title on the first layout only', async () => {
+  const { screenReader } = await openSheet();
+  const title = screen.getByRole('heading', { name: 'Sheet' });
+
+  fireEvent(title, 'layout', { currentTarget: 'title view' });
+  fireEvent(title, 'layout', { currentTarget: 'title view' });
+
+  expect(screenReader.focusView.mock.calls).toEqual([['title view']]);
 });
 
 it('closes on a backdrop press', async () => {
@@ -75,7 +77,7 @@ it('does not hide a toast', async () => {
 it('is hidden while another screen has the focus', async () => {
   await openSheet();
 
-  await act(async () => navigationRef.navigate('Other'));
+  await act(async () => dispatchAction(StackActions.push('Blank')));
 
   expect(screen.queryByText('Sheet')).toBeNull();
 });
@@ -84,8 +86,8 @@ it('keeps typed text across a visit to another screen', async () => {
   await openSheet();
   await fillFields({ Note: 'Valve replaced' });
 
-  await act(async () => navigationRef.navigate('Other'));
-  await act(async () => navigationRef.goBack());
+  await act(async () => dispatchAction(StackActions.push('Blank')));
+  await act(async () => dispatchAction(StackActions.popToTop()));
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Valve replaced');
 });
@@ -115,7 +117,7 @@ describe('Android back action', () => {
 
   it('is left to the navigator while the sheet is hidden', async () => {
     await openSheet();
-    await act(async () => navigationRef.navigate('Other'));
+    await act(async () => dispatchAction(StackActions.push('Blank')));
 
     expect(backListener(backEvent)).toBe(false);
   });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useScreenReaderFocus } from '@/hooks/ui/useScreenReaderFocus';
 import { useServices } from '@/hooks/useServices';
 
 import { BottomSheet } from './BottomSheet';
@@ -21,6 +23,7 @@ export function PermissionSheet({
   ...content
 }: PermissionSheetProps): ReactElement {
   const { crashReporter, systemSettings } = useServices();
+  const focusMessage = useScreenReaderFocus();
 
   function openSettings(): void {
     onClose();
@@ -41,7 +44,9 @@ export function PermissionSheet({
       onClose={onClose}
       footer={buttons}
     >
-      <IconMessage {...content} />
+      <View accessible onLayout={focusMessage}>
+        <IconMessage {...content} />
+      </View>
     </BottomSheet>
   );
 }

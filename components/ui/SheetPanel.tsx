@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useAndroidBack } from '@/hooks/device/useAndroidBack';
+import { useScreenReaderFocus } from '@/hooks/ui/useScreenReaderFocus';
 
 import { AppText } from './AppText';
 import { useSheetDrag } from './useSheetDrag';
@@ -45,6 +46,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useSheetDrag(onClose);
+  const focusTitle = useScreenReaderFocus();
   useAndroidBack(onClose);
   // On a small phone the input needs the space of the subtitle and the backdrop while typing.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -75,7 +77,7 @@ export function SheetPanel({
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
               {!hidesTitle && (
-                <AppText role="heading" variant="heading" numberOfLines={3}>
+                <AppText role="heading" variant="heading" numberOfLines={3} onLayout={focusTitle}>
                   {title}
                 </AppText>
               )}
