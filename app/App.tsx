@@ -1,24 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
-import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { usePreferences } from '@/hooks/account/usePreferences';
 import { useAppFonts } from '@/hooks/ui/useAppFonts';
 import type { Services } from '@/services/Services';
 
 import { AppNavigation } from './navigation/AppNavigation';
+import { PreferredThemeProvider } from './PreferredThemeProvider';
 import { StartupErrorScreen } from './screens/StartupErrorScreen';
 import { SplashGate } from './SplashGate';
-
-function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const { preferences } = usePreferences();
-  return <ThemeProvider appearance={preferences.appearance}>{children}</ThemeProvider>;
-}
 
 export function App({ services }: { services: Services }): ReactElement {
   // Called above ServicesProvider, so that the fonts load while the database opens.

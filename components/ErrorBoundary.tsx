@@ -1,32 +1,9 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Component, type ReactNode } from 'react';
 
 import type { CrashReporter } from '@/services/device/crashReporter';
 
 import { EmptyState } from './ui/EmptyState';
-import { Screen } from './ui/Screen';
-
-function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <Screen>
-      <ScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
-        ]}
-      >
-        <EmptyState
-          icon="construct-outline"
-          title="Snagline hit a problem"
-          message="Your tickets and unsent changes are safe on this phone."
-          action={{ label: 'Restart Snagline', onPress: onRestart }}
-        />
-      </ScrollView>
-    </Screen>
-  );
-}
+import { MessageScreen } from './ui/MessageScreen';
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
@@ -50,12 +27,18 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   override render(): ReactNode {
-    return this.state.hasError ? (
-      <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <MessageScreen>
+        <EmptyState
+          icon="construct-outline"
+          title="Snagline hit a problem"
+          message="Your tickets and unsent changes are safe on this phone."
+          action={{ label: 'Restart Snagline', onPress: () => this.setState({ hasError: false }) }}
+        />
+      </MessageScreen>
     );
   }
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

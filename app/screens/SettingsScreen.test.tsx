@@ -87,6 +87,15 @@ describe('phone preferences', () => {
 
     expect(screen.getByText('Data saver')).toHaveStyle({ color: themes.light.colors.text });
   });
+
+  it('applies the appearance to the system’s views', async () => {
+    const { services } = await openSettings();
+
+    await pressButton('Appearance');
+    await pressControl('radio', 'Light');
+
+    expect(services.systemSettings.setAppearance).toHaveBeenLastCalledWith('light');
+  });
 });
 
 describe('sign out', () => {

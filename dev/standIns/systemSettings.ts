@@ -4,5 +4,9 @@ import type { SystemSettings } from '@/services/device/systemSettings';
 export function createBrowserSystemSettings(): SystemSettings {
   return {
     openSettings: async () => window.alert('On a phone, this opens Snagline’s system settings.'),
+    setAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
   };
 }
