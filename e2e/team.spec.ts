@@ -54,7 +54,7 @@ test('removing a member signs them out and shows a new invite code', async ({ pa
   await pressSheetButton(page, 'Remove from team');
   await pressSheetButton(page, 'Remove');
 
-  await expect(page.getByText('Harbour Works · 1 member')).toBeVisible();
+  await expect(page.getByText('1 member · Harbour Works')).toBeVisible();
   await expect(page.getByText(previousCode)).toBeHidden();
   await expect(page.getByText(await fetchInviteCode(supervisor))).toBeVisible();
   await memberPage.reload();
@@ -72,8 +72,9 @@ test('replacing the invite code shows the new one', async ({ page }) => {
 });
 
 test('member search ignores case and accents', async ({ page }) => {
+  await page.getByRole('button', { name: 'Search members' }).click();
   await page.getByRole('searchbox').fill('ZOE ');
 
-  await expect(page.getByText('Harbour Works · 1 result')).toBeVisible();
+  await expect(page.getByText('1 result · Harbour Works')).toBeVisible();
   await expect(getMemberRow(page, member)).toBeVisible();
 });

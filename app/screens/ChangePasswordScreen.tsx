@@ -7,12 +7,12 @@ import {
   getNextKeyProps,
   NEW_PASSWORD_INPUT,
 } from '@/components/account/inputProps';
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/contexts/ToastContext';
 import { validateNewPassword } from '@/domain/accountValidation';
 import { useAccountActions } from '@/hooks/account/useAccountActions';
@@ -35,7 +35,7 @@ export function ChangePasswordScreen({
   return (
     <Screen>
       <ScreenHeader title="Change password" onBack={navigation.goBack} />
-      <FormScroll>
+      <FormScroll footer={<SubmitButton label="Save password" {...submission} />}>
         <OfflineBanner message="Changing your password needs a connection." />
         <FormTextField
           control={form.control}
@@ -55,7 +55,6 @@ export function ChangePasswordScreen({
           enterKeyHint="go"
           onSubmitEditing={submission.submitForm}
         />
-        <SubmitButton label="Save password" {...submission} />
       </FormScroll>
     </Screen>
   );

@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { FormCodeField } from '@/components/account/FormCodeField';
 import { EMAIL_INPUT, getNextKeyProps, NEW_PASSWORD_INPUT } from '@/components/account/inputProps';
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { Banner } from '@/components/ui/Banner';
-import { CodeField } from '@/components/ui/CodeField';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/contexts/ToastContext';
-import {
-  RESET_CODE_LENGTH,
-  validateCode,
-  validateEmail,
-  validateNewPassword,
-} from '@/domain/accountValidation';
+import { RESET_CODE_LENGTH, validateEmail, validateNewPassword } from '@/domain/accountValidation';
 import { useSession } from '@/hooks/account/useSession';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
@@ -38,7 +33,7 @@ export function ForgotPasswordScreen({
   return (
     <Screen>
       <ScreenHeader title="Reset password" onBack={navigation.goBack} />
-      <FormScroll>
+      <FormScroll footer={<SubmitButton label="Save password" {...submission} />}>
         <Banner
           tone="info"
           icon="key"
@@ -52,22 +47,13 @@ export function ForgotPasswordScreen({
           {...EMAIL_INPUT}
           {...getNextKeyProps(() => form.setFocus('resetCode'))}
         />
-        <Controller
+        <FormCodeField
           control={form.control}
           name="resetCode"
-          rules={{ validate: (code) => validateCode(code, RESET_CODE_LENGTH) }}
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <CodeField
-              ref={ref}
-              label="Reset code"
-              hint="A code works once, within an hour."
-              length={RESET_CODE_LENGTH}
-              value={value}
-              error={fieldState.error?.message}
-              onChangeText={onChange}
-              {...getNextKeyProps(() => form.setFocus('newPassword'))}
-            />
-          )}
+          label="Reset code"
+          hint="A code works once, within an hour."
+          length={RESET_CODE_LENGTH}
+          {...getNextKeyProps(() => form.setFocus('newPassword'))}
         />
         <FormTextField
           control={form.control}
@@ -78,7 +64,6 @@ export function ForgotPasswordScreen({
           enterKeyHint="go"
           onSubmitEditing={submission.submitForm}
         />
-        <SubmitButton label="Save password" {...submission} />
       </FormScroll>
     </Screen>
   );

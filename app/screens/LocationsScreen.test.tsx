@@ -55,7 +55,7 @@ it('keeps pasted text when its sheet is dismissed', async () => {
   await pressButton('Dismiss');
   await pressButton('Add locations');
 
-  expect(screen.getByLabelText('One location per line').props.value).toBe('Roof\nYard');
+  expect(screen.getByLabelText('One location per line')).toHaveDisplayValue('Roof\nYard');
 });
 
 it('deletes the selection after a confirmation', async () => {

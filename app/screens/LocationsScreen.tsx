@@ -83,7 +83,9 @@ export function LocationsScreen({ navigation }: RootScreenProps<'Locations'>): R
           />
         }
       >
-        <SearchField label="Search locations" value={searchText} onChangeText={setSearchText} />
+        {locations?.length !== 0 && (
+          <SearchField label="Search locations" value={searchText} onChangeText={setSearchText} />
+        )}
       </ScreenHeader>
       <FlashList
         ref={listRef}

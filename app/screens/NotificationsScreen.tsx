@@ -35,6 +35,12 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
     [markRead, navigation],
   );
 
+  function handleMarkAllRead(): void {
+    markAllRead().catch((error: unknown) =>
+      showToast(`Not marked as read. ${getErrorMessage(error)}`, 'error'),
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -47,11 +53,7 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
               icon="checkmark-done"
               label="Mark all as read"
               disabled={!isOnline}
-              onPress={() =>
-                void markAllRead().catch((error: unknown) =>
-                  showToast(getErrorMessage(error), 'error'),
-                )
-              }
+              onPress={handleMarkAllRead}
             />
           )
         }

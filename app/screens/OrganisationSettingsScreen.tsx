@@ -62,5 +62,5 @@ export function OrganisationSettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.gutter },
 });

@@ -86,12 +86,26 @@ describe('member list', () => {
 
   it('offers to clear a search without matches', async () => {
     await openTeam();
+    await pressButton('Search members');
     serveMembers([]);
     await fillFields({ 'Search name or e-mail': 'nobody' });
 
     await pressButton('Show everyone');
 
     expect(screen.getByLabelText('Search name or e-mail')).toHaveDisplayValue('');
+  });
+
+  it('lists everyone again when the search is closed', async () => {
+    await openTeam();
+    await pressButton('Search members');
+    serveMembers([]);
+    await fillFields({ 'Search name or e-mail': 'nobody' });
+    await screen.findByText('No members match');
+    serveMembers([reporter]);
+
+    await pressButton('Close search');
+
+    expect(await screen.findByText('Lee Tran')).toBeVisible();
   });
 
   it('retries after a failed load', async () => {

@@ -1,68 +1,58 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { MemberActions, type MemberStep } from '@/components/team/MemberActions';
 import { MemberListStatus } from '@/components/team/MemberListStatus';
 import { MemberRow } from '@/components/team/MemberRow';
+import { TeamHeader } from '@/components/team/TeamHeader';
 import { TeamListHeader } from '@/components/team/TeamListHeader';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useMembers } from '@/hooks/organisation/useMembers';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
-import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
 import type { Member } from '@/types/models';
 
-const SEARCH_DEBOUNCE_MS = 250;
+/** Another supervisor may have replaced the invite code since it was cached. */
+const ORGANISATION_STALE_TIME_MS = 0;
 
 export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
   const user = useCurrentUser();
   const paddingBottom = useTabBarInset();
   const [searchText, setSearchText] = useState('');
   const [memberStep, setMemberStep] = useState<MemberStep>();
-  const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const organisationQuery = useOrganisation();
-  const membersQuery = useMembers(q);
+  const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const organisationQuery = useOrganisation(ORGANISATION_STALE_TIME_MS);
+  const membersQuery = useMembers(searchQuery);
   const pages = membersQuery.data?.pages;
   const members = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const countLabel = pages?.[0] && formatCount(pages[0].totalCount, q ? 'result' : 'member');
+  const countLabel =
+    pages?.[0] && formatCount(pages[0].totalCount, searchQuery ? 'result' : 'member');
 
   const openMemberMenu = useCallback(
     (member: Member) => setMemberStep({ name: 'menu', member }),
     [],
   );
 
-  // Another supervisor may have replaced the invite code since it was cached.
-  const { refetch: refetchOrganisation } = organisationQuery;
-  useEffect(() => {
-    void refetchOrganisation({ cancelRefetch: false });
-  }, [refetchOrganisation]);
-
   const { isRefreshing, refresh: refreshTeam } = useManualRefresh(() =>
-    Promise.all([refetchOrganisation(), membersQuery.refetch()]),
+    Promise.all([organisationQuery.refetch(), membersQuery.refetch()]),
   );
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Team"
-        subtitle={[organisationQuery.data?.name, countLabel].filter(Boolean).join(' · ')}
+      <TeamHeader
+        subtitle={[countLabel, organisationQuery.data?.name].filter(Boolean).join(' · ')}
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
         onBack={navigation.goBack}
-      >
-        <SearchField
-          label="Search name or e-mail"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </ScreenHeader>
+      />
       <FlashList
         data={members}
         keyExtractor={(member) => member.id}
@@ -78,7 +68,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
         ListHeaderComponent={
           <TeamListHeader
             organisation={organisationQuery.data}
-            isSearching={q !== ''}
+            isSearching={searchQuery !== ''}
             error={membersQuery.isRefetchError ? membersQuery.error : organisationQuery.error}
             onRetry={refreshTeam}
           />

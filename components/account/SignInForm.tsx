@@ -4,13 +4,14 @@ import type { UseFormReturn } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { spacing } from '@/constants/theme';
 import { validateEmail } from '@/domain/accountValidation';
 import { useSession } from '@/hooks/account/useSession';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { SignInInput } from '@/types/models';
 
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, getNextKeyProps } from './inputProps';
-import { SubmitButton } from './SubmitButton';
 
 interface SignInFormProps {
   form: UseFormReturn<SignInInput>;
@@ -45,7 +46,7 @@ export function SignInForm({ form, onForgotPassword }: SignInFormProps): ReactEl
         enterKeyHint="go"
         onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton label="Sign in" {...submission} />
+      <SubmitButton label="Sign in" style={{ marginTop: spacing.sm }} {...submission} />
       <Button
         variant="ghost"
         size="small"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { CodeField } from '@/components/ui/CodeField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { spacing } from '@/constants/theme';
 import {
   INVITE_CODE_LENGTH,
-  validateCode,
   validateDisplayName,
   validateEmail,
   validateNewPassword,
@@ -16,8 +16,8 @@ import { useSession } from '@/hooks/account/useSession';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import type { SignUpInput } from '@/types/models';
 
+import { FormCodeField } from './FormCodeField';
 import { DISPLAY_NAME_INPUT, EMAIL_INPUT, getNextKeyProps, NEW_PASSWORD_INPUT } from './inputProps';
-import { SubmitButton } from './SubmitButton';
 
 const ORGANISATION_OPTIONS = [
   { value: 'inviteCode', label: 'Join an organisation' },
@@ -77,23 +77,14 @@ export function SignUpForm({ form }: { form: UseFormReturn<SignUpValues> }): Rea
         onChange={(field) => setValue('organisationField', field)}
       />
       {organisationField === 'inviteCode' ? (
-        <Controller
+        <FormCodeField
           control={control}
           name="inviteCode"
-          rules={{ validate: (code) => validateCode(code, INVITE_CODE_LENGTH) }}
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <CodeField
-              ref={ref}
-              label="Invite code"
-              hint="Your supervisor has it on the Team screen."
-              length={INVITE_CODE_LENGTH}
-              value={value}
-              error={fieldState.error?.message}
-              onChangeText={onChange}
-              enterKeyHint="go"
-              onSubmitEditing={submission.submitForm}
-            />
-          )}
+          label="Invite code"
+          hint="Your supervisor has it on the Team screen."
+          length={INVITE_CODE_LENGTH}
+          enterKeyHint="go"
+          onSubmitEditing={submission.submitForm}
         />
       ) : (
         <FormTextField
@@ -108,7 +99,7 @@ export function SignUpForm({ form }: { form: UseFormReturn<SignUpValues> }): Rea
           onSubmitEditing={submission.submitForm}
         />
       )}
-      <SubmitButton label="Create account" {...submission} />
+      <SubmitButton label="Create account" style={{ marginTop: spacing.sm }} {...submission} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/contexts/ToastContext';
 import { formatCount } from '@/domain/labels';
 import { useLocationActions } from '@/hooks/locations/useLocationActions';

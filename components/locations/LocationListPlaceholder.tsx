@@ -37,6 +37,7 @@ export function LocationListPlaceholder({
       <EmptyState
         icon="search-outline"
         title="No locations match"
+        message="Try fewer or shorter words."
         action={{ label: 'Show all locations', onPress: onClearSearch }}
       />
     );

@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Offsets the ghost button's padding.
     marginVertical: -spacing.sm,
+    marginRight: -spacing.sm,
   },
 });

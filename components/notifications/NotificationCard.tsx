@@ -39,7 +39,10 @@ export const NotificationCard = memo(function NotificationCard({
     >
       <IconTile {...getNotificationAppearance(notification)} size={40} />
       <View style={styles.texts}>
-        <AppText weight={read ? 'regular' : 'bold'}>{description}</AppText>
+        <View style={styles.heading}>
+          <AppText weight={read ? 'regular' : 'bold'}>{description}</AppText>
+          {!read && <View style={styles.unreadDot} />}
+        </View>
         <AppText variant="caption" color={read ? 'textSecondary' : 'text'} numberOfLines={2}>
           {ticketName}
         </AppText>
@@ -50,7 +53,6 @@ export const NotificationCard = memo(function NotificationCard({
           {(priority === 'urgent' || priority === 'high') && <PriorityLabel priority={priority} />}
         </View>
       </View>
-      {!read && <View style={styles.unreadDot} />}
     </Card>
   );
 });
@@ -58,6 +60,7 @@ export const NotificationCard = memo(function NotificationCard({
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', gap: spacing.md, padding: 14, marginBottom: spacing.md },
   texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   unreadDot: {
     width: 8,

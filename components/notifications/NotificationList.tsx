@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { RefreshErrorBanner } from '@/components/ui/RefreshErrorBanner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { groupByDay, type NotificationListRow } from '@/domain/notifications';
@@ -33,8 +34,10 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
     useNotifications();
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const bottomInset = useTabBarInset();
+  const paddingBottom = useTabBarInset();
   const { isRefreshing, refresh } = useManualRefresh(refetch);
+  const listRef = useRef<FlashListRef<NotificationListRow>>(null);
+  useScrollToTop(listRef);
   const rows = useMemo(
     () => groupByDay(data?.pages.flatMap((page) => page.items) ?? [], nowMs),
     [data, nowMs],
@@ -85,24 +88,24 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
       // The default would keep the old first row in view and hide a new notification above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       onEndReached={hasNextPage && !error ? loadNextPage : undefined}
       ListHeaderComponent={
         <View style={styles.notices}>
           <OfflineBanner message="Connect to get new notifications or mark all as read." />
-          {isOnline && data && error && (
-            <Banner
-              tone="error"
+          {data && (
+            <RefreshErrorBanner
               title="Couldn’t update notifications"
-              message={getErrorMessage(error)}
-              action={{ label: 'Retry', onPress: refresh }}
+              error={error}
+              onRetry={refresh}
             />
           )}
           <NotificationPermissionNotice />
@@ -126,5 +129,5 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   notices: { gap: spacing.sm, paddingTop: spacing.md },
-  day: { paddingTop: spacing.sm, paddingBottom: 10 },
+  day: { paddingTop: spacing.md, paddingBottom: 10 },
 });

@@ -16,11 +16,10 @@ async function renderDenial() {
 
 it('links to the system settings after a denial', async () => {
   const { systemSettings } = await renderDenial();
-  const openSettings = jest.spyOn(systemSettings, 'openSettings');
 
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
-  expect(openSettings).toHaveBeenCalled();
+  expect(systemSettings.openSettings).toHaveBeenCalled();
 });
 
 it('disappears when the user returns with the permission granted', async () => {

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { spacing } from '@/constants/theme';
+import { Banner } from '@/components/ui/Banner';
 import { usePreferences } from '@/hooks/account/usePreferences';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
@@ -21,30 +15,13 @@ export function NotificationPrompt(): ReactElement | null {
     return null;
   }
   return (
-    <Card highlighted style={styles.card}>
-      <View style={styles.reason}>
-        <IconTile icon="notifications" size={40} />
-        <View style={styles.texts}>
-          <AppText weight="semibold">Turn on notifications</AppText>
-          <AppText variant="caption" color="textSecondary">
-            Know at once when a ticket changes.
-          </AppText>
-        </View>
-      </View>
-      <ButtonRow>
-        <Button variant="ghost" size="small" label="Later" onPress={dismissPrompt} />
-        <Button
-          size="small"
-          label="Turn on"
-          onPress={() => void requestPermission().finally(dismissPrompt)}
-        />
-      </ButtonRow>
-    </Card>
+    <Banner
+      tone="info"
+      icon="notifications"
+      title="Turn on notifications"
+      message="Know at once when a ticket changes."
+      action={{ label: 'Turn on', onPress: () => void requestPermission().finally(dismissPrompt) }}
+      dismissAction={{ label: 'Later', onPress: dismissPrompt }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});

@@ -6,14 +6,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Organisation } from '@/types/models';
 
-import { SectionNote } from './SectionNote';
 import { TextSettingSheet, type TextSettingName } from './TextSettingSheet';
 
 export function DetailsSection({ organisation }: { organisation: Organisation }): ReactElement {
   const isOnline = useIsOnline();
   const [editedSetting, setEditedSetting] = useState<TextSettingName>();
   return (
-    <SettingsSection title="Details">
+    <SettingsSection
+      title="Details"
+      note="When an urgent ticket can’t be sent, its reporter gets a button to call this number."
+    >
       <ListGroup>
         <ListRow
           title="Name"
@@ -31,9 +33,6 @@ export function DetailsSection({ organisation }: { organisation: Organisation })
           onPress={isOnline ? () => setEditedSetting('emergencyNumber') : undefined}
         />
       </ListGroup>
-      <SectionNote>
-        When an urgent ticket can’t be sent, its reporter gets a button to call this number.
-      </SectionNote>
       {editedSetting && (
         <TextSettingSheet
           name={editedSetting}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/contexts/ToastContext';
 import { PRIORITY_LABELS } from '@/domain/labels';
 import {

@@ -9,7 +9,6 @@ import { formatTarget } from '@/domain/tickets/resolutionTargets';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import type { Organisation, Priority } from '@/types/models';
 
-import { SectionNote } from './SectionNote';
 import { TargetSheet } from './TargetSheet';
 
 const DESCENDING_PRIORITIES = [...PRIORITIES].reverse();
@@ -18,7 +17,10 @@ export function TargetsSection({ organisation }: { organisation: Organisation })
   const isOnline = useIsOnline();
   const [editedPriority, setEditedPriority] = useState<Priority>();
   return (
-    <SettingsSection title="Resolution targets">
+    <SettingsSection
+      title="Resolution targets"
+      note="A ticket is overdue if it isn’t resolved this long after it arrives. Nights and weekends count."
+    >
       <ListGroup>
         {DESCENDING_PRIORITIES.map((priority) => (
           <ListRow
@@ -32,10 +34,6 @@ export function TargetsSection({ organisation }: { organisation: Organisation })
           />
         ))}
       </ListGroup>
-      <SectionNote>
-        A ticket is overdue if it isn’t resolved this long after it arrives. Nights and weekends
-        count.
-      </SectionNote>
       {editedPriority && (
         <TargetSheet
           priority={editedPriority}

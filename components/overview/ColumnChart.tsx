@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
-import { spacing } from '@/constants/theme';
+import { spacing, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { getAxisMaximum, type ChartColumn } from '@/domain/overview';
 
-import { useSeriesStyles } from './seriesStyles';
+/** A column always has its reported bar first, so color is not the only difference. */
+export const SERIES_COLORS = { reported: 'open', resolved: 'resolvedBar' } as const;
 
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
@@ -20,13 +22,13 @@ const AXIS_TEXT_PROPS = {
 } as const;
 
 export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactElement {
-  const seriesStyles = useSeriesStyles();
+  const { colors } = useTheme();
   const axisMaximum = getAxisMaximum(columns);
   const ticks = [axisMaximum, axisMaximum / 2, 0];
 
-  function renderBar(count: number, seriesStyle: ViewStyle): ReactElement {
-    const height = Math.max(MIN_BAR_HEIGHT, (count / axisMaximum) * PLOT_HEIGHT);
-    return <View style={[styles.bar, count > 0 && [seriesStyle, { height }]]} />;
+  function renderBar(count: number, color: ColorName): ReactElement {
+    const height = count === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (count / axisMaximum) * PLOT_HEIGHT);
+    return <View style={[styles.bar, { height, backgroundColor: colors[color] }]} />;
   }
 
   return (
@@ -47,8 +49,8 @@ export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactEleme
         {columns.map(({ label, description, reportedCount, resolvedCount }) => (
           <View key={label} accessible role="img" aria-label={description} style={styles.column}>
             <View style={styles.bars}>
-              {renderBar(reportedCount, seriesStyles.reported)}
-              {renderBar(resolvedCount, seriesStyles.resolved)}
+              {renderBar(reportedCount, SERIES_COLORS.reported)}
+              {renderBar(resolvedCount, SERIES_COLORS.resolved)}
             </View>
             <AppText align="center" {...AXIS_TEXT_PROPS}>
               {label.replace(' ', '\n')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { sizes, spacing, type ColorName } from '@/constants/theme';
 import type { TicketFilters } from '@/domain/tickets/ticketFilters';
+import { useScaledWidth } from '@/hooks/ui/useScaledWidth';
 import type { Statistics } from '@/types/models';
 
 interface CountCard {
@@ -52,7 +52,7 @@ const COUNT_CARDS: CountCard[] = [
 
 export function CountCards({ statistics }: { statistics: Statistics }): ReactElement {
   const navigation = useNavigation();
-  const isNarrow = useSafeAreaFrame().width < sizes.narrowScreen;
+  const isNarrow = useScaledWidth() < sizes.narrowScreen;
   return (
     <View style={styles.grid}>
       {COUNT_CARDS.map(({ field, title, icon, color, filters }) => (

@@ -2,26 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { buildChartColumns, DAYS_PER_COLUMN, sumDays, type DayCount } from '@/domain/overview';
 import { formatDuration } from '@/domain/timeFormats';
 import type { Statistics } from '@/types/models';
 
-import { ColumnChart } from './ColumnChart';
-import { useSeriesStyles } from './seriesStyles';
+import { ColumnChart, SERIES_COLORS } from './ColumnChart';
 import { StatisticsCard } from './StatisticsCard';
 
-function LegendItem({
-  series,
-  count,
-}: {
-  series: 'reported' | 'resolved';
+const TITLE = 'Reported and resolved';
+
+interface LegendItemProps {
+  series: keyof typeof SERIES_COLORS;
   count: number;
-}): ReactElement {
-  const seriesStyles = useSeriesStyles();
+}
+
+function LegendItem({ series, count }: LegendItemProps): ReactElement {
+  const backgroundColor = useTheme().colors[SERIES_COLORS[series]];
   return (
     <View style={styles.legendItem}>
-      <View style={[styles.swatch, seriesStyles[series]]} />
+      <View style={[styles.swatch, { backgroundColor }]} />
       <AppText variant="caption" color="textSecondary">
         {count} {series}
       </AppText>
@@ -37,13 +38,17 @@ interface TrendCardProps {
 export function TrendCard({ statistics, dayCount }: TrendCardProps): ReactElement {
   const { days, medianResolutionSeconds } = statistics;
   const { reportedCount, resolvedCount } = sumDays(days);
+  if (reportedCount + resolvedCount === 0) {
+    return <StatisticsCard title={TITLE} subtitle={`No activity in the last ${dayCount} days`} />;
+  }
+
   const subtitle =
     medianResolutionSeconds === undefined
       ? `Nothing resolved in the last ${dayCount} days`
       : `Typical time to resolve: ${formatDuration(medianResolutionSeconds * 1000)}`;
 
   return (
-    <StatisticsCard title="Reported and resolved" subtitle={subtitle}>
+    <StatisticsCard title={TITLE} subtitle={subtitle}>
       <ColumnChart columns={buildChartColumns(days, dayCount)} />
       <View style={styles.legend}>
         <LegendItem series="reported" count={reportedCount} />
@@ -61,5 +66,5 @@ export function TrendCard({ statistics, dayCount }: TrendCardProps): ReactElemen
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 11, height: 11, borderRadius: 3 },
+  swatch: { width: 10, height: 10, borderRadius: radius.full },
 });

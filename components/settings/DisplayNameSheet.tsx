@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DISPLAY_NAME_INPUT } from '@/components/account/inputProps';
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/contexts/ToastContext';
 import { validateDisplayName } from '@/domain/accountValidation';
 import { useAccountActions } from '@/hooks/account/useAccountActions';

@@ -46,9 +46,10 @@ export function MemberListStatus({
   if (query.data.pages[0]?.totalCount === 0) {
     return (
       <EmptyState
-        icon="search"
+        icon="search-outline"
         title="No members match"
-        secondaryAction={{ label: 'Show everyone', onPress: onClearSearch }}
+        message="Try another name or e-mail address."
+        action={{ label: 'Show everyone', onPress: onClearSearch }}
       />
     );
   }

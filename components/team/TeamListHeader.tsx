@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { RefreshErrorBanner } from '@/components/ui/RefreshErrorBanner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { getErrorMessage } from '@/services/api/errors';
 import type { Organisation } from '@/types/models';
 
 import { InviteCard } from './InviteCard';
@@ -25,22 +23,14 @@ export function TeamListHeader({
   error,
   onRetry,
 }: TeamListHeaderProps): ReactElement {
-  const isOnline = useIsOnline();
   return (
     <View style={styles.header}>
       <OfflineBanner message="Searching or changing the team needs a connection." />
-      {isOnline && error && (
-        <Banner
-          tone="error"
-          title="Couldn’t refresh the team"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: onRetry }}
-        />
-      )}
+      <RefreshErrorBanner title="Couldn’t update the team" error={error} onRetry={onRetry} />
       {!isSearching && !!organisation?.inviteCode && (
         <InviteCard organisationName={organisation.name} inviteCode={organisation.inviteCode} />
       )}
-      <SectionLabel>Members</SectionLabel>
+      {!isSearching && <SectionLabel>Members</SectionLabel>}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 /** The action moves to a second row when it would leave less than this for the icon and text. */
@@ -27,6 +28,8 @@ interface BannerProps {
   message: string;
   /** A button inside the banner. Do not combine with `onPress`. */
   action?: ButtonAction;
+  /** A close button after `action`. */
+  dismissAction?: ButtonAction;
   /** Makes the whole banner a button. */
   onPress?: () => void;
 }
@@ -37,12 +40,17 @@ export function Banner({
   title,
   message,
   action,
+  dismissAction,
   onPress,
 }: BannerProps): ReactElement {
   const { tints } = useTheme();
   const { fontScale } = useWindowDimensions();
   const color = tone === 'info' ? 'accent' : tone;
-  const bannerStyle = [styles.banner, { backgroundColor: tints[color] }];
+  const bannerStyle = [
+    styles.banner,
+    dismissAction && styles.dismissible,
+    { backgroundColor: tints[color] },
+  ];
 
   useEffect(() => {
     if (tone === 'error') {
@@ -75,7 +83,12 @@ export function Banner({
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={bannerStyle}>
       {content}
-      {action && <Button variant="outline" size="small" {...action} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button variant="outline" size="small" {...action} />
+          {dismissAction && <IconButton icon="close" {...dismissAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -100,4 +113,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  dismissible: { paddingRight: 0 },
 });

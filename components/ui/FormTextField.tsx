@@ -8,7 +8,7 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
+export type FormTextFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
   UseControllerProps<Values, Name>,
   'control' | 'name' | 'rules'
 > &

@@ -17,6 +17,7 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   variant?: 'header' | 'surface';
+  autoFocus?: boolean;
 }
 
 export function SearchField({
@@ -25,6 +26,7 @@ export function SearchField({
   value,
   onChangeText,
   variant = 'header',
+  autoFocus,
 }: SearchFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
@@ -46,6 +48,7 @@ export function SearchField({
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="search"
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={1.5}

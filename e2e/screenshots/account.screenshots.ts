@@ -2,14 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
-import { selectSystemAppearance } from '../support/appearance';
+import { createSupervisor } from '../support/api';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { enlargeText } from '../support/largeText';
 import { signOut } from '../support/navigation';
 import { signIn, submitSignIn } from '../support/session';
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page, SAMPLE_LOGINS.reporter);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.reporter);
   await signOut(page);
 });
 
@@ -24,6 +25,18 @@ test('sign in', async ({ page, context }) => {
   await submitSignIn(page, SAMPLE_LOGINS.technician);
   await expect(page.getByText('No connection')).toBeVisible();
   await captureState(page, 'sign-in-offline');
+});
+
+test('ended session', async ({ page }) => {
+  const account = await createSupervisor();
+  await signIn(page, account);
+  await account.api.put('/me/password', {
+    currentPassword: account.password,
+    newPassword: 'boiler room 42',
+  });
+  await page.reload();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await captureState(page, 'sign-in-ended-session');
 });
 
 test('invalid sign up', async ({ page }) => {
@@ -41,6 +54,9 @@ test('sign up', async ({ page }) => {
   await page.getByLabel('Password').fill('boiler room 42');
   await page.getByLabel('Invite code').fill('K7M4Q');
   await captureState(page, 'sign-up');
+
+  await enlargeText(page);
+  await captureState(page, 'sign-up-large-text');
 });
 
 test('forgot password', async ({ page }) => {

@@ -3,19 +3,17 @@ import { expect, test } from '@playwright/test';
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { createSupervisor } from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { pressSheetButton } from '../support/navigation';
 import { openLocations, printAllLabels, scanPicture } from '../support/organisation';
 import { setPermission } from '../support/permissions';
 import { failRequests, stallRequests } from '../support/routes';
-import { signIn } from '../support/session';
 import { getButton, getTextbox, openTicketForm } from '../support/tickets';
 
 test.describe('sample organisation', () => {
   test.beforeEach(async ({ page }) => {
-    await signIn(page, SAMPLE_LOGINS.supervisor);
-    await selectSystemAppearance(page);
+    await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   });
 
   test('list', async ({ page, context }) => {
@@ -61,7 +59,7 @@ test('label sheet', async ({ page }) => {
   const names = ['R&D <Lab> "Süd"', 'M'.repeat(40), 'M'.repeat(120), ...rooms];
   const supervisor = await createSupervisor();
   await supervisor.api.post('/locations', { text: names.join('\n') });
-  await signIn(page, supervisor);
+  await signInWithSystemAppearance(page, supervisor);
   await openLocations(page);
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureState(page, 'locations-long-names');
@@ -74,8 +72,7 @@ test('label sheet', async ({ page }) => {
 
 test('camera denied', async ({ page }) => {
   await setPermission(page, 'camera', 'denied');
-  await signIn(page, SAMPLE_LOGINS.reporter);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.reporter);
   await openTicketForm(page);
   await getButton(page, 'Scan a QR label').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
@@ -84,8 +81,7 @@ test('camera denied', async ({ page }) => {
 
 test('error and loading', async ({ page }) => {
   await failRequests(page, '**/locations');
-  await signIn(page, SAMPLE_LOGINS.supervisor);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   await openLocations(page);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureState(page, 'locations-error');
@@ -97,8 +93,7 @@ test('error and loading', async ({ page }) => {
 });
 
 test('new organisation', async ({ page }) => {
-  await signIn(page, await createSupervisor());
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, await createSupervisor());
   await openLocations(page);
   await expect(page.getByText('No locations yet')).toBeVisible();
   await captureState(page, 'locations-empty');

@@ -1,22 +1,18 @@
-import { expect, test, type Page, type Route } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
-import {
-  addEvent,
-  createMember,
-  createSupervisor,
-  createTicket,
-  type TestAccount,
-} from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
+import type { SignInInput } from '@/types/models';
+
+import { addEvent, createMember, createSupervisor, createTicket } from '../support/api';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { openTab } from '../support/navigation';
 import { setPermission } from '../support/permissions';
-import { signIn } from '../support/session';
+import { failRequests, stallRequests } from '../support/routes';
 import { createAssignedTicket, createTeam } from '../support/tickets';
 
-async function openNotifications(page: Page, account: TestAccount) {
-  await signIn(page, account);
-  await selectSystemAppearance(page);
+async function openNotifications(page: Page, credentials: SignInInput) {
+  await signInWithSystemAppearance(page, credentials);
   await openTab(page, 'Notifications');
 }
 
@@ -38,18 +34,28 @@ test('notification list', async ({ page, context }) => {
   await captureState(page, 'notifications-offline');
 });
 
-test('notifications loading, failed and empty', async ({ page }) => {
-  const heldRoutes: Route[] = [];
-  await page.route('**/notifications', (route) => void heldRoutes.push(route));
-  await openNotifications(page, await createSupervisor());
-  await captureState(page, 'notifications-loading');
+for (const [role, credentials] of Object.entries(SAMPLE_LOGINS)) {
+  test(`notifications of a ${role}`, async ({ page }) => {
+    await openNotifications(page, credentials);
+    await expect(page.getByRole('button', { name: /: #/ }).first()).toBeVisible();
+    await captureState(page, `notifications-${role}`);
+  });
+}
 
-  await Promise.all(heldRoutes.map((route) => route.fulfill({ status: 502 })));
+test('error and loading', async ({ page }) => {
+  await failRequests(page, '**/notifications');
+  await openNotifications(page, SAMPLE_LOGINS.reporter);
   await expect(page.getByText('Couldn’t load notifications')).toBeVisible();
   await captureState(page, 'notifications-error');
 
-  await page.unroute('**/notifications');
+  await stallRequests(page, '**/notifications');
   await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading notifications' })).toBeVisible();
+  await captureState(page, 'notifications-loading');
+});
+
+test('no notifications', async ({ page }) => {
+  await openNotifications(page, await createSupervisor());
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await captureState(page, 'notifications-empty');
 });
@@ -69,8 +75,7 @@ test('notification prompt', async ({ page }) => {
   await createTicket(account);
   await setPermission(page, 'notifications', 'undetermined');
 
-  await signIn(page, account);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, account);
   await captureState(page, 'notifications-prompt');
 });
 

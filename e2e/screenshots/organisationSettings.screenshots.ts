@@ -2,17 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { pressSheetButton } from '../support/navigation';
 import { openOrganisationSettings } from '../support/organisation';
 import { failRequests, stallRequests } from '../support/routes';
-import { signIn } from '../support/session';
 import { getButton, getTextbox } from '../support/tickets';
 
 test('settings and their sheets', async ({ page, context }) => {
-  await signIn(page, SAMPLE_LOGINS.supervisor);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   await openOrganisationSettings(page);
   await captureState(page, 'organisation');
 
@@ -34,8 +32,7 @@ test('settings and their sheets', async ({ page, context }) => {
 
 test('error and loading', async ({ page }) => {
   await failRequests(page, '**/organisation');
-  await signIn(page, SAMPLE_LOGINS.supervisor);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   await openOrganisationSettings(page);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureState(page, 'organisation-error');

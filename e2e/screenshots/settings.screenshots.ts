@@ -4,15 +4,20 @@ import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 import type { SignInInput } from '@/types/models';
 
 import { createMember, createSupervisor } from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { enlargeText } from '../support/largeText';
 import { openTab, pressSheetButton } from '../support/navigation';
-import { signIn } from '../support/session';
 
 async function openSettings(page: Page, credentials: SignInInput) {
-  await signIn(page, credentials);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, credentials);
   await openTab(page, 'Settings');
+}
+
+async function scrollToEnd(page: Page) {
+  // The smallest viewport has the largest scroll offset, which a larger one then clamps.
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByText(/^Snagline \d/).evaluate((element) => element.scrollIntoView());
 }
 
 async function captureSheet(page: Page, buttonName: string, stateName: string) {
@@ -31,6 +36,20 @@ test('settings', async ({ page, context }) => {
   await captureState(page, 'settings-offline');
   await captureSheet(page, 'Appearance', 'settings-appearance');
   await captureSheet(page, 'Sign out', 'settings-sign-out');
+});
+
+for (const role of ['reporter', 'supervisor'] as const) {
+  test(`settings of a ${role}`, async ({ page }) => {
+    await openSettings(page, SAMPLE_LOGINS[role]);
+    await scrollToEnd(page);
+    await captureState(page, `settings-${role}`);
+  });
+}
+
+test('settings with large text', async ({ page }) => {
+  await openSettings(page, SAMPLE_LOGINS.technician);
+  await enlargeText(page);
+  await captureState(page, 'settings-large-text');
 });
 
 test('change password', async ({ page }) => {
@@ -59,6 +78,6 @@ test('deletion', async ({ page }) => {
   await page.getByRole('button', { name: 'Request data deletion' }).click();
   await pressSheetButton(page, 'Request deletion');
   await expect(page.getByRole('button', { name: 'Cancel deletion' })).toBeVisible();
-  await page.getByText(/^Snagline \d/).evaluate((element) => element.scrollIntoView());
+  await scrollToEnd(page);
   await captureState(page, 'settings-deletion-pending');
 });

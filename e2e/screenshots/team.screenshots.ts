@@ -3,16 +3,16 @@ import { expect, test } from '@playwright/test';
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { createMember, createSupervisor } from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { enlargeText } from '../support/largeText';
 import { pressSheetButton } from '../support/navigation';
-import { signIn } from '../support/session';
+import { failRequests, stallRequests } from '../support/routes';
 import { getMemberRow, openTeam } from '../support/team';
 
 test.describe('sample organisation', () => {
   test.beforeEach(async ({ page }) => {
-    await signIn(page, SAMPLE_LOGINS.supervisor);
-    await selectSystemAppearance(page);
+    await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   });
 
   test('member list', async ({ page, context }) => {
@@ -20,18 +20,23 @@ test.describe('sample organisation', () => {
     await expect(getMemberRow(page, SAMPLE_LOGINS.technician)).toBeVisible();
     await captureState(page, 'team');
 
+    await page.getByRole('button', { name: 'Search members' }).click();
     await page.getByRole('searchbox').fill('nobody');
     await expect(page.getByText('No members match')).toBeVisible();
     await captureState(page, 'team-no-matches');
 
     await context.setOffline(true);
-    await page.getByRole('button', { name: 'Show everyone' }).click();
+    await page.getByRole('button', { name: 'Close search' }).click();
     await expect(page.getByRole('button', { name: 'Replace invite code' })).toBeDisabled();
     await captureState(page, 'team-offline');
   });
 
   test('member sheets', async ({ page }) => {
     await openTeam(page);
+    await page.getByRole('button', { name: 'Replace invite code' }).click();
+    await captureState(page, 'team-replace-code');
+    await pressSheetButton(page, 'Cancel');
+
     await getMemberRow(page, SAMPLE_LOGINS.technician).click();
     await captureState(page, 'team-member');
 
@@ -41,21 +46,22 @@ test.describe('sample organisation', () => {
     await captureState(page, 'team-reset-code');
   });
 
+  test('large text', async ({ page }) => {
+    await openTeam(page);
+    await expect(getMemberRow(page, SAMPLE_LOGINS.technician)).toBeVisible();
+    await enlargeText(page);
+    await captureState(page, 'team-large-text');
+  });
+
   test('loading', async ({ page }) => {
-    // A route that is never fulfilled keeps the request pending.
-    await page.route('**/members', () => undefined);
+    await stallRequests(page, '**/members');
     await openTeam(page);
     await expect(page.getByRole('progressbar', { name: 'Loading members' })).toBeVisible();
     await captureState(page, 'team-loading');
   });
 
   test('error', async ({ page }) => {
-    await page.route('**/members', (route) =>
-      route.fulfill({
-        status: 503,
-        json: { code: 'unavailable', message: 'Snagline is unavailable. Try again shortly.' },
-      }),
-    );
+    await failRequests(page, '**/members');
     await openTeam(page);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState(page, 'team-error');
@@ -65,8 +71,7 @@ test.describe('sample organisation', () => {
 test('long names', async ({ page }) => {
   const supervisor = await createSupervisor('Maria-Alexandrina Featherstonehaugh de la Cruz');
   const member = await createMember(supervisor, 'technician', 'W'.repeat(80));
-  await signIn(page, supervisor);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, supervisor);
   await openTeam(page);
   await expect(getMemberRow(page, member)).toBeVisible();
   await captureState(page, 'team-long-names');

@@ -10,11 +10,11 @@ export const TEAM_QUERY_KEY = [...MEMBERS_QUERY_KEY, 'team'];
 
 export type MembersQuery = UseInfiniteQueryResult<InfiniteData<MemberPage>>;
 
-export function useMembers(q: string): MembersQuery {
+export function useMembers(searchQuery: string): MembersQuery {
   return useCachedPagedQuery({
-    queryKey: [...TEAM_QUERY_KEY, q],
-    queryFn: (api, cursor) => fetchMembers(api, { q, cursor }),
-    isPersisted: q === '',
+    queryKey: [...TEAM_QUERY_KEY, searchQuery],
+    queryFn: (api, cursor) => fetchMembers(api, { q: searchQuery, cursor }),
+    isPersisted: searchQuery === '',
     staleTime: 0,
   });
 }

@@ -7,12 +7,12 @@ import type { Organisation } from '@/types/models';
 export const ORGANISATION_QUERY_KEY = ['organisation'];
 
 /** Several screens read the organisation, and moving between them should not cost requests. */
-const ORGANISATION_STALE_TIME_MS = 60_000;
+const DEFAULT_STALE_TIME_MS = 60_000;
 
-export function useOrganisation(): UseQueryResult<Organisation> {
+export function useOrganisation(staleTime = DEFAULT_STALE_TIME_MS): UseQueryResult<Organisation> {
   return useCachedQuery({
     queryKey: ORGANISATION_QUERY_KEY,
     queryFn: fetchOrganisation,
-    staleTime: ORGANISATION_STALE_TIME_MS,
+    staleTime,
   });
 }

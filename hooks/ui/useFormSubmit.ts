@@ -5,6 +5,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
@@ -31,6 +32,8 @@ function showRequestError<Values extends FieldValues>(
   const fieldMessages = getFieldMessages(error);
   const invalidNames = Object.keys(form.getValues()).filter((name) => name in fieldMessages);
   if (invalidNames.length === 0) {
+    // The message is under the last field, where the keyboard can cover it.
+    Keyboard.dismiss();
     form.setError('root', { message: getErrorMessage(error) });
   }
   invalidNames.forEach((name, index) => {
