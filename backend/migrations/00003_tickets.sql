@@ -5,6 +5,7 @@ CREATE EXTENSION IF NOT EXISTS btree_gin;
 CREATE TYPE ticket_category AS ENUM
     ('electrical', 'plumbing', 'hvac', 'cleaning', 'security', 'structural', 'it', 'other');
 CREATE TYPE ticket_priority AS ENUM ('low', 'medium', 'high', 'urgent');
+-- The order matters: status <= 'in_progress' selects the active tickets.
 CREATE TYPE ticket_status AS ENUM ('open', 'in_progress', 'resolved', 'closed');
 CREATE TYPE ticket_source AS ENUM ('form', 'ai_chat');
 CREATE TYPE ticket_event_type AS ENUM
@@ -120,7 +121,7 @@ CREATE TABLE attachments (
     created_at    timestamptz NOT NULL
 );
 
-CREATE INDEX attachments_ticket_idx ON attachments (ticket_id, created_at);
+CREATE INDEX attachments_ticket_idx ON attachments (ticket_id, created_at, id);
 CREATE INDEX attachments_uploader_idx ON attachments (uploader_id);
 
 CREATE TABLE notifications (

@@ -39,24 +39,27 @@ type AttachmentDetail struct {
 	CreatedAt    time.Time `json:"created_at"`
 }
 
-// detailColumns reads a whole Detail in one round trip, and so from one snapshot.
+// detailColumns reads a whole Detail in one round trip, and so from one snapshot. Unlike
+// json_agg, ARRAY keeps the order of the index without sorting again.
 const detailColumns = `
 	id, org_id, number, version, title, description, location, category, priority, status, source,
 	reporter_id, assignee_id, created_at, updated_at, due_at, resolved_at, closed_at,
 	(SELECT display_name FROM users WHERE id = tickets.reporter_id) AS reporter_name,
 	(SELECT display_name FROM users WHERE id = tickets.assignee_id) AS assignee_name,
-	(
-		SELECT json_agg(events ORDER BY sequence) FROM (
-			SELECT *,
+	to_json(ARRAY(
+		SELECT events FROM (
+			SELECT id, ticket_id, type, actor_id, assignee_id, from_value, to_value, text, occurred_at, created_at,
 				(SELECT display_name FROM users WHERE id = ticket_events.actor_id) AS actor_name,
 				(SELECT display_name FROM users WHERE id = ticket_events.assignee_id) AS assignee_name
-			FROM ticket_events WHERE ticket_id = tickets.id
+			FROM ticket_events WHERE ticket_id = tickets.id ORDER BY sequence
 		) AS events
-	) AS events,
-	(
-		SELECT json_agg(attachments ORDER BY created_at, id)
-		FROM attachments WHERE ticket_id = tickets.id
-	) AS attachments`
+	)) AS events,
+	to_json(ARRAY(
+		SELECT attachments FROM (
+			SELECT id, ticket_id, kind, storage_key, size_bytes, duration_sec, has_thumbnail, created_at
+			FROM attachments WHERE ticket_id = tickets.id ORDER BY created_at, id
+		) AS attachments
+	)) AS attachments`
 
 // GetDetail returns a ticket that is visible to actor.
 func (s *Service) GetDetail(ctx context.Context, actor account.Actor, ticketID uuid.UUID) (*Detail, error) {

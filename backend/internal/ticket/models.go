@@ -35,7 +35,7 @@ func (t *Ticket) isOpenAndUnassigned() bool {
 }
 
 // Event is a row of the ticket_events table. The JSON names are its column names, because Detail
-// reads events through json_agg.
+// reads events through to_json.
 type Event struct {
 	ID       uuid.UUID `json:"id"`
 	TicketID uuid.UUID `json:"ticket_id"`
