@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { notifyManager } from '@tanstack/react-query';
+
+// By default React Query notifies from a timer, which can fire between two `act` scopes.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
+
 // Each of these mocks ships with its library.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
