@@ -45,6 +45,8 @@ export function useTicket(ticketId: string): TicketResult {
   } = useQuery({
     queryKey: [...TICKET_DETAILS_QUERY_KEY, ticketId],
     queryFn: async () => !isOnServer || (await loader.loadTicket(ticketId)) !== undefined,
+    // The usual result, whose arrival then causes no render.
+    initialData: true,
     enabled: isOnServer && isFocused,
     refetchInterval: isForeground && isOnline ? POLL_INTERVAL_MS : false,
     gcTime: 0,
