@@ -26,7 +26,9 @@ function describeChange(change: TicketChange): string {
     case 'priority_changed':
       return `Set priority to ${PRIORITY_LABELS[change.toValue]}`;
     case 'status_changed':
-      return `Mark as ${STATUS_LABELS[change.toValue]}`;
+      return change.fromValue === 'resolved' && change.toValue === 'in_progress'
+        ? 'Reopen'
+        : `Mark as ${STATUS_LABELS[change.toValue]}`;
   }
 }
 
