@@ -52,7 +52,7 @@ it('filters cached tickets offline', async () => {
   const { api, getTitles, rerender } = await renderList();
   act(() => api.setOnline(false));
 
-  rerender({ scope: 'reported', status: 'resolved' });
+  await act(async () => rerender({ scope: 'reported', status: 'resolved' }));
 
   expect(getTitles()).toEqual(['Broken lamp']);
 });
