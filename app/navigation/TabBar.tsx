@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/components/ui/Icon';
@@ -30,6 +30,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const unreadCount = useUnreadCount();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const paddingHorizontal = useSafeAreaFrame().width <= sizes.narrowScreen ? 6 : spacing.md;
+  // Android's three-button navigation bar fills its inset, so it needs a gap above it.
+  const paddingBottom =
+    Platform.OS === 'android' ? insets.bottom + spacing.sm : Math.max(insets.bottom, spacing.sm);
 
   function selectTab(name: TabName): void {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -55,10 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="navigation"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.container,
-        { paddingHorizontal, paddingBottom: Math.max(insets.bottom, spacing.sm) },
-      ]}
+      style={[styles.container, { paddingHorizontal, paddingBottom }]}
     >
       <LinearGradient
         colors={[applyAlpha(colors.background, 0), colors.background, colors.background]}

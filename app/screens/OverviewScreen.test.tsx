@@ -59,6 +59,19 @@ it('shows the median time to resolve', async () => {
   expect(await screen.findByText('Typical time to resolve: 5 h 20 min')).toBeOnTheScreen();
 });
 
+it('replaces the chart with a message for a period without activity', async () => {
+  const days = buildStatistics(7).days.map((day) => ({
+    ...day,
+    reportedCount: 0,
+    resolvedCount: 0,
+  }));
+  serveStatistics({ days });
+
+  await openOverview();
+
+  expect(await screen.findByText('No activity in the last 7 days')).toBeOnTheScreen();
+});
+
 it('describes each bar to screen readers', async () => {
   await openOverview();
 

@@ -45,6 +45,12 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
     Promise.all([organisationQuery.refetch(), membersQuery.refetch()]),
   );
 
+  function loadNextPage(): void {
+    if (membersQuery.hasNextPage && !membersQuery.isFetchingNextPage) {
+      void membersQuery.fetchNextPage();
+    }
+  }
+
   return (
     <Screen>
       <TeamHeader
@@ -77,11 +83,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
           <MemberListStatus query={membersQuery} onClearSearch={() => setSearchText('')} />
         }
         ListFooterComponentStyle={members.length > 0 && styles.footer}
-        onEndReached={() => {
-          if (membersQuery.hasNextPage && !membersQuery.isFetchingNextPage) {
-            void membersQuery.fetchNextPage();
-          }
-        }}
+        onEndReached={loadNextPage}
         refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshTeam} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { TEST_PASSWORD } from '@/dev/testing/fixtures';
 import { fillFields, pressButton, pressControl } from '@/dev/testing/interactions';
@@ -33,6 +34,16 @@ describe('sign in', () => {
     await pressButton('Sign in');
 
     expect(await screen.findByText('Wrong e-mail or password')).toBeVisible();
+  });
+
+  it('dismisses the keyboard, which would cover the request’s error', async () => {
+    await renderApp({ role: null });
+    await fillFields({ ...CREDENTIALS, Password: 'wrong' });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Sign in');
+
+    await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
   });
 
   it('shows "No connection" when the API is unreachable', async () => {

@@ -43,7 +43,7 @@ export function TargetSheet({ priority, minutes, onClose }: TargetSheetProps): R
     <BottomSheet
       visible
       title={`${PRIORITY_LABELS[priority]} priority`}
-      subtitle="Open and in-progress tickets get a new due date too."
+      subtitle="Unresolved tickets get new due dates too."
       onClose={onClose}
       footer={<SubmitButton label="Save" {...submission} />}
     >

@@ -28,5 +28,5 @@ export function SettingsSection({ title, note, children }: SettingsSectionProps)
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  note: { paddingHorizontal: spacing.xs },
+  note: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });

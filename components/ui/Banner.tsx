@@ -46,11 +46,7 @@ export function Banner({
   const { tints } = useTheme();
   const { fontScale } = useWindowDimensions();
   const color = tone === 'info' ? 'accent' : tone;
-  const bannerStyle = [
-    styles.banner,
-    dismissAction && styles.dismissible,
-    { backgroundColor: tints[color] },
-  ];
+  const bannerStyle = [styles.banner, { backgroundColor: tints[color] }];
 
   useEffect(() => {
     if (tone === 'error') {
@@ -84,7 +80,7 @@ export function Banner({
     <View role={tone === 'error' ? 'alert' : undefined} style={bannerStyle}>
       {content}
       {action && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, dismissAction && styles.dismissibleActions]}>
           <Button variant="outline" size="small" {...action} />
           {dismissAction && <IconButton icon="close" {...dismissAction} />}
         </View>
@@ -114,5 +110,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
-  dismissible: { paddingRight: 0 },
+  // The close button's touch target covers the banner's padding.
+  dismissibleActions: { marginRight: -spacing.md },
 });

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeApi } from '@/dev/testing/FakeApi';
-import { buildTicket } from '@/dev/testing/fixtures';
+import { buildTicket, TEST_PASSWORD } from '@/dev/testing/fixtures';
+import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { buildNotification, serveNotifications } from '@/dev/testing/notificationFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { renderHookWithServices } from '@/dev/testing/renderWithServices';
@@ -136,6 +137,16 @@ describe('a tapped push', () => {
     services.push.launchTicketId = ticket.id;
 
     await renderApp({ services, tickets: [ticket] });
+
+    expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
+  });
+
+  it('is deferred until sign-in', async () => {
+    const { services } = await renderApp({ role: null, tickets: [ticket] });
+    services.push.launchTicketId = ticket.id;
+    await fillFields({ 'E-mail': 'dana@example.com', Password: TEST_PASSWORD });
+
+    await pressButton('Sign in');
 
     expect(await screen.findByText(ticket.description)).toBeOnTheScreen();
   });
