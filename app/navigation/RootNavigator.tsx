@@ -17,6 +17,7 @@ import { WelcomeScreen } from '@/app/screens/WelcomeScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useSession } from '@/hooks/account/useSession';
 
+import { ExternalNavigation } from './ExternalNavigation';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useReportLinks } from './useReportLinks';
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      {user && <ExternalNavigation />}
     </OverlayHost>
   );
 }

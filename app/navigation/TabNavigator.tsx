@@ -8,12 +8,10 @@ import { ConflictToast } from '@/components/sync/ConflictToast';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
-import { useExternalNavigation } from './useExternalNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  useExternalNavigation();
   return (
     <>
       <ConflictToast />

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { StackActions, useNavigation, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -12,21 +11,22 @@ import type { RootStackParamList } from './routes';
 
 /**
  * Opens the ticket of a tapped push, and after a restart, the screen that was waiting for the
- * camera. Call it once, in the first signed-in screen.
+ * camera. It must be a later sibling of the root navigator, whose mount effect overwrites an
+ * earlier navigation.
  */
-export function useExternalNavigation(): void {
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+export function ExternalNavigation(): null {
+  const navigation = useNavigation<NavigationContainerRef<RootStackParamList>>();
   const draftStorage = useDraftStorage();
   const { crashReporter } = useServices();
 
   // `navigate` with a `getId` would move a covered route to the top of the stack, after which
   // react-native-screens stops delivering touches.
   usePush((ticketId) => {
-    const topParams = navigation.getState().routes.at(-1)?.params ?? {};
+    const topParams = navigation.getCurrentRoute()?.params ?? {};
     const isOnTop = 'ticketId' in topParams && topParams.ticketId === ticketId;
     if (!isOnTop) {
       Keyboard.dismiss();
-      navigation.push('TicketDetail', { ticketId });
+      navigation.dispatch(StackActions.push('TicketDetail', { ticketId }));
     }
   });
 
@@ -45,4 +45,6 @@ export function useExternalNavigation(): void {
     }
     openPickerTarget().catch(crashReporter.reportError);
   }, [crashReporter, draftStorage, navigation]);
+
+  return null;
 }
