@@ -30,7 +30,12 @@ export function Field({
           {label}
         </AppText>
         {!!labelDetail && (
-          <AppText variant="caption" weight="medium" color="textSecondary">
+          <AppText
+            variant="caption"
+            weight="medium"
+            color="textSecondary"
+            style={styles.labelDetail}
+          >
             {labelDetail}
           </AppText>
         )}
@@ -56,5 +61,6 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  labelDetail: { flexShrink: 0 },
   errorRow: { flexDirection: 'row', gap: spacing.xs },
 });
