@@ -9,7 +9,7 @@ const AMOUNT_PATTERN = /^(\d+|\d*[.,]\d{1,2})$/;
 export type TargetUnit = keyof typeof MINUTES_PER_UNIT;
 
 /** A resolution target as the user enters it. */
-export interface TargetInput {
+interface TargetInput {
   amount: string;
   unit: TargetUnit;
 }
