@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
@@ -28,7 +28,7 @@ interface AvatarProps {
 }
 
 /** Decorative: the enclosing row supplies the person's name to screen readers. */
-export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
   const { tints } = useTheme();
   const color = getAvatarColor(name);
   const backgroundColor = tints[color];
@@ -51,7 +51,7 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center' },

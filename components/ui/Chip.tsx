@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type ColorName } from '@/constants/theme';
@@ -15,7 +15,7 @@ interface ChipProps {
   variant?: 'tinted' | 'plain';
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   color = 'accent',
   icon,
@@ -33,7 +33,7 @@ export function Chip({
       {trailingIcon && <Icon name={trailingIcon} color={color} size={13} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
