@@ -89,7 +89,7 @@ it('keeps the text of a change that conflicted, and offers no Retry', async () =
 
 it('opens from the offline banner', async () => {
   const { api } = await renderTicketDetail(buildTicket({ status: 'resolved' }));
-  act(() => api.setOnline(false));
+  await act(async () => api.setOnline(false));
   await pressButton('Close ticket');
   await pressButton('Close ticket');
 

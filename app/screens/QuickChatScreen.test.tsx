@@ -132,7 +132,7 @@ describe('QuickChatScreen', () => {
   it('carries unsent text into the form when the phone goes offline', async () => {
     const { api } = await openChat();
     typeMessage(MESSAGE);
-    act(() => api.setOnline(false));
+    await act(async () => api.setOnline(false));
     await screen.findByText(OFFLINE_MESSAGE);
 
     await pressButton('Open the form');
@@ -143,7 +143,7 @@ describe('QuickChatScreen', () => {
   it('keeps the draft usable when the phone goes offline', async () => {
     const { api } = await openChatWithDraft();
 
-    act(() => api.setOnline(false));
+    await act(async () => api.setOnline(false));
 
     expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use draft' })).toBeEnabled();

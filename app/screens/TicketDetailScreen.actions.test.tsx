@@ -47,8 +47,8 @@ describe('comments', () => {
     await fillFields({ Comment: 'Water is off' });
     api.tickets.clear();
 
-    act(() => setAppState('background'));
-    act(() => setAppState('active'));
+    await act(async () => setAppState('background'));
+    await act(async () => setAppState('active'));
 
     await screen.findByText('This ticket isn’t available', { includeHiddenElements: true });
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Water is off');
@@ -151,7 +151,7 @@ describe('triage', () => {
 
   it('assigns offline without the sheet having been opened before', async () => {
     const { api } = await renderAsSupervisor([technician]);
-    act(() => api.setOnline(false));
+    await act(async () => api.setOnline(false));
     await pressButton('Assign');
 
     await pressControl('radio', /Mika Kowalski/);

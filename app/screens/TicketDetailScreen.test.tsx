@@ -54,7 +54,7 @@ describe('an unsent urgent ticket', () => {
     api.organisation = buildOrganisation({ emergencyNumber });
     await renderApp({ services, api });
     await screen.findByText(api.organisation.name);
-    act(() => api.setOnline(false));
+    await act(async () => api.setOnline(false));
     await openTicketForm();
     await fillTicketForm();
     await pressControl('radio', 'Urgent');
@@ -89,7 +89,7 @@ describe('an unsent urgent ticket', () => {
   it('loses its notice once it has synced', async () => {
     const { api } = await reportOffline();
 
-    act(() => api.setOnline(true));
+    await act(async () => api.setOnline(true));
 
     await screen.findByText('Ticket #1');
     expect(screen.queryByText('Nobody has been told yet')).toBeNull();

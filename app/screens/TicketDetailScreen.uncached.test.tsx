@@ -18,7 +18,7 @@ async function renderList(options?: TestDeviceOptions) {
 describe('offline, a ticket that is cached only as a list row', () => {
   async function openTicketOffline(options?: TestDeviceOptions) {
     const list = await renderList(options);
-    act(() => list.api.setOnline(false));
+    await act(async () => list.api.setOnline(false));
     await pressButton(/^Burst pipe/);
     await screen.findByText(/aren’t on this phone yet/);
     return list;
@@ -44,7 +44,7 @@ describe('offline, a ticket that is cached only as a list row', () => {
     const { api, getServerTicket } = await openTicketOffline();
     await chooseMediaSource('Take a photo');
 
-    act(() => api.setOnline(true));
+    await act(async () => api.setOnline(true));
 
     await waitFor(() => expect(getServerTicket()?.attachments).toHaveLength(1));
   });
@@ -70,7 +70,7 @@ describe('offline, a ticket that is cached only as a list row', () => {
     const { api } = await openTicketOffline();
     await pressButton('Add photo or video');
 
-    act(() => api.setOnline(true));
+    await act(async () => api.setOnline(true));
     await screen.findByText('Details', { includeHiddenElements: true });
 
     expect(screen.getByText('Take a photo')).toBeOnTheScreen();

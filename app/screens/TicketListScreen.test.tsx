@@ -99,7 +99,7 @@ describe('filters', () => {
   it('searches cached tickets offline', async () => {
     const { api } = await renderApp({ tickets });
     await screen.findByText('Burst pipe');
-    act(() => api.setOnline(false));
+    await act(async () => api.setOnline(false));
 
     await fillFields({ 'Search tickets': ' BLIND ' });
 

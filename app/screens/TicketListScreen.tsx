@@ -88,7 +88,8 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
           onChange={setScope}
         />
       )}
-      <View>
+      <View style={styles.chips}>
+        {' '}
         <StatusFilter value={status} onChange={setStatus} />
         <ActiveFilters value={triageFilters} onChange={setTriageFilters} />
       </View>
@@ -139,4 +140,6 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { flex: 1 },
+  // A chip's touch target extends beyond its outline by this much.
+  chips: { marginTop: -spacing.xs },
 });

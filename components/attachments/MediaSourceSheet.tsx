@@ -52,7 +52,7 @@ export function MediaSourceSheet({
   onPick,
   onClose,
 }: MediaSourceSheetProps): ReactElement {
-  const { crashReporter, mediaPicker, systemSettings, videoRecorder } = useServices();
+  const { crashReporter, mediaPicker, videoRecorder } = useServices();
   const { dataSaver } = usePreferences().preferences;
   const camera = usePermission(mediaPicker.cameraPermission);
   const [step, setStep] = useState<'denial' | 'recorder'>();
@@ -86,11 +86,8 @@ export function MediaSourceSheet({
         visible={step === 'denial'}
         icon="camera-outline"
         title={CAMERA_DENIED_TITLE}
-        message="Turn it on in your phone’s settings to take photos. You can still submit without one."
-        onConfirm={() => {
-          endStep();
-          void systemSettings.openSettings();
-        }}
+        message="Turn it on in your phone’s settings to take photos. You can still use your gallery, or go without."
+
         onClose={endStep}
       />
       {step === 'recorder' && (

@@ -15,7 +15,7 @@ export function DictationButton({
   dictation,
   variant = 'tinted',
 }: DictationButtonProps): ReactElement {
-  const { haptics, systemSettings } = useServices();
+  const { haptics } = useServices();
   const { isListening, error, startListening, stopListening, resetDictation } = dictation;
 
   function toggleListening(): void {
@@ -25,11 +25,6 @@ export function DictationButton({
     } else {
       void startListening();
     }
-  }
-
-  function openSettings(): void {
-    resetDictation();
-    void systemSettings.openSettings();
   }
 
   return (
@@ -46,7 +41,7 @@ export function DictationButton({
         icon="mic-off-outline"
         title="Microphone access is off"
         message="Allow the microphone and speech recognition in your phone’s settings to dictate. You can still type."
-        onConfirm={openSettings}
+
         onClose={resetDictation}
       />
     </>

@@ -16,6 +16,7 @@ import { createBrowserTextSharing } from './textSharing';
 import { createBrowserTokenStore } from './tokenStore';
 import { createBrowserUploader } from './uploader';
 import { BrowserVideoPlayer } from './videoPlayer';
+import { createBrowserVideoRecorder } from './videoRecorder';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserStandIns({ httpClient }: Services): Promise<Partial<Services>> {
@@ -32,6 +33,7 @@ export async function createBrowserStandIns({ httpClient }: Services): Promise<P
     backgroundSync: createBrowserBackgroundSync(),
     mediaPicker: createBrowserMediaPicker(),
     jpegEncoder: createBrowserJpegEncoder(),
+    videoRecorder: createBrowserVideoRecorder(),
     VideoPlayer: BrowserVideoPlayer,
     screenReader: createBrowserScreenReader(),
     systemSettings: createBrowserSystemSettings(),

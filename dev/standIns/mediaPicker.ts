@@ -16,6 +16,7 @@ export function createBrowserMediaPicker(): MediaPicker {
   return {
     ...picker,
     cameraPermission: createBrowserPermission('camera'),
+    canLimitRecording: false,
     recordVideo: (options) => picker.recordVideo(options).then(convertDurations),
     pickFromGallery: (options) => picker.pickFromGallery(options).then(convertDurations),
     takePendingResult: async () => [],

@@ -1,19 +1,18 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createSupervisor, createTicket } from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { addMedia, getAddButton, uploadFixture } from '../support/attachments';
 import { captureState } from '../support/captureState';
 import { openTab, pressSheetButton } from '../support/navigation';
 import { setPermission } from '../support/permissions';
-import { signIn } from '../support/session';
+import { failRequests } from '../support/routes';
 import { fillTicketForm, getButton, openTicket } from '../support/tickets';
 
 async function startWithTicket(page: Page) {
   const account = await createSupervisor();
   const ticket = await createTicket(account);
-  await signIn(page, account);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, account);
   return { account, ticket };
 }
 
@@ -52,6 +51,34 @@ test('camera denied', async ({ page }) => {
   await captureState(page, 'attachments-camera-denied');
 });
 
+test('recorder', async ({ page }) => {
+  await setPermission(page, 'microphone', 'denied');
+  await startWithTicket(page);
+  await openTab(page, 'New ticket');
+  await getAddButton(page).click();
+  await pressSheetButton(page, 'Record a video');
+  await expect(page.getByText('will have no sound')).toBeVisible();
+  await captureState(page, 'recorder-muted');
+
+  await getButton(page, 'Start recording').click();
+  await expect(getButton(page, 'Stop recording')).toBeEnabled();
+  await captureState(page, 'recorder-recording');
+});
+
+test('import in progress', async ({ page }) => {
+  await startWithTicket(page);
+  await openTab(page, 'New ticket');
+  await getAddButton(page).click();
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressSheetButton(page, 'Choose from gallery'),
+  ]);
+  await captureTiles(page, 'attachments-importing');
+
+  await getButton(page, 'Close').click();
+  await captureState(page, 'attachments-leave');
+});
+
 test('upload states', async ({ page }) => {
   const { ticket } = await startWithTicket(page);
   await openTab(page, 'Settings');
@@ -59,8 +86,7 @@ test('upload states', async ({ page }) => {
   await openTab(page, 'Tickets');
   await openTicket(page, ticket.title);
 
-  const json = { code: 'unsupported_media', message: 'That photo is damaged.' };
-  await page.route('**/attachments', (route) => route.fulfill({ status: 415, json }));
+  await failRequests(page, '**/attachments', 415, 'That photo is damaged.');
   await addMedia(page, ['gauge.jpg']);
   await expect(page.getByText('Photo 1 failed to send')).toBeVisible();
   await page.unroute('**/attachments');

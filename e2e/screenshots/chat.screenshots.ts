@@ -1,11 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createSupervisor } from '../support/api';
-import { selectSystemAppearance } from '../support/appearance';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { sendChatMessage } from '../support/chat';
 import { openTab } from '../support/navigation';
-import { signIn } from '../support/session';
+import { setPermission } from '../support/permissions';
+import { failRequests, stallRequests } from '../support/routes';
 import { getButton, getTextbox, openTicketForm } from '../support/tickets';
 
 const MESSAGE = 'water leaking from ceiling in room 204';
@@ -13,15 +14,14 @@ const DAILY_MESSAGE_LIMIT = 30;
 
 async function openChat(page: Page) {
   const account = await createSupervisor();
-  await signIn(page, account);
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, account);
   await openTab(page, 'Quick chat');
   await expect(getTextbox(page, 'Message')).toBeVisible();
   return account;
 }
 
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text)).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByText(text)).toBeVisible();
   await captureState(page, name);
 }
 
@@ -51,7 +51,7 @@ test('plain text and long text', async ({ page }) => {
 
 test('waiting', async ({ page }) => {
   await openChat(page);
-  await page.route('**/ai/draft', () => undefined);
+  await stallRequests(page, '**/ai/draft');
   await sendChatMessage(page, MESSAGE);
   await expect(page.getByLabel('Assistant is typing')).toBeVisible();
   await captureState(page, 'chat-waiting');
@@ -59,17 +59,14 @@ test('waiting', async ({ page }) => {
 
 test('error and quota', async ({ page }) => {
   const account = await openChat(page);
-  const json = {
-    code: 'unavailable',
-    message: 'Snagline is unavailable right now. Try again shortly.',
-  };
-  await page.route('**/ai/draft', (route) => route.fulfill({ status: 503, json }), { times: 1 });
+  await failRequests(page, '**/ai/draft');
   await sendChatMessage(page, MESSAGE);
   await captureWithText(page, 'The assistant didn’t answer', 'chat-error');
 
   for (let messageCount = 0; messageCount < DAILY_MESSAGE_LIMIT; messageCount += 1) {
     await account.api.post('/ai/draft', { text: MESSAGE });
   }
+  await page.unrouteAll();
   await getButton(page, 'Retry').click();
   await captureWithText(page, 'You’ve used today’s messages', 'chat-quota');
 });
@@ -88,8 +85,8 @@ test('dictation', async ({ page }) => {
 });
 
 test('dictation denied', async ({ page }) => {
+  await setPermission(page, 'microphone', 'denied');
   await openChat(page);
-  await page.evaluate(() => localStorage.setItem('snagline.permission.microphone', 'denied'));
   await getButton(page, 'Dictate').click();
   await captureWithText(page, 'Microphone access is off', 'dictation-denied');
 });
@@ -107,8 +104,7 @@ for (const [error, message] of [
 }
 
 test('dictation in the form', async ({ page }) => {
-  await signIn(page, await createSupervisor());
-  await selectSystemAppearance(page);
+  await signInWithSystemAppearance(page, await createSupervisor());
   await openTicketForm(page);
   await getButton(page, 'Dictate').click();
   await expect(getTextbox(page, 'Description')).toHaveValue(/kitchen/);

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { failRequests, holdRequests, signInForScreenshots } from './ticketStates';
 import { addEvent, createMember, createTicket } from '../support/api';
+import { signInWithSystemAppearance } from '../support/appearance';
+import { uploadFixture } from '../support/attachments';
 import { captureState } from '../support/captureState';
-import { enlargeText } from '../support/largeText';
 import { pressSheetButton } from '../support/navigation';
 import {
   createAssignedTicket,
@@ -12,11 +12,8 @@ import {
   getTextbox,
   getTicketRows,
   openTicket,
-  openTicketForm,
-  sendComment,
 } from '../support/tickets';
 
-const DETAIL_URL = /\/tickets\/[^/]+$/;
 const description = 'Steady drip above the lab benches, close to the sockets.';
 
 test('detail for a supervisor', async ({ page }) => {
@@ -30,7 +27,7 @@ test('detail for a supervisor', async ({ page }) => {
     type: 'comment',
     text: 'Water is off. Replacing the joint now.',
   });
-  await signInForScreenshots(page, team.supervisor);
+  await signInWithSystemAppearance(page, team.supervisor);
   await page.getByRole('tab', { name: 'All' }).click();
   await openTicket(page, ticket.title);
   await captureState(page, 'detail-in-progress');
@@ -55,7 +52,7 @@ test('assign sheet of a large team, offline', async ({ page, context }) => {
     firstNames.map((name) => createMember(supervisor, 'technician', `${name} Bennett`)),
   );
   const ticket = await createTicket(supervisor);
-  await signInForScreenshots(page, supervisor);
+  await signInWithSystemAppearance(page, supervisor);
   await openTicket(page, ticket.title);
   await context.setOffline(true);
   await getButton(page, 'Assign').click();
@@ -68,7 +65,7 @@ test('detail for a reporter', async ({ page }) => {
   await createAssignedTicket(team, 'closed', { title: 'Blocked sink' });
   await createAssignedTicket(team, 'resolved', { title: 'Dripping tap' });
   await createTicket(team.reporter, { title: 'Burst pipe', description });
-  await signInForScreenshots(page, team.reporter);
+  await signInWithSystemAppearance(page, team.reporter);
   await captureState(page, 'list-reporter');
 
   await openTicket(page, 'Blocked sink');
@@ -92,57 +89,21 @@ test('detail for a reporter', async ({ page }) => {
   await captureState(page, 'detail-sheet-discard');
 });
 
-test('detail that is not on the phone', async ({ page, context }) => {
-  const { reporter } = await createTeam();
-  await createTicket(reporter);
-  await signInForScreenshots(page, reporter);
-  await failRequests(page, DETAIL_URL, 503);
-  await getTicketRows(page).click();
-  await expect(page.getByText('Couldn’t load this ticket')).toBeVisible();
-  await captureState(page, 'detail-error');
-
-  await context.setOffline(true);
-  await captureState(page, 'detail-offline');
-
-  await failRequests(page, DETAIL_URL, 404);
-  await context.setOffline(false);
-  await expect(page.getByText('This ticket isn’t available')).toBeVisible();
-  await captureState(page, 'detail-unavailable');
-});
-
-test('detail that is loading', async ({ page }) => {
-  const { reporter } = await createTeam();
-  await createTicket(reporter);
-  await signInForScreenshots(page, reporter);
-  await holdRequests(page, DETAIL_URL);
-  await getTicketRows(page).click();
-  await captureState(page, 'detail-loading');
-});
-
-test('longest values, 200 events and 200% text', async ({ page, context }) => {
+test('detail for a technician', async ({ page }) => {
   const team = await createTeam();
-  const ticket = await createAssignedTicket(team, 'resolved', {
-    title: 'W'.repeat(80),
-    location: 'North annexe, '.repeat(9).slice(0, 120),
-  });
-  for (let index = ticket.events.length; index < 200; index += 1) {
-    await addEvent(team.reporter, ticket.id, { type: 'comment', text: `Meter reading ${index}` });
-  }
-  await signInForScreenshots(page, team.reporter);
+  const ticket = await createAssignedTicket(team, 'open', { description, priority: 'high' });
+  await uploadFixture(team.reporter, ticket.id, 'leak.jpg');
+  await signInWithSystemAppearance(page, team.technician);
+  await page.getByRole('tab', { name: 'Assigned to me' }).click();
   await openTicket(page, ticket.title);
-  await captureState(page, 'detail-longest');
+  await captureState(page, 'detail-technician');
 
-  await context.setOffline(true);
-  await sendComment(page, 'The last reading of the day');
-  await expect(page.getByText('The last reading of the day')).toBeInViewport();
-  await enlargeText(page);
-  await captureState(page, 'detail-large-text');
+  await getButton(page, 'Comment').click();
+  await getTextbox(page, 'Comment').fill('Needs a 22 mm joint, which we');
+  await captureState(page, 'detail-sheet-comment');
 
-  await getButton(page, 'Back').click();
-  await enlargeText(page);
-  await captureState(page, 'list-large-text');
-
-  await openTicketForm(page);
-  await enlargeText(page);
-  await captureState(page, 'form-large-text');
+  await page.reload();
+  await getTicketRows(page).click();
+  await expect(page.getByText('We kept what you were writing.')).toBeVisible();
+  await captureState(page, 'detail-sheet-restored');
 });

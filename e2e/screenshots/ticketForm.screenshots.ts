@@ -1,24 +1,15 @@
 import { expect, test } from '@playwright/test';
 
-import { failRequests, signInForScreenshots } from './ticketStates';
-import { createTicket } from '../support/api';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
-import { pressSheetButton } from '../support/navigation';
-import {
-  createTeam,
-  fillTicketForm,
-  getButton,
-  getVisibleText,
-  openTicketForm,
-  reportTicket,
-  sendComment,
-} from '../support/tickets';
+import { sendChatMessage } from '../support/chat';
+import { openTab } from '../support/navigation';
+import { createTeam, fillTicketForm, getButton, openTicketForm } from '../support/tickets';
 
-const CREATE_URL = /\/tickets$/;
 const description = 'Steady drip above the lab benches, close to the sockets.';
 
 test('form', async ({ page }) => {
-  await signInForScreenshots(page, (await createTeam()).reporter);
+  await signInWithSystemAppearance(page, (await createTeam()).reporter);
   await openTicketForm(page);
   await captureState(page, 'form-empty');
 
@@ -36,54 +27,14 @@ test('form', async ({ page }) => {
   await captureState(page, 'form-discard');
 });
 
-test('reports made offline', async ({ page, context }) => {
-  const { supervisor, reporter } = await createTeam();
-  await supervisor.api.patch('/organisation', { emergencyNumber: '020 7946 0999' });
-  await createTicket(reporter, { title: 'Corridor light flickering', priority: 'low' });
-  await signInForScreenshots(page, reporter);
-  await context.setOffline(true);
-  await reportTicket(page, { description, priority: 'Urgent' });
-  await captureState(page, 'detail-urgent-unsent');
-
-  await sendComment(page, 'I have put a bucket under it.');
-  await captureState(page, 'detail-pending-comment');
-  await getButton(page, 'Back').click();
-  await captureState(page, 'list-pending');
-
-  await page.getByRole('button', { name: 'You’re offline' }).click();
-  await captureState(page, 'pending-offline');
-});
-
-test('report that failed five times', async ({ page }) => {
-  await page.clock.install();
-  await signInForScreenshots(page, (await createTeam()).reporter);
-  await failRequests(page, CREATE_URL, 503);
-  await reportTicket(page);
-  await expect(async () => {
-    await page.clock.fastForward('10:00');
-    await expect(getButton(page, 'Retry')).toBeVisible({ timeout: 1000 });
-  }).toPass();
-  await captureState(page, 'detail-failed');
-
-  await getButton(page, 'Back').click();
-  await captureState(page, 'list-failed');
-});
-
-test('rejected report', async ({ page }) => {
-  await signInForScreenshots(page, (await createTeam()).reporter);
-  await failRequests(page, CREATE_URL, 400, 'The location must be at most 120 characters');
-  await reportTicket(page, { description });
-  await getButton(page, 'Review').click();
-  await captureState(page, 'pending-rejected');
-
-  await getButton(page, 'Edit').click();
-  await expect(getButton(page, 'Submit')).toBeVisible();
-  await captureState(page, 'form-correction');
-
+test('draft from the chat that would replace an unsent one', async ({ page }) => {
+  await signInWithSystemAppearance(page, (await createTeam()).reporter);
+  await openTicketForm(page);
+  await fillTicketForm(page, { description });
   await getButton(page, 'Close').click();
-  await getButton(page, 'Discard').click();
-  await captureState(page, 'pending-discard');
-  await pressSheetButton(page, 'Discard');
-  await expect(getVisibleText(page, 'Nothing is waiting to send')).toBeVisible();
-  await captureState(page, 'pending-empty');
+  await openTab(page, 'Quick chat');
+  await sendChatMessage(page, 'the lift is stuck on level 2');
+  await getButton(page, 'Use draft').click();
+  await expect(page.getByText('Replace your unsent draft?')).toBeVisible();
+  await captureState(page, 'form-replace-draft');
 });

@@ -2,15 +2,16 @@ import { expect, test } from '@playwright/test';
 
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
-import { failRequests, holdRequests, signInForScreenshots } from './ticketStates';
 import { createSupervisor } from '../support/api';
+import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { failRequests, stallRequests } from '../support/routes';
 import { getButton, getTicketRows, getVisibleText } from '../support/tickets';
 
 const LIST_URL = /\/tickets\?/;
 
 test('list of a supervisor', async ({ page }) => {
-  await signInForScreenshots(page, SAMPLE_LOGINS.supervisor);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   await page.getByRole('tab', { name: 'All' }).click();
   await expect(getTicketRows(page).nth(4)).toBeVisible();
   await captureState(page, 'list-supervisor');
@@ -33,7 +34,7 @@ test('list of a supervisor', async ({ page }) => {
 });
 
 test('list opened from the Overview', async ({ page }) => {
-  await signInForScreenshots(page, SAMPLE_LOGINS.supervisor);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);
   await getButton(page, 'Overview').click();
   await page.getByRole('button', { name: 'Overdue' }).click();
   await expect(getTicketRows(page).first()).toBeVisible();
@@ -41,7 +42,7 @@ test('list opened from the Overview', async ({ page }) => {
 });
 
 test('list of a technician', async ({ page, context }) => {
-  await signInForScreenshots(page, SAMPLE_LOGINS.technician);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.technician);
   await page.getByRole('tab', { name: 'Assigned to me' }).click();
   await expect(getTicketRows(page).nth(2)).toBeVisible();
   await context.setOffline(true);
@@ -50,21 +51,21 @@ test('list of a technician', async ({ page, context }) => {
 });
 
 test('empty list', async ({ page }) => {
-  await signInForScreenshots(page, await createSupervisor());
+  await signInWithSystemAppearance(page, await createSupervisor());
   await expect(page.getByText('No tickets yet')).toBeVisible();
   await captureState(page, 'list-empty');
 });
 
 test('list that is loading', async ({ page }) => {
-  await holdRequests(page, LIST_URL);
-  await signInForScreenshots(page, SAMPLE_LOGINS.reporter);
+  await stallRequests(page, LIST_URL);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.reporter);
   await expect(page.getByLabel('Loading tickets')).toBeVisible();
   await captureState(page, 'list-loading');
 });
 
 test('list that failed to load', async ({ page }) => {
   await failRequests(page, LIST_URL, 503);
-  await signInForScreenshots(page, SAMPLE_LOGINS.reporter);
+  await signInWithSystemAppearance(page, SAMPLE_LOGINS.reporter);
   await expect(page.getByText('Couldn’t load tickets')).toBeVisible();
   await captureState(page, 'list-error');
 });

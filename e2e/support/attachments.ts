@@ -27,8 +27,12 @@ export async function addMedia(
   const fileChooser = page.waitForEvent('filechooser');
   await getAddButton(page).click();
   await page.getByRole('button', { name: source }).click();
+  if (source === 'Record a video') {
+    await page.getByRole('button', { name: 'Start recording' }).click();
+    await page.getByRole('button', { name: 'Stop recording' }).click();
+  }
   await (await fileChooser).setFiles(fixtures.map(getFixturePath));
-  await expect(getAddButton(page)).toHaveText(/Add$|Full$/);
+  await expect(getAddButton(page)).toHaveAttribute('aria-busy', 'false');
 }
 
 export async function uploadFixture(

@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
 import { chooseMediaSource } from '@/dev/testing/attachments';
 import { pressButton } from '@/dev/testing/interactions';
@@ -8,10 +10,20 @@ import { AttachmentField } from '../AttachmentField';
 
 jest.useFakeTimers();
 
+function BlankScreenLink() {
+  const navigation = useNavigation();
+  return (
+    <Text onPress={() => navigation.dispatch(StackActions.push('Blank'))}>Open blank screen</Text>
+  );
+}
+
 async function openRecorder(microphoneStatus: 'granted' | 'denied' = 'granted') {
   const onChange = jest.fn();
   const { services } = await renderWithServices(
-    <AttachmentField value={[]} onChange={onChange} onImportingChange={jest.fn()} />,
+    <>
+      <AttachmentField value={[]} onChange={onChange} onImportingChange={jest.fn()} />
+      <BlankScreenLink />
+    </>,
   );
   services.mediaPicker.canLimitRecording = false;
   services.videoRecorder.microphonePermission.promptResult = microphoneStatus;
@@ -46,6 +58,17 @@ it.each(['Stop recording', 'Close'])('attaches the recording on %s', async (butt
   await recordFor(7000);
 
   await pressButton(buttonName);
+
+  expect(onChange).toHaveBeenCalledWith([expect.objectContaining({ kind: 'video' })]);
+});
+
+it('attaches the recording when another screen opens', async () => {
+  const { onChange } = await openRecorder();
+  await recordFor(7000);
+
+  await fireEventAsync.press(
+    screen.getByText('Open blank screen', { includeHiddenElements: true }),
+  );
 
   expect(onChange).toHaveBeenCalledWith([expect.objectContaining({ kind: 'video' })]);
 });

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { IconButton } from '@/components/ui/IconButton';
+import { TorchButton } from '@/components/ui/TorchButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -13,11 +14,11 @@ import {
   type PickedMedia,
 } from '@/domain/attachments/media';
 import { usePreferences } from '@/hooks/account/usePreferences';
+import { useRecording } from '@/hooks/attachments/useRecording';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useServices } from '@/hooks/useServices';
 
 import { MediaToolbar } from '../MediaToolbar';
-import { useRecording } from './useRecording';
 
 interface VideoRecorderProps {
   onRecord: (video: PickedMedia) => void;
@@ -27,27 +28,24 @@ interface VideoRecorderProps {
 /** Closing it during a recording keeps what has been recorded. */
 export function VideoRecorder({ onRecord, onClose }: VideoRecorderProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { systemSettings, videoRecorder } = useServices();
   const { dataSaver } = usePreferences().preferences;
   const microphone = usePermission(videoRecorder.microphonePermission);
   const { controlsRef, status, elapsedSec, canStop, ...recording } = useRecording(onRecord);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isRecording = status === 'recording';
+  const closeRecorder = canStop ? recording.stopRecording : onClose;
+
+  // A tapped push hides the recorder without unmounting it, and the camera would keep running.
+  useEffect(() => navigation.addListener('blur', closeRecorder), [closeRecorder, navigation]);
 
   return (
     <>
       <MediaToolbar
         title={`${formatVideoDuration(elapsedSec)} / ${formatVideoDuration(MAX_VIDEO_DURATION_SEC)}`}
-        onClose={canStop ? recording.stopRecording : onClose}
-        action={
-          <IconButton
-            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={isTorchOn ? 'Turn off the light' : 'Turn on the light'}
-            variant="tinted"
-            color={isTorchOn ? 'warning' : 'text'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        }
+        onClose={closeRecorder}
+        action={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       />
       <View style={styles.viewfinder}>
         {status === 'failed' && (

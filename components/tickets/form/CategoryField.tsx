@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { applyAlpha, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { CATEGORIES, CATEGORY_LABELS } from '@/domain/labels';
 import type { TicketDraft } from '@/domain/tickets/ticketDraft';
@@ -69,7 +69,7 @@ export function CategoryField({ control, onScrollRequest }: CategoryFieldProps):
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
@@ -83,5 +83,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   wideTile: { flexBasis: '45%' },
-  selectedTile: { borderColor: colors.accent, backgroundColor: applyAlpha(colors.accent) },
+  selectedTile: { borderColor: colors.accent, backgroundColor: tints.accent },
 }));

@@ -103,5 +103,5 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });
