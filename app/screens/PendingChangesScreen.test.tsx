@@ -72,19 +72,39 @@ describe('a rejected ticket', () => {
   });
 });
 
-it('keeps the text of a change that conflicted, and offers no Retry', async () => {
-  const ticket = buildTicket({ status: 'resolved' });
-  const { api } = await renderTicketDetail(ticket);
-  await pressButton('Reopen');
-  await fillFields({ Comment: 'Still dripping' });
-  api.tickets.set(ticket.id, { ...ticket, status: 'closed' });
-  await pressButton('Reopen');
-  await pressButton('Back');
+describe('a change that conflicted', () => {
+  async function renderConflict() {
+    const ticket = buildTicket({ status: 'resolved' });
+    const { api } = await renderTicketDetail(ticket);
+    await pressButton('Reopen');
+    await fillFields({ Comment: 'Still dripping' });
+    api.tickets.set(ticket.id, { ...ticket, status: 'closed' });
+    await pressButton('Reopen');
+    await pressButton('Back');
 
-  await pressButton(/1 change couldn’t be sent/);
+    await pressButton(/1 change couldn’t be sent/);
+    await screen.findByText('Not applied');
+  }
 
-  expect(await screen.findByText('Still dripping')).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  it('keeps its text', async () => {
+    await renderConflict();
+
+    expect(screen.getByText('Still dripping')).toBeVisible();
+  });
+
+  it('offers no Retry', async () => {
+    await renderConflict();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('links to the ticket as it is now', async () => {
+    await renderConflict();
+
+    await pressButton('View ticket');
+
+    expect(await screen.findByRole('progressbar', { name: 'Status: Closed' })).toBeVisible();
+  });
 });
 
 it('opens from the offline banner', async () => {

@@ -84,6 +84,7 @@ export function PendingChangesScreen({
               nowMs={nowMs}
               onRetry={() => retryItem(item.id).catch(handleSaveError)}
               onEdit={() => navigation.navigate('TicketForm', { rejectedTicketId: item.ticketId })}
+              onOpenTicket={() => navigation.navigate('TicketDetail', { ticketId: item.ticketId })}
               onDiscard={() => setDiscardedId(item.id)}
             />
           )}

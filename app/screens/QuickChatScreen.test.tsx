@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildTicket } from '@/dev/testing/fixtures';
 import { pressButton } from '@/dev/testing/interactions';
@@ -48,6 +49,16 @@ describe('QuickChatScreen', () => {
     expect(screen.getByRole('heading', { name: 'Water leaking from ceiling' })).toBeOnTheScreen();
     expect(screen.getByText('Is the water near any lights or sockets?')).toBeOnTheScreen();
     expect(screen.getByText('29 messages left today')).toBeOnTheScreen();
+  });
+
+  it('announces the reply to screen readers', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await openChatWithDraft();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      `Draft ticket: ${DRAFT_REPLY.title}. ${DRAFT_REPLY.followUp}`,
+    );
   });
 
   it('shows the typing indicator and disables Send until the reply arrives', async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { TicketSummaryCard } from '@/components/tickets/detail/TicketSummaryCard';
 import { buildOrganisation, buildTicket, buildTicketEvent } from '@/dev/testing/fixtures';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -33,6 +34,16 @@ describe('content', () => {
     await renderTicketDetail(buildTicket({ dueAt }));
 
     expect(screen.getByText('Overdue by 1 d 2 h')).toBeVisible();
+  });
+
+  it('is not rendered again when a sheet opens', async () => {
+    await renderTicketDetail(buildTicket());
+    const getCardProps = () => screen.UNSAFE_getByType(TicketSummaryCard).props;
+    const initialProps = getCardProps();
+
+    await pressButton('Comment');
+
+    expect(getCardProps()).toBe(initialProps);
   });
 
   it('collapses the earlier events of a long timeline until they are requested', async () => {

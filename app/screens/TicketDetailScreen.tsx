@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { ActionBar } from '@/components/tickets/detail/ActionBar';
@@ -9,6 +9,7 @@ import { TicketPlaceholder } from '@/components/tickets/detail/TicketPlaceholder
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatTicketNumber } from '@/domain/labels';
+import type { TicketChange } from '@/domain/outbox/outboxItem';
 import { getPermittedActions, type TicketAction } from '@/domain/tickets/ticketActions';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useActionRequest } from '@/hooks/tickets/useActionRequest';
@@ -22,25 +23,27 @@ export function TicketDetailScreen({
   const user = useCurrentUser();
   const { ticket, isUnavailable, error, isRefreshing, refresh } = useTicket(ticketId);
   const contentRef = useRef<TicketContentRef>(null);
+  const scrollToNewComment = useCallback((change: TicketChange) => {
+    if (change.type === 'comment') {
+      contentRef.current?.scrollToEnd();
+    }
+  }, []);
   const { request, requestAction, saveChange, cancelRequest } = useActionRequest(
     ticketId,
-    (change) => {
-      if (change.type === 'comment') {
-        contentRef.current?.scrollToEnd();
-      }
-    },
+    scrollToNewComment,
   );
-  const actionProps = {
-    permittedActions: ticket ? getPermittedActions(ticket, user) : [],
-    onAction: (action: TicketAction) => ticket && requestAction(ticket, action),
-  };
+  const handleAction = useCallback(
+    (action: TicketAction) => ticket && requestAction(ticket, action),
+    [requestAction, ticket],
+  );
+  const permittedActions = ticket ? getPermittedActions(ticket, user) : [];
 
   return (
     <Screen>
       <ScreenHeader
         title={ticket ? `Ticket ${formatTicketNumber(ticket.number)}` : 'Ticket'}
         onBack={navigation.goBack}
-        actions={<ActionMenu {...actionProps} />}
+        actions={<ActionMenu permittedActions={permittedActions} onAction={handleAction} />}
       />
       {ticket ? (
         <TicketContent
@@ -49,12 +52,14 @@ export function TicketDetailScreen({
           error={error}
           isRefreshing={isRefreshing}
           onRefresh={refresh}
-          {...actionProps}
+          onAction={handleAction}
         />
       ) : (
         <TicketPlaceholder isUnavailable={isUnavailable} error={error} onRetry={refresh} />
       )}
-      {actionProps.permittedActions.length > 0 && <ActionBar {...actionProps} />}
+      {permittedActions.length > 0 && (
+        <ActionBar permittedActions={permittedActions} onAction={handleAction} />
+      )}
       {request && <ActionSheet {...request} onSave={saveChange} onClose={cancelRequest} />}
     </Screen>
   );

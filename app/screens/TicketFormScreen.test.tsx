@@ -116,5 +116,5 @@ it('asks before closing while a photo is being added', async () => {
 
   await pressButton('Close');
 
-  expect(await screen.findByText('Leave before it’s added?')).toBeOnTheScreen();
+  expect(await screen.findByText('Still adding a photo or video')).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function AddAttachmentTile({
       aria-busy={isImporting}
       disabled={attachmentCount >= MAX_ATTACHMENT_COUNT || isImporting}
       onPress={onPress}
-      style={[styles.tile, attachmentCount === 0 && styles.row]}
+      style={[styles.tile, attachmentCount === 0 && styles.row, isImporting && styles.busy]}
     >
       {isImporting ? (
         <ActivityIndicator aria-hidden color={colors.accent} />
@@ -74,4 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  // Overrides the disabled style, because progress must stay legible.
+  busy: { opacity: 1 },
 }));

@@ -86,7 +86,7 @@ export function MediaSourceSheet({
         visible={step === 'denial'}
         icon="camera-outline"
         title={CAMERA_DENIED_TITLE}
-        message="Turn it on in your phone’s settings to take photos. You can still use your gallery, or go without."
+        message="Turn it on in your phone’s settings to take photos. You can still add one from your gallery."
 
         onClose={endStep}
       />

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/device/useAndroidBack';
+import { useScreenReaderFocus } from '@/hooks/ui/useScreenReaderFocus';
 
 interface MediaToolbarProps {
   title: string;
@@ -14,11 +15,18 @@ interface MediaToolbarProps {
 }
 
 export function MediaToolbar({ title, action, onClose }: MediaToolbarProps): ReactElement {
+  const focusOnLayout = useScreenReaderFocus();
   useAndroidBack(onClose);
   return (
     <View style={styles.toolbar}>
       <IconButton icon="close" label="Close" variant="tinted" color="text" onPress={onClose} />
-      <AppText role="heading" variant="cardTitle" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="cardTitle"
+        align="center"
+        onLayout={focusOnLayout}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

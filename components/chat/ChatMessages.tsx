@@ -41,7 +41,7 @@ export function ChatMessages({
   return (
     <ScrollView
       ref={scrollRef}
-      aria-live="polite"
+
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,24 +1,14 @@
 import type { ReactElement } from 'react';
-import {
-  useController,
-  type FieldPath,
-  type FieldValues,
-  type UseControllerProps,
-} from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import type { FormTextFieldProps } from '@/components/ui/FormTextField';
+import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { useDictation } from '@/hooks/chat/useDictation';
 
 import { DictationButton } from './DictationButton';
 import { DictationStatus } from './DictationStatus';
-
-type DictationFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
-  UseControllerProps<Values, Name>,
-  'control' | 'name' | 'rules'
-> &
-  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref' | 'trailing'>;
 
 /** A multiline react-hook-form field with a microphone button. Typing stops the dictation. */
 export function DictationField<Values extends FieldValues, Name extends FieldPath<Values>>({
@@ -26,7 +16,7 @@ export function DictationField<Values extends FieldValues, Name extends FieldPat
   name,
   rules,
   ...textFieldProps
-}: DictationFieldProps<Values, Name>): ReactElement {
+}: FormTextFieldProps<Values, Name>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

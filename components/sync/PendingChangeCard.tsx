@@ -31,6 +31,7 @@ interface PendingChangeCardProps {
   nowMs: number;
   onRetry: () => void;
   onEdit: () => void;
+  onOpenTicket: () => void;
   onDiscard: () => void;
 }
 
@@ -39,6 +40,7 @@ export function PendingChangeCard({
   nowMs,
   onRetry,
   onEdit,
+  onOpenTicket,
   onDiscard,
 }: PendingChangeCardProps): ReactElement {
   const styles = useStyles();
@@ -89,6 +91,9 @@ export function PendingChangeCard({
           />
         )}
         {canEdit && <Button {...buttonProps} label="Edit" onPress={onEdit} />}
+        {state === 'reverted' && (
+          <Button {...buttonProps} label="View ticket" onPress={onOpenTicket} />
+        )}
       </View>
     </Card>
   );

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { DictationField } from '@/components/dictation/DictationField';
-import { FormTextField } from '@/components/ui/FormTextField';
-import type { TextFieldProps } from '@/components/ui/TextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
 import {
   countCharacters,
   TICKET_TEXT_RULES,
@@ -15,8 +14,8 @@ import {
 const COUNTER_THRESHOLD = 0.75;
 
 interface TicketTextFieldProps<Values extends FieldValues> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+  FormTextFieldProps<Values, FieldPath<Values>>,
+  'rules'
 > {
   control: Control<Values>;
   name: FieldPath<Values> & TicketTextName;

@@ -11,14 +11,12 @@ import { IconMessage, type IconMessageProps } from './IconMessage';
 
 interface PermissionSheetProps extends IconMessageProps {
   visible: boolean;
-  onConfirm?: () => void;
   onClose: () => void;
 }
 
 /** Explains a denied permission and links to the system settings. */
 export function PermissionSheet({
   visible,
-  onConfirm,
   onClose,
   ...content
 }: PermissionSheetProps): ReactElement {
@@ -33,7 +31,7 @@ export function PermissionSheet({
   const buttons = (
     <ButtonRow>
       <Button variant="outline" label="Not now" onPress={onClose} />
-      <Button label="Open settings" onPress={onConfirm ?? openSettings} />
+      <Button label="Open settings" onPress={openSettings} />
     </ButtonRow>
   );
   return (

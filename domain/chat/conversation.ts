@@ -25,6 +25,11 @@ export function getDraft(reply: DraftReply | undefined): ChatDraft | undefined {
   return { title, category, priority, location };
 }
 
+/** Returns `reply` as sentences for screen readers. */
+export function describeReply({ title, followUp, text }: DraftReply): string {
+  return [title && `Draft ticket: ${title}.`, followUp, text].filter(Boolean).join(' ');
+}
+
 /** Returns the user's messages and `unsentText`, one per line. The server reads a line as a message. */
 export function joinMessages(exchanges: ChatExchange[], unsentText = ''): string {
   return [...exchanges.map(({ message }) => message), unsentText]

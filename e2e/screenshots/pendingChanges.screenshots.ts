@@ -4,6 +4,7 @@ import { addEvent, createTicket } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { pressSheetButton } from '../support/navigation';
+import { setPermission } from '../support/permissions';
 import { failRequests } from '../support/routes';
 import {
   createAssignedTicket,
@@ -72,6 +73,8 @@ test('rejected report', async ({ page }) => {
 });
 
 test('change that conflicted', async ({ page, context }) => {
+  // The push about the supervisor's change would cover the header.
+  await setPermission(page, 'notifications', 'denied');
   const team = await createTeam();
   const ticket = await createAssignedTicket(team, 'resolved');
   await signInWithSystemAppearance(page, team.reporter);

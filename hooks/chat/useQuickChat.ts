@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { joinMessages, type ChatExchange } from '@/domain/chat/conversation';
+import { describeReply, joinMessages, type ChatExchange } from '@/domain/chat/conversation';
 import { useApiClient } from '@/hooks/api/useApiClient';
 import { requestDraft } from '@/services/api/assistant';
 import { getErrorMessage, hasStatus } from '@/services/api/errors';
@@ -24,6 +25,8 @@ export function useQuickChat(): QuickChat {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (sentExchanges: ChatExchange[]) => requestDraft(api, joinMessages(sentExchanges)),
     onSuccess: (reply, sentExchanges) => {
+      // iOS has no live regions.
+      AccessibilityInfo.announceForAccessibility(describeReply(reply));
       const lastIndex = sentExchanges.length - 1;
       setExchanges(
         sentExchanges.map((exchange, index) =>

@@ -1,20 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { TicketChange } from '@/domain/outbox/outboxItem';
-import { getActionDraftKey, hasDraftText, type ActionDraft } from '@/domain/tickets/actionDraft';
+import {
+  getActionDraftKey,
+  getInitialInput,
+  hasDraftText,
+  type ActionDraft,
+  type ActionInput,
+} from '@/domain/tickets/actionDraft';
 import { buildStatusChange, type TicketAction } from '@/domain/tickets/ticketActions';
 import type { TicketView } from '@/domain/tickets/ticketViews';
 import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 import { useServices } from '@/hooks/useServices';
-import type { Priority } from '@/types/models';
 
 import { useDraftStorage } from './useDraftStorage';
 import { useTicketActions } from './useTicketActions';
-
-export type ActionInput =
-  | ActionDraft
-  | { action: 'assign'; assigneeId?: string }
-  | { action: 'setPriority'; priority: Priority };
 
 /** An action that awaits the user's input. It outlives a poll that changes or removes the ticket. */
 export interface ActionRequest<Input = ActionInput> {
@@ -31,19 +31,6 @@ interface ActionRequestState {
   saveChange: (change: TicketChange) => Promise<void>;
   /** Ends the request and deletes its draft. */
   cancelRequest: () => void;
-}
-
-function getInitialInput(ticket: TicketView, action: ActionInput['action']): ActionInput {
-  switch (action) {
-    case 'assign':
-      return { action, assigneeId: ticket.assignee?.id };
-    case 'setPriority':
-      return { action, priority: ticket.priority };
-    case 'edit':
-      return { action, title: ticket.title, description: ticket.description };
-    default:
-      return { action, comment: '' };
-  }
 }
 
 /** Tracks the open sheet of a ticket's detail, and reopens one that has a stored draft. */
@@ -70,30 +57,36 @@ export function useActionRequest(
     restoreDraft().catch(crashReporter.reportError);
   }, [crashReporter, draftKey, draftStorage]);
 
-  async function saveChange(change: TicketChange): Promise<void> {
-    if (isSaving.current) {
-      return;
-    }
-    isSaving.current = true;
-    try {
-      await addEvent(ticketId, change, draftKey);
-      haptics.playEffect('success');
-      setRequest(undefined);
-      onSaved(change);
-    } catch (error) {
-      handleSaveError(error);
-    } finally {
-      isSaving.current = false;
-    }
-  }
+  const saveChange = useCallback(
+    async (change: TicketChange) => {
+      if (isSaving.current) {
+        return;
+      }
+      isSaving.current = true;
+      try {
+        await addEvent(ticketId, change, draftKey);
+        haptics.playEffect('success');
+        setRequest(undefined);
+        onSaved(change);
+      } catch (error) {
+        handleSaveError(error);
+      } finally {
+        isSaving.current = false;
+      }
+    },
+    [addEvent, draftKey, handleSaveError, haptics, onSaved, ticketId],
+  );
 
-  function requestAction(ticket: TicketView, action: TicketAction): void {
-    if (action === 'start') {
-      void saveChange(buildStatusChange(action));
-    } else {
-      setRequest({ initialInput: getInitialInput(ticket, action), draftKey, isRestored: false });
-    }
-  }
+  const requestAction = useCallback(
+    (ticket: TicketView, action: TicketAction) => {
+      if (action === 'start') {
+        void saveChange(buildStatusChange(action));
+      } else {
+        setRequest({ initialInput: getInitialInput(ticket, action), draftKey, isRestored: false });
+      }
+    },
+    [draftKey, saveChange],
+  );
 
   function cancelRequest(): void {
     setRequest(undefined);

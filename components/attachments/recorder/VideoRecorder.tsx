@@ -29,7 +29,7 @@ interface VideoRecorderProps {
 export function VideoRecorder({ onRecord, onClose }: VideoRecorderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { systemSettings, videoRecorder } = useServices();
+  const { crashReporter, systemSettings, videoRecorder } = useServices();
   const { dataSaver } = usePreferences().preferences;
   const microphone = usePermission(videoRecorder.microphonePermission);
   const { controlsRef, status, elapsedSec, canStop, ...recording } = useRecording(onRecord);
@@ -72,7 +72,10 @@ export function VideoRecorder({ onRecord, onClose }: VideoRecorderProps): ReactE
             tone="warning"
             icon="mic-off"
             message="Microphone access is off, so this video will have no sound."
-            action={{ label: 'Open settings', onPress: () => void systemSettings.openSettings() }}
+            action={{
+              label: 'Open settings',
+              onPress: () => systemSettings.openSettings().catch(crashReporter.reportError),
+            }}
           />
         )}
         <Touchable

@@ -5,7 +5,6 @@ import type { AttachmentView } from '@/domain/tickets/ticketViews';
 
 import { MediaOverlay } from '../MediaOverlay';
 import { MediaToolbar } from '../MediaToolbar';
-
 import { PageControls } from './PageControls';
 import { Pager } from './Pager';
 import { PhotoPage } from './PhotoPage';

@@ -4,7 +4,6 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 
 import { AssigneeSheet } from '../AssigneeSheet';
 import { PRIORITY_OPTIONS } from '../priorityOptions';
-
 import type { ActionSheetProps } from './actionSheetProps';
 import { CommentSheet } from './CommentSheet';
 import { EditSheet } from './EditSheet';

@@ -5,7 +5,6 @@ import type { CommentAction, CommentDraft } from '@/domain/tickets/actionDraft';
 import { buildStatusChange, TRANSITIONS } from '@/domain/tickets/ticketActions';
 
 import { TicketTextField } from '../TicketTextField';
-
 import type { ActionSheetProps } from './actionSheetProps';
 import { TextEntrySheet } from './TextEntrySheet';
 

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import type { EditDraft } from '@/domain/tickets/actionDraft';
 
 import { TicketTextField } from '../TicketTextField';
-
 import type { ActionSheetProps } from './actionSheetProps';
 import { TextEntrySheet } from './TextEntrySheet';
 

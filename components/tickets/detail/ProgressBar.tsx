@@ -12,6 +12,9 @@ import { StatusChip } from '../StatusChip';
 
 const MIN_WIDTH_FOR_STEP_LABELS = 320;
 
+/** On a narrow screen, equal steps would crowd the two long labels. */
+const MIN_STEP_WIDTHS: Partial<Record<TicketStatus, number>> = { in_progress: 76, resolved: 64 };
+
 export function ProgressBar({ status }: { status: TicketStatus }): ReactElement {
   const { colors } = useTheme();
   const showsStepLabels = useScaledWidth() >= MIN_WIDTH_FOR_STEP_LABELS;
@@ -20,7 +23,7 @@ export function ProgressBar({ status }: { status: TicketStatus }): ReactElement 
   function renderStep(step: TicketStatus, index: number): ReactElement {
     const isCurrent = step === status;
     return (
-      <View key={step} style={[styles.step, step === 'in_progress' && styles.wideStep]}>
+      <View key={step} style={[styles.step, { minWidth: MIN_STEP_WIDTHS[step] }]}>
         <View
           style={[
             styles.bar,
@@ -60,6 +63,5 @@ const styles = StyleSheet.create({
   container: { alignItems: 'flex-start', gap: spacing.sm },
   steps: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.xs },
   step: { flex: 1, gap: 6 },
-  wideStep: { minWidth: 74 },
   bar: { height: 6, borderRadius: radius.full },
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TicketAttachments } from '@/components/attachments/TicketAttachments';
@@ -9,8 +9,9 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/labels';
-import type { TicketAction } from '@/domain/tickets/ticketActions';
+import { getPermittedActions, type TicketAction } from '@/domain/tickets/ticketActions';
 import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
@@ -33,17 +34,16 @@ interface TicketContentProps {
   ticket: TicketView;
   /** The last failure to fetch the ticket. */
   error: Error | null;
-  permittedActions: TicketAction[];
   isRefreshing: boolean;
   onRefresh: () => void;
   onAction: (action: TicketAction) => void;
   ref: Ref<TicketContentRef>;
 }
 
-export function TicketContent({
+/** Memoised, so that opening a sheet does not render the ticket again. */
+export const TicketContent = memo(function TicketContent({
   ticket,
   error,
-  permittedActions,
   isRefreshing,
   onRefresh,
   onAction,
@@ -55,6 +55,7 @@ export function TicketContent({
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedCount = isExpanded ? 0 : Math.max(ticket.events.length - INITIAL_EVENT_COUNT, 0);
   const isLoading = ticket.isPartial && isOnline && !error;
+  const permittedActions = getPermittedActions(ticket, useCurrentUser());
   const canContribute = permittedActions.includes('comment');
   const lastEventId = ticket.events.at(-1)?.id;
 
@@ -110,6 +111,6 @@ export function TicketContent({
       ListFooterComponent={ticket.isPartial ? null : <TicketRecord ticket={ticket} nowMs={nowMs} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { gap: spacing.md, paddingVertical: spacing.md } });

@@ -50,6 +50,7 @@ export function IncomingValuesPrompt({
   return (
     <ConfirmSheet
       visible={needsConfirmation}
+      destructive={values.prefill !== undefined}
       {...wording}
       confirmLabel="Replace"
       cancelLabel="Keep draft"

@@ -1,9 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmLeaveSheet } from '@/components/ui/ConfirmLeaveSheet';
@@ -14,13 +12,9 @@ import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 import type { InitialDraft } from '@/hooks/tickets/useInitialDraft';
 import { useTicketForm } from '@/hooks/tickets/useTicketForm';
 
-import { TicketTextField } from '../TicketTextField';
-
-import { CategoryField } from './CategoryField';
 import { IncomingValuesPrompt } from './IncomingValuesPrompt';
-import { LocationField } from './LocationField';
-import { PriorityField } from './PriorityField';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { TicketFields } from './TicketFields';
 
 interface TicketFormProps {
   initialDraft: InitialDraft;
@@ -37,7 +31,6 @@ export function TicketForm({
 }: TicketFormProps): ReactElement {
   const { baseValues, storedDraft, rejectedTicketId } = initialDraft;
   const { form, isSubmitting, submitTicket } = useTicketForm(initialDraft, onSubmitted);
-  const { control } = form;
   const rejectionReason = useOutboxItems().find(({ id }) => id === rejectedTicketId)?.sync.error;
   const [isRestored, setIsRestored] = useState(storedDraft !== undefined);
   const [isImporting, setIsImporting] = useState(false);
@@ -46,15 +39,6 @@ export function TicketForm({
   function replaceDraft(draft: TicketDraft): void {
     form.reset(draft);
     setIsRestored(false);
-  }
-
-  function scrollToOffset(offsetY: number): void {
-    scrollRef.current?.scrollTo({ y: offsetY - spacing.lg });
-  }
-
-  function scrollToField(offsetY: number): void {
-    Keyboard.dismiss();
-    scrollToOffset(offsetY);
   }
 
   return (
@@ -75,43 +59,17 @@ export function TicketForm({
           <Banner tone="error" title="This ticket wasn’t accepted" message={rejectionReason} />
         )}
         {isRestored && <RestoredDraftNotice onDiscard={() => replaceDraft(baseValues)} />}
-        <TicketTextField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="What’s wrong?"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('description')}
-        />
-        <TicketTextField
-          control={control}
-          name="description"
-          label="Description"
-          placeholder="Add details (optional)"
-          multiline
-          style={styles.description}
-        />
-        <CategoryField control={control} onScrollRequest={scrollToField} />
-        <LocationField form={form} onScrollRequest={scrollToOffset} />
-        <PriorityField control={control} />
-        <Controller
-          control={control}
-          name="media"
-          render={({ field: { value, onChange } }) => (
-            <AttachmentField
-              value={value}
-              onChange={onChange}
-              onImportingChange={setIsImporting}
-              rejectedTicketId={rejectedTicketId}
-            />
-          )}
+        <TicketFields
+          form={form}
+          scrollRef={scrollRef}
+          rejectedTicketId={rejectedTicketId}
+          onImportingChange={setIsImporting}
         />
       </FormScroll>
       <ConfirmLeaveSheet
         hasUnsavedInput={isImporting}
-        title="Leave before it’s added?"
-        message="Your draft is saved, but a photo or video that is still being added will be left out."
+        title="Still adding a photo or video"
+        message="If you leave now, your draft is saved without it."
         confirmLabel="Leave"
       />
       {incomingValues && (
@@ -130,5 +88,4 @@ export function TicketForm({
 // Denser than other forms, so that the attachments fit on a 390 × 844 screen.
 const styles = StyleSheet.create({
   content: { gap: 10, paddingTop: spacing.sm },
-  description: { minHeight: 70 },
 });
