@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -30,7 +31,11 @@ export const LocationRow = memo(function LocationRow({
         color={isSelected ? 'accent' : 'textSecondary'}
         size={24}
       />
-      <AppText weight="medium">{location.name}</AppText>
+      <AppText weight="medium" style={styles.name}>
+        {location.name}
+      </AppText>
     </ListGroupItem>
   );
 });
+
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 } });
