@@ -75,6 +75,7 @@ func TestTicketListCombinesFilters(t *testing.T) {
 		assigneeFilter:                   {5, 4, 3},
 		"unassigned=true":                {2, 1},
 		"overdue=true":                   {4, 3, 1},
+		"overdue=true&status=closed":     nil,
 		"overdue=true&unassigned=true":   {1},
 		"overdue=false&unassigned=false": {6, 5, 4, 3, 2, 1},
 		"status=&q=":                     {6, 5, 4, 3, 2, 1},

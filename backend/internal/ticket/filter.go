@@ -106,6 +106,10 @@ func FilterMatching(actor account.Actor, filter Filter, now time.Time) func(*gor
 		if filter.IsOverdue {
 			db = db.Scopes(filterOverdue(now))
 		}
+		if filter.IsOverdue && (filter.Status == StatusResolved || filter.Status == StatusClosed) {
+			// A generic plan would read every active ticket to find none.
+			db = db.Where("false")
+		}
 		return db.Scopes(filterByTerms(parseSearchTerms(filter.Query)))
 	}
 }
