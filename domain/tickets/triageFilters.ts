@@ -11,7 +11,7 @@ export interface TriageFilters {
   assignee?: Person | 'unassigned';
 }
 
-export interface ActiveFilter {
+interface ActiveFilter {
   name: keyof TriageFilters;
   label: string;
 }

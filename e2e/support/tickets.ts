@@ -6,7 +6,7 @@ import type { Ticket, TicketInput, TicketStatus } from '@/types/models';
 import { addEvent, createMember, createSupervisor, createTicket, type TestAccount } from './api';
 import { openTab } from './navigation';
 
-export interface TestTeam {
+interface TestTeam {
   supervisor: TestAccount;
   technician: TestAccount;
   reporter: TestAccount;

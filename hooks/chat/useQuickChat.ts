@@ -7,7 +7,7 @@ import { useApiClient } from '@/hooks/api/useApiClient';
 import { requestDraft } from '@/services/api/assistant';
 import { getErrorMessage, hasStatus } from '@/services/api/errors';
 
-export interface QuickChat {
+interface QuickChat {
   exchanges: ChatExchange[];
   isWaiting: boolean;
   /** Why the last message got no reply, unless the quota is the reason. */

@@ -10,7 +10,7 @@ import type { Services } from '@/services/Services';
 
 type MediaServices = Pick<Services, 'createId' | 'crashReporter' | 'fileStore' | 'jpegEncoder'>;
 
-export interface MediaImport {
+interface MediaImport {
   media: LocalMedia[];
   /** The distinct reasons, for the user, that the other items were not imported. */
   errorMessages: string[];
