@@ -50,6 +50,15 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // A browser draws such text, so the preview hides the fault.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name='View'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'React Native cannot render text directly inside a View. Use AppText.',
+        },
+      ],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
     },
   },

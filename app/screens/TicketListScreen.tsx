@@ -89,7 +89,6 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>): Rea
         />
       )}
       <View style={styles.chips}>
-        {' '}
         <StatusFilter value={status} onChange={setStatus} />
         <ActiveFilters value={triageFilters} onChange={setTriageFilters} />
       </View>
