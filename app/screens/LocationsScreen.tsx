@@ -21,7 +21,7 @@ import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useLocations } from '@/hooks/locations/useLocations';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useSelection } from '@/hooks/ui/useSelection';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import type { Location } from '@/types/models';
 
 /** Another supervisor may have changed the list since it was cached. */
@@ -29,7 +29,7 @@ const STALE_TIME_MS = 0;
 
 export function LocationsScreen({ navigation }: RootScreenProps<'Locations'>): ReactElement {
   const isOnline = useIsOnline();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const query = useLocations(STALE_TIME_MS);
   const { isRefreshing, refresh } = useManualRefresh(query.refetch);
   const { selectedIds, toggleId, replaceIds } = useSelection();

@@ -14,13 +14,13 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 
 export function OrganisationSettingsScreen({
   navigation,
 }: RootScreenProps<'OrganisationSettings'>): ReactElement {
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const { data: organisation, error, refetch } = useOrganisation();
   const { isRefreshing, refresh } = useManualRefresh(refetch);
 

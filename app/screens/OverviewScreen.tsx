@@ -16,14 +16,14 @@ import { spacing } from '@/constants/theme';
 import { DAY_COUNTS, type DayCount } from '@/domain/overview';
 import { useStatistics } from '@/hooks/organisation/useStatistics';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 
 const DEFAULT_DAY_COUNT = 7;
 const PERIOD_OPTIONS = DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
 
 export function OverviewScreen({ navigation }: RootScreenProps<'Overview'>): ReactElement {
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const [dayCount, setDayCount] = useState<DayCount>(DEFAULT_DAY_COUNT);
   const { data: statistics, error, refetch } = useStatistics(dayCount);
   const { isRefreshing, refresh } = useManualRefresh(refetch);

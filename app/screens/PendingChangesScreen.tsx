@@ -20,7 +20,7 @@ import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 import { useDraftStorage } from '@/hooks/tickets/useDraftStorage';
 import { useNow } from '@/hooks/ui/useNow';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 /** Keeps Back from returning to a discarded ticket. */
 function removeTicketDetail(state: NavigationState, ticketId: string): CommonActions.Action {
@@ -38,7 +38,7 @@ export function PendingChangesScreen({
   const draftStorage = useDraftStorage();
   const handleSaveError = useSaveErrorHandler();
   const nowMs = useNow();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const [discardedId, setDiscardedId] = useState<string>();
   // Derived, so that the confirmation closes if the entry is sent in the meantime.
   const entryToDiscard = entries.find(({ id }) => id === discardedId);

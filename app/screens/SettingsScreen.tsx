@@ -14,11 +14,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 export function SettingsScreen(): ReactElement {
   const { role } = useCurrentUser();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 

@@ -17,7 +17,7 @@ import { useMembers } from '@/hooks/organisation/useMembers';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
 import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import type { Member } from '@/types/models';
 
 /** Another supervisor may have replaced the invite code since it was cached. */
@@ -25,7 +25,7 @@ const ORGANISATION_STALE_TIME_MS = 0;
 
 export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
   const user = useCurrentUser();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const [searchText, setSearchText] = useState('');
   const [memberStep, setMemberStep] = useState<MemberStep>();
   const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);

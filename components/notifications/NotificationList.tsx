@@ -16,7 +16,7 @@ import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useNow } from '@/hooks/ui/useNow';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Notification } from '@/types/models';
 
@@ -34,7 +34,7 @@ export function NotificationList({ onOpen, onShowTickets }: NotificationListProp
     useNotifications();
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const { isRefreshing, refresh } = useManualRefresh(refetch);
   const listRef = useRef<FlashListRef<NotificationListRow>>(null);
   useScrollToTop(listRef);

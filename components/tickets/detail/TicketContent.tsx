@@ -14,7 +14,7 @@ import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNow } from '@/hooks/ui/useNow';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 import { TicketNotices } from './TicketNotices';
 import { TicketRecord } from './TicketRecord';
@@ -50,7 +50,7 @@ export const TicketContent = memo(function TicketContent({
   ref,
 }: TicketContentProps): ReactElement {
   const nowMs = useNow();
-  const bottomInset = useTabBarInset();
+  const bottomInset = useBottomPadding();
   const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedCount = isExpanded ? 0 : Math.max(ticket.events.length - INITIAL_EVENT_COUNT, 0);

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { TicketSkeleton } from './TicketSkeleton';
@@ -25,7 +25,7 @@ export function TicketPlaceholder({
 }: TicketPlaceholderProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
 
   function renderState(): ReactElement {
     if (isUnavailable) {

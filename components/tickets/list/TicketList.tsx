@@ -14,7 +14,7 @@ import type { TicketListItem } from '@/domain/tickets/ticketViews';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useTicketList } from '@/hooks/tickets/useTicketList';
 import { useNow } from '@/hooks/ui/useNow';
-import { useTabBarInset } from '@/hooks/ui/useTabBarInset';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { TicketListSkeleton } from './TicketListSkeleton';
@@ -34,7 +34,7 @@ export function TicketList({ filters, controls, emptyState }: TicketListProps): 
   const navigation = useNavigation();
   const list = useTicketList(filters);
   const nowMs = useNow();
-  const paddingBottom = useTabBarInset();
+  const paddingBottom = useBottomPadding();
   const isOnline = useIsOnline();
 
   const listRef = useRef<FlashListRef<TicketListItem>>(null);

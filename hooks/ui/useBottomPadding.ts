@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
  * Returns the bottom padding that lets scrolling content clear the floating tab bar, or the home
  * indicator on a screen outside the tabs.
  */
-export function useTabBarInset(): number {
+export function useBottomPadding(): number {
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   return (tabBarHeight ?? insets.bottom) + spacing.lg;
