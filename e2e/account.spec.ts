@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { createMember, createSupervisor } from './support/api';
+import { createMember, createSupervisor, fetchInviteCode } from './support/api';
 import { openTab, pressSheetButton, signOut } from './support/navigation';
 import { signIn, submitSignIn } from './support/session';
-import { fetchInviteCode, getMemberRow, openTeam } from './support/team';
+import { getMemberRow, openTeam } from './support/team';
 
 const NEW_PASSWORD = 'boiler room 42';
 

@@ -2,8 +2,9 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createSupervisor, createTicket } from './support/api';
 import { uploadFixture } from './support/attachments';
+import { getButton } from './support/locators';
 import { signIn } from './support/session';
-import { getButton, openTicket } from './support/tickets';
+import { openTicket } from './support/tickets';
 
 const SCREEN_WIDTH = 390;
 const TOUCH_STEP_COUNT = 12;

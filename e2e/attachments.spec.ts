@@ -2,10 +2,11 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createSupervisor, listReportedTickets, type TestAccount } from './support/api';
 import { addMedia, getAddButton, listUploads } from './support/attachments';
+import { getButton, getTextbox } from './support/locators';
 import { openTab, pressSheetButton } from './support/navigation';
 import { setPermission } from './support/permissions';
 import { signIn } from './support/session';
-import { fillTicketForm, getButton, getTextbox } from './support/tickets';
+import { fillTicketForm } from './support/tickets';
 
 async function startReport(page: Page): Promise<TestAccount> {
   const account = await createSupervisor();

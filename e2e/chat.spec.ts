@@ -4,9 +4,10 @@ import type { Ticket } from '@/types/models';
 
 import { createSupervisor, listReportedTickets } from './support/api';
 import { sendChatMessage } from './support/chat';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 import { openTab, pressSheetButton } from './support/navigation';
 import { signIn } from './support/session';
-import { getButton, getTextbox, getVisibleText, openTicketForm } from './support/tickets';
+import { openTicketForm } from './support/tickets';
 
 const MESSAGE = 'water leaking from ceiling in room 204';
 

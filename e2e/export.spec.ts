@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 
 import { createSupervisor, createTicket } from './support/api';
+import { getButton } from './support/locators';
 import { pressSheetButton } from './support/navigation';
 import { signIn } from './support/session';
-import { getButton } from './support/tickets';
 
 test('the export holds the filtered list', async ({ page }) => {
   const supervisor = await createSupervisor();

@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember, createSupervisor } from './support/api';
+import { getButton, getTextbox } from './support/locators';
 import { pressSheetButton } from './support/navigation';
 import { openLocations, printAllLabels, scanPicture } from './support/organisation';
 import { signIn } from './support/session';
-import { getButton, getTextbox, openTicketForm } from './support/tickets';
+import { openTicketForm } from './support/tickets';
 
 test('rows pasted from a spreadsheet become one location each', async ({ page }) => {
   await signIn(page, await createSupervisor());

@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { addEvent, createTicket } from './support/api';
+import { getButton } from './support/locators';
 import { openTab } from './support/navigation';
 import { setPermission } from './support/permissions';
 import { signIn } from './support/session';
-import { createAssignedTicket, createTeam, getButton } from './support/tickets';
+import { createAssignedTicket, createTeam } from './support/tickets';
 
 test('acceptance check 8: Assignment push', async ({ page }) => {
   const { supervisor, technician, reporter } = await createTeam();

@@ -11,6 +11,7 @@ import {
 } from './support/api';
 import { addMedia, listUploads, uploadFixture } from './support/attachments';
 import { API_URL } from './support/environment';
+import { getButton, getVisibleText } from './support/locators';
 import { pressSheetButton, signOut } from './support/navigation';
 import { signIn, submitSignIn } from './support/session';
 import {
@@ -18,10 +19,8 @@ import {
   createTeam,
   expectListedTitles,
   fillTicketForm,
-  getButton,
   getStatusBar,
   getTicketRows,
-  getVisibleText,
   openTicket,
   openTicketForm,
   reportTicket,

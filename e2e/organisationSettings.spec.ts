@@ -6,10 +6,11 @@ import {
   listReportedTickets,
   type TestAccount,
 } from './support/api';
+import { getButton, getTextbox } from './support/locators';
 import { pressSheetButton } from './support/navigation';
 import { openOrganisationSettings } from './support/organisation';
 import { signIn } from './support/session';
-import { getButton, getTextbox, reportTicket } from './support/tickets';
+import { reportTicket } from './support/tickets';
 
 let supervisor: TestAccount;
 

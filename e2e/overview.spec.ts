@@ -3,9 +3,10 @@ import { expect, test } from '@playwright/test';
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { addEvent, createSupervisor, createTicket } from './support/api';
+import { getButton } from './support/locators';
 import { openOverview } from './support/organisation';
 import { signIn } from './support/session';
-import { getButton, getTicketRows } from './support/tickets';
+import { getTicketRows } from './support/tickets';
 
 test('each Overview count equals the length of the list that it opens', async ({ page }) => {
   // The list mounts only the rows near the viewport.

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { createMember, createSupervisor, type TestAccount } from './support/api';
+import { createMember, createSupervisor, fetchInviteCode, type TestAccount } from './support/api';
 import { pressSheetButton } from './support/navigation';
 import { signIn, signInOnNewDevice } from './support/session';
-import { fetchInviteCode, getMemberRow, openTeam } from './support/team';
+import { getMemberRow, openTeam } from './support/team';
 
 let supervisor: TestAccount;
 let member: TestAccount;

@@ -1,14 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { createSupervisor, listReportedTickets } from './support/api';
+import { getButton, getTextbox } from './support/locators';
 import { signIn } from './support/session';
-import {
-  fillTicketForm,
-  getButton,
-  getTextbox,
-  openTicketForm,
-  reportTicket,
-} from './support/tickets';
+import { fillTicketForm, openTicketForm, reportTicket } from './support/tickets';
 
 test('acceptance check 4: Validation', async ({ page }) => {
   const account = await createSupervisor();

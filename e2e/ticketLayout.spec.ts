@@ -1,11 +1,11 @@
 import { expect, test, type Locator } from '@playwright/test';
 
 import { enlargeText } from './support/largeText';
+import { getButton } from './support/locators';
 import { signIn } from './support/session';
 import {
   createAssignedTicket,
   createTeam,
-  getButton,
   getTicketRows,
   openTicket,
   sendComment,

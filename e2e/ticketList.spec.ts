@@ -3,14 +3,13 @@ import { expect, test } from '@playwright/test';
 import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { createSupervisor, createTicket } from './support/api';
+import { getButton, getVisibleText } from './support/locators';
 import { signIn } from './support/session';
 import {
   createAssignedTicket,
   createTeam,
   expectListedTitles,
-  getButton,
   getTicketRows,
-  getVisibleText,
 } from './support/tickets';
 
 test('acceptance check 10: Filter and search', async ({ page }) => {

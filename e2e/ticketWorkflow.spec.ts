@@ -1,14 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import { addEvent, listReportedTickets } from './support/api';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 import { signIn, signInOnNewDevice } from './support/session';
 import {
   createAssignedTicket,
   createTeam,
-  getButton,
   getStatusBar,
-  getTextbox,
-  getVisibleText,
   openTicket,
   reportTicket,
 } from './support/tickets';

@@ -4,10 +4,11 @@ import { createSupervisor, createTicket } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { addMedia, getAddButton, uploadFixture } from '../support/attachments';
 import { captureState } from '../support/captureState';
+import { getButton } from '../support/locators';
 import { openTab, pressSheetButton } from '../support/navigation';
 import { setPermission } from '../support/permissions';
 import { failRequests } from '../support/routes';
-import { fillTicketForm, getButton, openTicket } from '../support/tickets';
+import { fillTicketForm, openTicket } from '../support/tickets';
 
 async function startWithTicket(page: Page) {
   const account = await createSupervisor();

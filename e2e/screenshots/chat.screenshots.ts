@@ -4,10 +4,11 @@ import { createSupervisor } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { sendChatMessage } from '../support/chat';
+import { getButton, getTextbox } from '../support/locators';
 import { openTab } from '../support/navigation';
 import { setPermission } from '../support/permissions';
 import { failRequests, stallRequests } from '../support/routes';
-import { getButton, getTextbox, openTicketForm } from '../support/tickets';
+import { openTicketForm } from '../support/tickets';
 
 const MESSAGE = 'water leaking from ceiling in room 204';
 const DAILY_MESSAGE_LIMIT = 30;

@@ -4,9 +4,9 @@ import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton } from '../support/locators';
 import { pressSheetButton } from '../support/navigation';
 import { failRequests } from '../support/routes';
-import { getButton } from '../support/tickets';
 
 test('export', async ({ page, context }) => {
   await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);

@@ -5,11 +5,12 @@ import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 import { createSupervisor } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton, getTextbox } from '../support/locators';
 import { pressSheetButton } from '../support/navigation';
 import { openLocations, printAllLabels, scanPicture } from '../support/organisation';
 import { setPermission } from '../support/permissions';
 import { failRequests, stallRequests } from '../support/routes';
-import { getButton, getTextbox, openTicketForm } from '../support/tickets';
+import { openTicketForm } from '../support/tickets';
 
 test.describe('sample organisation', () => {
   test.beforeEach(async ({ page }) => {

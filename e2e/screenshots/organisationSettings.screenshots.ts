@@ -4,10 +4,10 @@ import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton, getTextbox } from '../support/locators';
 import { pressSheetButton } from '../support/navigation';
 import { openOrganisationSettings } from '../support/organisation';
 import { failRequests, stallRequests } from '../support/routes';
-import { getButton, getTextbox } from '../support/tickets';
 
 test('settings and their sheets', async ({ page, context }) => {
   await signInWithSystemAppearance(page, SAMPLE_LOGINS.supervisor);

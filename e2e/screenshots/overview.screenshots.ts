@@ -6,9 +6,9 @@ import { createSupervisor } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { enlargeText } from '../support/largeText';
+import { getButton } from '../support/locators';
 import { openOverview } from '../support/organisation';
 import { failRequests, stallRequests } from '../support/routes';
-import { getButton } from '../support/tickets';
 
 test.describe('sample organisation', () => {
   test.beforeEach(async ({ page }) => {

@@ -3,15 +3,13 @@ import { expect, test } from '@playwright/test';
 import { addEvent, createTicket } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton, getTextbox, getVisibleText } from '../support/locators';
 import { pressSheetButton } from '../support/navigation';
 import { setPermission } from '../support/permissions';
 import { failRequests } from '../support/routes';
 import {
   createAssignedTicket,
   createTeam,
-  getButton,
-  getTextbox,
-  getVisibleText,
   openTicket,
   reportTicket,
   sendComment,

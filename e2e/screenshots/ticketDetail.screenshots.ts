@@ -4,15 +4,9 @@ import { addEvent, createMember, createTicket } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { uploadFixture } from '../support/attachments';
 import { captureState } from '../support/captureState';
+import { getButton, getTextbox } from '../support/locators';
 import { pressSheetButton } from '../support/navigation';
-import {
-  createAssignedTicket,
-  createTeam,
-  getButton,
-  getTextbox,
-  getTicketRows,
-  openTicket,
-} from '../support/tickets';
+import { createAssignedTicket, createTeam, getTicketRows, openTicket } from '../support/tickets';
 
 const description = 'Steady drip above the lab benches, close to the sockets.';
 

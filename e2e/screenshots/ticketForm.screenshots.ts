@@ -3,8 +3,9 @@ import { expect, test } from '@playwright/test';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { sendChatMessage } from '../support/chat';
+import { getButton } from '../support/locators';
 import { openTab } from '../support/navigation';
-import { createTeam, fillTicketForm, getButton, openTicketForm } from '../support/tickets';
+import { createTeam, fillTicketForm, openTicketForm } from '../support/tickets';
 
 const description = 'Steady drip above the lab benches, close to the sockets.';
 

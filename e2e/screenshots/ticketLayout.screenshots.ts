@@ -4,10 +4,10 @@ import { addEvent } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
 import { enlargeText } from '../support/largeText';
+import { getButton } from '../support/locators';
 import {
   createAssignedTicket,
   createTeam,
-  getButton,
   openTicket,
   openTicketForm,
   sendComment,

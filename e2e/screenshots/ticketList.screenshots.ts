@@ -5,8 +5,9 @@ import { SAMPLE_LOGINS } from '@/dev/sampleLogins';
 import { createSupervisor } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton, getVisibleText } from '../support/locators';
 import { failRequests, stallRequests } from '../support/routes';
-import { getButton, getTicketRows, getVisibleText } from '../support/tickets';
+import { getTicketRows } from '../support/tickets';
 
 const LIST_URL = /\/tickets\?/;
 

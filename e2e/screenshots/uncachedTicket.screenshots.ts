@@ -3,15 +3,9 @@ import { expect, test } from '@playwright/test';
 import { createTicket } from '../support/api';
 import { signInWithSystemAppearance } from '../support/appearance';
 import { captureState } from '../support/captureState';
+import { getButton, getVisibleText } from '../support/locators';
 import { failRequests, stallRequests } from '../support/routes';
-import {
-  createTeam,
-  getButton,
-  getTicketRows,
-  getVisibleText,
-  openTicket,
-  sendComment,
-} from '../support/tickets';
+import { createTeam, getTicketRows, openTicket, sendComment } from '../support/tickets';
 
 const DETAIL_URL = /\/tickets\/[^/]+$/;
 

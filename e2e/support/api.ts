@@ -51,13 +51,17 @@ export function createSupervisor(displayName = 'Sam Reyes'): Promise<TestAccount
   return signUp({ displayName, organisationName: 'Harbour Works' });
 }
 
+export async function fetchInviteCode(supervisor: TestAccount): Promise<string> {
+  const { data } = await supervisor.api.get<Required<Organisation>>('/organisation');
+  return data.inviteCode;
+}
+
 export async function createMember(
   supervisor: TestAccount,
   role: Role,
   displayName: string,
 ): Promise<TestAccount> {
-  const { data: organisation } = await supervisor.api.get<Organisation>('/organisation');
-  const member = await signUp({ displayName, inviteCode: organisation.inviteCode });
+  const member = await signUp({ displayName, inviteCode: await fetchInviteCode(supervisor) });
   await supervisor.api.patch(`/members/${member.id}`, { role });
   return member;
 }

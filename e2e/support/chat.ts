@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getTextbox } from './tickets';
+import { getButton, getTextbox } from './locators';
 
 export async function sendChatMessage(page: Page, message: string): Promise<void> {
   await getTextbox(page, 'Message').fill(message);

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import { openTab, pressSheetButton } from './navigation';
-import { getButton } from './tickets';
 
 export async function openOverview(page: Page): Promise<void> {
   await getButton(page, 'Overview').click();

@@ -1,14 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Organisation } from '@/types/models';
-
-import type { TestAccount } from './api';
-
-export async function fetchInviteCode(supervisor: TestAccount): Promise<string> {
-  const { data } = await supervisor.api.get<Required<Organisation>>('/organisation');
-  return data.inviteCode;
-}
-
 /** Opens Team from the ticket list's header. */
 export async function openTeam(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Team', exact: true }).click();

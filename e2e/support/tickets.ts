@@ -4,6 +4,7 @@ import { STATUSES } from '@/domain/labels';
 import type { Ticket, TicketInput, TicketStatus } from '@/types/models';
 
 import { addEvent, createMember, createSupervisor, createTicket, type TestAccount } from './api';
+import { getButton, getTextbox } from './locators';
 import { openTab } from './navigation';
 
 interface TestTeam {
@@ -45,19 +46,6 @@ export async function createAssignedTicket(
     });
   }
   return ticket;
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('textbox', { name, exact: true });
-}
-
-/** Ignores the screens under the current one, which stay mounted. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
 }
 
 export function getTicketRows(page: Page): Locator {
