@@ -17,7 +17,7 @@ const VARIANTS: Record<string, string> = {
 };
 const VARIANT_PATTERN = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
 
-export interface SearchableTicket {
+interface SearchableTicket {
   number?: number;
   title: string;
   location: string;

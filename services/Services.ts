@@ -29,25 +29,31 @@ export interface Services {
   httpClient: AxiosInstance;
   /** Returns a random UUID. */
   createId: () => string;
-  dictation: Dictation;
+
+  // Storage and sync
+  database: Database;
+  tokenStore: TokenStore;
   fileStore: FileStore;
   uploader: Uploader;
   imageCache: ImageCache;
-  dialer: Dialer;
-  database: Database;
-  tokenStore: TokenStore;
   connectivity: Connectivity;
   backgroundSync: BackgroundSync;
+
+  // Camera, microphone and media
   mediaPicker: MediaPicker;
   jpegEncoder: JpegEncoder;
-  VideoPlayer: ComponentType<VideoPlayerProps>;
-  crashReporter: CrashReporter;
   videoRecorder: VideoRecorder;
-  push: Push;
-  haptics: Haptics;
-  systemSettings: SystemSettings;
-  textSharing: TextSharing;
-  documents: Documents;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   qrScanner: QrScanner;
+  dictation: Dictation;
+
+  // System integration
+  push: Push;
+  dialer: Dialer;
+  documents: Documents;
+  textSharing: TextSharing;
+  haptics: Haptics;
   screenReader: ScreenReader;
+  systemSettings: SystemSettings;
+  crashReporter: CrashReporter;
 }

@@ -2,7 +2,7 @@ import initSqlJs, { type Database as Sqlite } from 'sql.js';
 
 import type { Database, SqlValue } from '@/services/device/database';
 
-export interface FakeDatabase extends Database {
+interface FakeDatabase extends Database {
   /** Rolls back any open transaction. Calls on existing connections never settle afterwards. */
   simulateCrash(): void;
 }

@@ -18,7 +18,7 @@ import {
 import { buildOrganisation, buildUser, TEST_PASSWORD } from './fixtures';
 
 export const TICKET_PATH = /^\/tickets\/[^/]+$/;
-export const TICKET_EVENTS_PATH = /^\/tickets\/[^/]+\/events$/;
+const TICKET_EVENTS_PATH = /^\/tickets\/[^/]+\/events$/;
 
 type Handler = (user: User, request: AxiosRequestConfig) => Reply;
 

@@ -12,7 +12,7 @@ import { buildAttachment, buildTicket, buildTicketEvent } from './fixtures';
 
 const PAGE_SIZE = 25;
 
-export interface FakeTicketState {
+interface FakeTicketState {
   tickets: Map<string, Ticket>;
   /** Supplies the display name of an assignee. */
   people: Person[];

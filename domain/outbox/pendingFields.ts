@@ -10,7 +10,7 @@ import {
 } from './outboxItem';
 
 /** The fields that a list row and a ticket's detail share. */
-export type TicketFields = Omit<TicketListItem, 'isReporter'>;
+type TicketFields = Omit<TicketListItem, 'isReporter'>;
 
 const STATES_BY_SEVERITY: SyncState[] = ['rejected', 'failed', 'pending', 'waitingForWifi'];
 

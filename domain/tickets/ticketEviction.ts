@@ -11,7 +11,7 @@ import type { CachedTicket } from './ticketViews';
 
 export const MAX_CACHED_TICKET_COUNT = 1000;
 
-export interface LoadedPage {
+interface LoadedPage {
   filters: TicketFilters;
   page: TicketPage;
   /** `updatedAt` of the previous page's last row. Absent for the first page. */

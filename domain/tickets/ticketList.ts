@@ -6,7 +6,7 @@ import type { TicketSummary } from '@/types/models';
 import { type FilterContext, matchesFilters, type TicketFilters } from './ticketFilters';
 import type { CachedTicket, TicketListItem } from './ticketViews';
 
-export interface TicketListSources {
+interface TicketListSources {
   cachedTickets: ReadonlyMap<string, CachedTicket>;
   /** The rows of the pages that the server has returned for the same filters. */
   serverRows: readonly TicketSummary[];

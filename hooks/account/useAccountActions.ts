@@ -9,7 +9,7 @@ import {
 } from '@/services/api/me';
 import type { PasswordChangeInput, UserUpdate } from '@/types/models';
 
-export interface AccountActions {
+interface AccountActions {
   updateUser(update: UserUpdate): Promise<void>;
   changePassword(input: PasswordChangeInput): Promise<void>;
   requestDeletion(): Promise<void>;

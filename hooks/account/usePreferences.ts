@@ -4,7 +4,7 @@ import { useRuntime } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/useObservable';
 import type { Preferences } from '@/services/storage/PreferenceStore';
 
-export interface PreferenceControls {
+interface PreferenceControls {
   preferences: Preferences;
   updatePreferences: (change: Partial<Preferences>) => void;
 }

@@ -8,10 +8,7 @@ import type { User } from '@/types/models';
 
 const NO_USER = new Observable(null);
 
-export type SessionControls = Pick<
-  SessionManager,
-  'signIn' | 'signUp' | 'resetPassword' | 'signOut'
-> & {
+type SessionControls = Pick<SessionManager, 'signIn' | 'signUp' | 'resetPassword' | 'signOut'> & {
   user: User | null;
   /** Whether the server ended the previous session. */
   hasExpired: boolean;

@@ -1,7 +1,7 @@
 import { useUserSession } from '@/contexts/SessionContext';
 import type { KeyValueStore } from '@/services/storage/KeyValueStore';
 
-export type DraftStorage = Pick<KeyValueStore, 'read' | 'write' | 'remove'>;
+type DraftStorage = Pick<KeyValueStore, 'read' | 'write' | 'remove'>;
 
 /** Stores the user's unsubmitted input. It survives a restart and a sign-out, as do its files. */
 export function useDraftStorage(): DraftStorage {

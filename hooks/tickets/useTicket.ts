@@ -16,7 +16,7 @@ import { TICKET_DETAILS_QUERY_KEY } from '@/services/tickets/TicketLoader';
 
 const POLL_INTERVAL_MS = 10_000;
 
-export interface TicketResult extends ManualRefresh {
+interface TicketResult extends ManualRefresh {
   /** Has `isPartial` set while only the list row is cached. */
   ticket?: TicketView;
   /** The ticket is absent, or no longer visible to the user. */

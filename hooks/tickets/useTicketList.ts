@@ -13,7 +13,7 @@ import { useObservable } from '@/hooks/useObservable';
 
 import { type TicketPaging, useTicketPages } from './useTicketPages';
 
-export interface TicketList extends TicketPaging {
+interface TicketList extends TicketPaging {
   /** An unchanged row keeps its identity. */
   tickets: TicketListItem[];
   /** True while no row is known and the server has not answered. */

@@ -31,11 +31,6 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
-/** Returns whether the request ended without a response from the API. */
-export function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && error.kind !== 'http' && error.kind !== 'cancelled';
-}
-
 /** Returns the text to show the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {

@@ -1,7 +1,7 @@
 import type { LocalDatabase, Statement } from './LocalDatabase';
 
 /** `cache:` namespaces hold server data, which is deleted when a session ends. */
-export type Namespace = 'device' | `drafts:${string}` | `cache:${string}`;
+type Namespace = 'device' | `drafts:${string}` | `cache:${string}`;
 
 /** Stores JSON values by key within one namespace. */
 export class KeyValueStore {
