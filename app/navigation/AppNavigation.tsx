@@ -24,7 +24,7 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
       {/* The header gradient behind the status bar is dark in both themes. */}
       <StatusBar style="light" />
-        <RootNavigator />
+      <RootNavigator />
     </NavigationContainer>
   );
 }
