@@ -19,9 +19,9 @@ import { spacing } from '@/constants/theme';
 import { searchLocations } from '@/domain/locations/locationSearch';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useLocations } from '@/hooks/locations/useLocations';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useSelection } from '@/hooks/ui/useSelection';
-import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import type { Location } from '@/types/models';
 
 /** Another supervisor may have changed the list since it was cached. */

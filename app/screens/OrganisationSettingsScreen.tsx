@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
-import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { getErrorMessage } from '@/services/api/errors';
 
 export function OrganisationSettingsScreen({

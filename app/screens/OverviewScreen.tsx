@@ -15,8 +15,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { DAY_COUNTS, type DayCount } from '@/domain/overview';
 import { useStatistics } from '@/hooks/organisation/useStatistics';
-import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { getErrorMessage } from '@/services/api/errors';
 
 const DEFAULT_DAY_COUNT = 7;

@@ -19,8 +19,8 @@ import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
 import { useOutboxItems } from '@/hooks/outbox/useOutboxItems';
 import { useSaveErrorHandler } from '@/hooks/outbox/useSaveErrorHandler';
 import { useDraftStorage } from '@/hooks/tickets/useDraftStorage';
-import { useNow } from '@/hooks/ui/useNow';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useNow } from '@/hooks/ui/useNow';
 
 /** Keeps Back from returning to a discarded ticket. */
 function removeTicketDetail(state: NavigationState, ticketId: string): CommonActions.Action {

@@ -15,9 +15,9 @@ import { formatCount } from '@/domain/labels';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useMembers } from '@/hooks/organisation/useMembers';
 import { useOrganisation } from '@/hooks/organisation/useOrganisation';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
-import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import type { Member } from '@/types/models';
 
 /** Another supervisor may have replaced the invite code since it was cached. */

@@ -14,9 +14,9 @@ import { spacing } from '@/constants/theme';
 import { groupByDay, type NotificationListRow } from '@/domain/notifications';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { useManualRefresh } from '@/hooks/ui/useManualRefresh';
 import { useNow } from '@/hooks/ui/useNow';
-import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Notification } from '@/types/models';
 

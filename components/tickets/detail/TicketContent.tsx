@@ -13,8 +13,8 @@ import { getPermittedActions, type TicketAction } from '@/domain/tickets/ticketA
 import type { EventView, TicketView } from '@/domain/tickets/ticketViews';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { useNow } from '@/hooks/ui/useNow';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { TicketNotices } from './TicketNotices';
 import { TicketRecord } from './TicketRecord';

@@ -13,8 +13,8 @@ import type { TicketFilters } from '@/domain/tickets/ticketFilters';
 import type { TicketListItem } from '@/domain/tickets/ticketViews';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useTicketList } from '@/hooks/tickets/useTicketList';
-import { useNow } from '@/hooks/ui/useNow';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useNow } from '@/hooks/ui/useNow';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { TicketListSkeleton } from './TicketListSkeleton';
