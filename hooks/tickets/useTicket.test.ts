@@ -122,3 +122,12 @@ it('reports a ticket that is no longer visible', async () => {
 
   expect(result.current).toMatchObject({ ticket: undefined, isUnavailable: true });
 });
+
+it('reports a ticket as unavailable after a 404 while a list still has its row', async () => {
+  const { api, result } = await renderTicket();
+  api.mock.onGet(TICKET_PATH).reply(404, { code: 'not_found', message: 'Not found' });
+
+  await advanceClock(10_000);
+
+  expect(result.current).toMatchObject({ ticket: undefined, isUnavailable: true });
+});

@@ -54,13 +54,13 @@ export function useTicket(ticketId: string): TicketResult {
 
   const ticket = useMemo(() => {
     const fullTicket = applyPendingChanges(detail && mergeNewerSummary(detail, row), entries, user);
-    if (fullTicket || !row) {
+    if (fullTicket || !row || !isAvailable) {
       return fullTicket;
     }
     const partialTicket = applyPendingChanges(expandSummary(row, user), entries, user);
     return partialTicket && { ...partialTicket, isPartial: true };
-  }, [detail, entries, row, user]);
-  const isUnavailable = !ticket && isAvailable === false;
+  }, [detail, entries, isAvailable, row, user]);
+  const isUnavailable = !ticket && !isAvailable;
 
   return { ...useManualRefresh(refetch), ticket, isUnavailable, error };
 }
