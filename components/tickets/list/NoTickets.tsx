@@ -13,9 +13,7 @@ interface NoTicketsProps {
 
 export function NoTickets({ scope, isFiltered, onClearFilters }: NoTicketsProps): ReactElement {
   const navigation = useNavigation();
-  const offlineMessage = useIsOnline()
-    ? undefined
-    : 'While you’re offline, you see only tickets saved on this phone.';
+  const offlineMessage = useIsOnline() ? undefined : 'Only tickets saved on this phone are shown.';
 
   if (isFiltered) {
     return (
