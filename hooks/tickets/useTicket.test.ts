@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { act } from '@testing-library/react-native';
 
 import { TICKET_PATH } from '@/dev/testing/FakeApi';
+import { NOT_FOUND } from '@/dev/testing/fakeReplies';
 import { buildTicket } from '@/dev/testing/fixtures';
 import { renderHookWithServices } from '@/dev/testing/renderWithServices';
 import { setAppState, type TestDeviceOptions } from '@/dev/testing/testDevice';
@@ -125,7 +126,7 @@ it('reports a ticket that is no longer visible', async () => {
 
 it('reports a ticket as unavailable after a 404 while a list still has its row', async () => {
   const { api, result } = await renderTicket();
-  api.mock.onGet(TICKET_PATH).reply(404, { code: 'not_found', message: 'Not found' });
+  api.mock.onGet(TICKET_PATH).reply(...NOT_FOUND);
 
   await advanceClock(10_000);
 
